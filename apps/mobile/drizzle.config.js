@@ -1,0 +1,1 @@
+module.exports = { dialect: 'sqlite', schema: './src/db/schema', out: './src/db/migrations' };

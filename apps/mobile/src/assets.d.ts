@@ -1,0 +1,16 @@
+declare module '*.ttf' {
+  const asset: number;
+  export default asset;
+}
+declare module '*.pmtiles' {
+  const asset: number;
+  export default asset;
+}
+declare module '*.pbf' {
+  const asset: number;
+  export default asset;
+}
+declare module '*.bin' {
+  const asset: number;
+  export default asset;
+}

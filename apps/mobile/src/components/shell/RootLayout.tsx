@@ -1,0 +1,36 @@
+import { DefaultTheme, Stack, ThemeProvider as NavigationTheme } from 'expo-router';
+import { useMemo } from 'react';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useSetting } from '@/hooks/useSettings';
+import { useTheme } from '@/theme/ThemeProvider';
+import { ScreenBoundary } from './RouteTrouble';
+import { Stage } from './Stage';
+
+function Screens() {
+  const { colours, isDark } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colours.page },
+    }),
+    [colours, isDark],
+  );
+  return (
+    <NavigationTheme value={navigationTheme}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      />
+    </NavigationTheme>
+  );
+}
+
+export function RootLayout() {
+  return (
+    <Stage theme={useSetting('theme')}>
+      <Screens />
+      <ToastHost />
+    </Stage>
+  );
+}

@@ -1,0 +1,63 @@
+CREATE TABLE `ForecastCache` (
+	`key` text PRIMARY KEY NOT NULL,
+	`fetchedAt` integer NOT NULL,
+	`expiresAt` integer NOT NULL,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `Plan` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`photographerLat` real NOT NULL,
+	`photographerLon` real NOT NULL,
+	`photographerName` text,
+	`photographerGroundM` real,
+	`photographerHeightM` real NOT NULL,
+	`subjectLat` real,
+	`subjectLon` real,
+	`subjectName` text,
+	`subjectGroundM` real,
+	`subjectHeightM` real,
+	`dateTime` integer NOT NULL,
+	`zone` text NOT NULL,
+	`cameraAzimuth` real NOT NULL,
+	`cameraElevation` real NOT NULL,
+	`focalMm` real NOT NULL,
+	`body` text,
+	`sensor` text NOT NULL,
+	`orientation` text NOT NULL,
+	`note` text,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `Settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`aiProvider` text DEFAULT 'builtin' NOT NULL,
+	`aiConsent` integer DEFAULT false NOT NULL,
+	`aiConsentRecipient` text,
+	`units` text NOT NULL,
+	`language` text NOT NULL,
+	`theme` text DEFAULT 'system' NOT NULL,
+	`onboardedAt` integer,
+	`selectedPlace` text,
+	`lastPosition` text
+);
+--> statement-breakpoint
+CREATE TABLE `Spot` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`elevationM` real,
+	`type` text NOT NULL,
+	`osmId` text,
+	`viewAzimuthDeg` real,
+	`subjectLat` real,
+	`subjectLon` real,
+	`subjectHeightM` real,
+	`subjectName` text,
+	`zone` text NOT NULL,
+	`note` text,
+	`travelMinutes` integer,
+	`createdAt` integer NOT NULL
+);

@@ -1,0 +1,30 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const plans = sqliteTable('Plan', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  photographerLat: real().notNull(),
+  photographerLon: real().notNull(),
+  photographerName: text(),
+  photographerGroundM: real(),
+  /** Eye height above the ground. */
+  photographerHeightM: real().notNull(),
+  subjectLat: real(),
+  subjectLon: real(),
+  subjectName: text(),
+  subjectGroundM: real(),
+  /** Above the subject's own ground. */
+  subjectHeightM: real(),
+  dateTime: integer().notNull(),
+  zone: text().notNull(),
+  cameraAzimuth: real().notNull(),
+  cameraElevation: real().notNull(),
+  focalMm: real().notNull(),
+  body: text({ enum: ['sun', 'moon'] }),
+  sensor: text({ enum: ['fullFrame', 'apsC', 'microFourThirds', 'mediumFormat'] }).notNull(),
+  orientation: text({ enum: ['landscape', 'portrait'] }).notNull(),
+  note: text(),
+  createdAt: integer().notNull(),
+});
+
+export type Plan = typeof plans.$inferSelect;

@@ -1,0 +1,24 @@
+import type { SpotType } from '@fellglow/core/api/pois';
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const spots = sqliteTable('Spot', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  lat: real().notNull(),
+  lon: real().notNull(),
+  /** Null is unknown, not sea level. */
+  elevationM: real(),
+  type: text().$type<SpotType>().notNull(),
+  osmId: text(),
+  viewAzimuthDeg: real(),
+  subjectLat: real(),
+  subjectLon: real(),
+  subjectHeightM: real(),
+  subjectName: text(),
+  zone: text().notNull(),
+  note: text(),
+  travelMinutes: integer(),
+  createdAt: integer().notNull(),
+});
+
+export type Spot = typeof spots.$inferSelect;

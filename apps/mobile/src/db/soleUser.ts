@@ -1,0 +1,4 @@
+/** A phone runs one copy of the app, so nothing else can hold its database. */
+export async function becomeSoleUser(): Promise<boolean> {
+  return true;
+}

@@ -1,0 +1,62 @@
+import type { Forecast } from '@fellglow/core/api/forecast';
+import { positionKey, roundPosition, type LatLon } from '@fellglow/core/geo/place';
+import { onlineManager, queryOptions } from '@tanstack/react-query';
+import type { Runtime } from '@/runtime/runtime';
+import { BackendError, failureOf, type BackendFailure } from '@/services/backend';
+import {
+  FORECAST_LIFETIME_MS,
+  forecastKeyOf,
+  restoreForecast,
+  storeForecast,
+} from './forecastRows';
+
+export interface ForecastState {
+  /** The newest forecast there is, however old. */
+  forecast: Forecast | null;
+  /** Why it could not be refreshed. */
+  failure: BackendFailure | null;
+}
+
+/** Places in one 0.01° cell share it. */
+export function forecastRowKey(position: LatLon): string {
+  return `${positionKey(roundPosition(position))}:merged`;
+}
+
+/** Zero once it is due. A forecast from the future means a wrong clock, and is due as well. */
+export function freshForMs(forecast: Forecast | undefined, nowMs: number): number {
+  return forecast ? Math.max(0, FORECAST_LIFETIME_MS - Math.abs(nowMs - forecast.fetchedAtMs)) : 0;
+}
+
+export function forecastQuery({ services, db }: Runtime, position: LatLon) {
+  const rowKey = forecastRowKey(position);
+  return queryOptions({
+    queryKey: forecastKeyOf(rowKey),
+    async queryFn() {
+      if (!onlineManager.isOnline()) throw new BackendError('offline');
+      const forecast = await services.backend.forecast(roundPosition(position));
+      // A reply without weather must never replace one with it.
+      if (forecast.models.length === 0) throw new BackendError('unavailable');
+      await storeForecast(db, rowKey, forecast);
+      return forecast;
+    },
+    staleTime: ({ state }) => (freshForMs(state.data, services.clock.nowMs()) > 0 ? Infinity : 0),
+    refetchOnReconnect: true,
+    // Comparing 60,000 values with the last reply would only cost time.
+    structuralSharing: false,
+  });
+}
+
+/** The stored forecast, refreshed first if it is due. Never rejects. */
+export async function loadForecast(runtime: Runtime, position: LatLon): Promise<ForecastState> {
+  const { queryClient } = runtime;
+  const query = forecastQuery(runtime, position);
+  await restoreForecast(runtime, forecastRowKey(position));
+  try {
+    return { forecast: await queryClient.fetchQuery(query), failure: null };
+  } catch (error) {
+    return {
+      forecast: queryClient.getQueryData(query.queryKey) ?? null,
+      failure: failureOf(error),
+    };
+  }
+}

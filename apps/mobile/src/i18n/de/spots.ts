@@ -1,0 +1,4 @@
+import type { Catalogue } from '../catalogue';
+import type { spots as english } from '../en/spots';
+
+export const spots: Catalogue<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { Catalogue } from '../catalogue';
+import type { alignment as english } from '../en/alignment';
+
+export const alignment: Catalogue<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { Catalogue } from '../catalogue';
+import type { ar as english } from '../en/ar';
+
+export const ar: Catalogue<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { Catalogue } from '../catalogue';
+import type { forecast as english } from '../en/forecast';
+
+export const forecast: Catalogue<typeof english> = {};

@@ -1,0 +1,17 @@
+import { startApp } from '@/runtime/startApp';
+import { backend } from './standIns/backend';
+import { clock } from './standIns/clock';
+import { position } from './standIns/position';
+import { applySeed } from './standIns/seed';
+import { useSwitches } from './standIns/switches';
+
+startApp(
+  { backend, clock, position },
+  {
+    async prepare(runtime) {
+      await applySeed(runtime);
+      // For the browser's console and the browser tests.
+      Object.assign(globalThis, { fellglowDev: { runtime, switches: useSwitches } });
+    },
+  },
+);

@@ -1,0 +1,1 @@
+module.exports = require('@fellglow/mobile/metro.shared')(__dirname);

@@ -1,0 +1,71 @@
+import { DEMO_PLACE } from './demoRegion';
+
+const blancaPeak = {
+  subjectName: 'Blanca Peak',
+  subjectLat: 37.5775,
+  subjectLon: -105.4856,
+  subjectHeightM: 0,
+};
+
+/** Real places of the demo region. Positions and travel times are estimates. */
+export const SAMPLE_SPOTS = [
+  {
+    name: 'North Ridge',
+    lat: DEMO_PLACE.lat,
+    lon: DEMO_PLACE.lon,
+    type: 'viewpoint',
+    viewAzimuthDeg: 266,
+    travelMinutes: 95,
+    ...blancaPeak,
+  },
+  {
+    name: 'San Luis Lakes',
+    lat: 37.6729,
+    lon: -105.7275,
+    type: 'viewpoint',
+    viewAzimuthDeg: 116,
+    travelMinutes: 35,
+    ...blancaPeak,
+  },
+  {
+    name: 'Zapata Falls',
+    lat: 37.6193,
+    lon: -105.5531,
+    type: 'waterfall',
+    viewAzimuthDeg: 127,
+    travelMinutes: 40,
+    ...blancaPeak,
+  },
+  {
+    name: 'High Dune',
+    lat: 37.7505,
+    lon: -105.5322,
+    type: 'viewpoint',
+    viewAzimuthDeg: 60,
+    travelMinutes: 80,
+  },
+  {
+    name: 'La Veta Pass',
+    lat: 37.6128,
+    lon: -105.1897,
+    type: 'viewpoint',
+    viewAzimuthDeg: 220,
+    travelMinutes: 25,
+  },
+  {
+    name: 'Smith Reservoir',
+    lat: 37.3845,
+    lon: -105.5335,
+    type: 'other',
+    viewAzimuthDeg: 10,
+    travelMinutes: 15,
+  },
+  {
+    name: 'Cucharas Pass',
+    lat: 37.3214,
+    lon: -105.0722,
+    type: 'viewpoint',
+    viewAzimuthDeg: 50,
+    travelMinutes: 65,
+  },
+] as const;
