@@ -1,0 +1,22 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+export interface PickedFile {
+  name: string;
+  /** Known before anything is read, so that a huge file can be refused at once. */
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+/** Null when the user cancels. Every file is offered, since phones know no type for GPX or KML. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ base64: false });
+  const asset = assets?.[0];
+  if (!asset) return null;
+  const file = asset.file ?? new File(asset.uri);
+  return {
+    name: asset.name,
+    sizeBytes: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}

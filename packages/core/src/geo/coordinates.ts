@@ -1,0 +1,166 @@
+import type { LatLon } from './place';
+
+export type Axis = keyof LatLon;
+
+const LIMIT_DEG = { lat: 90, lon: 180 };
+const MAX_SPELLING_LENGTH = 100;
+const MAX_LINK_LENGTH = 4000;
+
+// "O" is left out: it is east in German, but west in French, Spanish and Italian.
+const HEMISPHERE_WORDS = {
+  n: /^(n|north|nord|norte)$/,
+  s: /^(s|south|süd|sud|sur)$/,
+  e: /^(e|east|ost|est|este)$/,
+  w: /^(w|west|ouest|oeste|ovest)$/,
+};
+
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?|[.,]\d+)`;
+const ANGLE = new RegExp(
+  `^([nsew])? ?([+-])?${NUMBER}(?:(?: ?[°:] ?| )${NUMBER}(?:(?: ?[':] ?| )${NUMBER} ?"?| ?')?| ?°)? ?([nsew])?$`,
+);
+const PLAIN_DECIMAL = /^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?$/i;
+
+const LINK_DEGREES = String.raw`([+-]?\d+(?:\.\d+)?)`;
+/** A link's pin comes before the centre of its view. Each gives the latitude, then the longitude. */
+const LINK_PATTERNS = [
+  `!3d${LINK_DEGREES}!4d${LINK_DEGREES}`,
+  `^(?=.*[?&#]m?lat(?:itude)?=${LINK_DEGREES})(?=.*[?&#](?:m?lon|lng|longitude)=${LINK_DEGREES})`,
+  '[?&](?:q|query|pin|coordinate|destination|daddr)=(?:loc:)?([^&#(]+)',
+  '/(?:place|search)/([^/?]+)',
+  `[?&](?:s?ll|center|cp)=${LINK_DEGREES}[,~] ?${LINK_DEGREES}`,
+  `(?:@|^geo:(?!0,0\\?))${LINK_DEGREES}, ?${LINK_DEGREES}`,
+  `#(?:map=)?[\\d.]+/${LINK_DEGREES}/${LINK_DEGREES}`,
+].map((source) => new RegExp(source, 'i'));
+
+interface Angle {
+  degrees: number;
+  /** Known when a hemisphere was given. */
+  axis?: Axis;
+}
+
+function hemisphereLetter(word: string, language?: string): string {
+  if (word === 'o' && language && language !== 'en') return language === 'de' ? 'e' : 'w';
+  return Object.entries(HEMISPHERE_WORDS).find(([, words]) => words.test(word))?.[0] ?? word;
+}
+
+function tidy(text: string, language?: string): string {
+  return text
+    .toLowerCase()
+    .replace(/[−–—]/g, '-')
+    .replace(/[º˚]|deg(rees)?/g, '°')
+    .replace(/[′’‘´`]/g, "'")
+    .replace(/[″”“]|''/g, '"')
+    .replace(/[a-zü]+/g, (word) => hemisphereLetter(word, language))
+    .replace(/[\s()[\]]+/g, ' ')
+    .trim();
+}
+
+function readAngle(tidied: string): Angle | null {
+  const match = ANGLE.exec(tidied);
+  if (!match) return null;
+  const [, before, sign, , , , after] = match;
+  const hemisphere = before ?? after;
+  if ((before && after) || (sign === '-' && /[ne]/.test(hemisphere ?? ''))) return null;
+
+  const parts = match.slice(3, 6).filter(Boolean);
+  if (parts.slice(0, -1).some((part) => /[.,]/.test(part))) return null;
+  const [degrees, minutes = 0, seconds = 0] = parts.map((part) => Number(part.replace(',', '.')));
+  if (minutes >= 60 || seconds >= 60) return null;
+
+  const isNegative = sign === '-' || hemisphere === 's' || hemisphere === 'w';
+  return {
+    degrees: (isNegative ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600),
+    axis: hemisphere ? (/[ns]/.test(hemisphere) ? 'lat' : 'lon') : undefined,
+  };
+}
+
+export function isOnEarth({ lat, lon }: LatLon): boolean {
+  return Math.abs(lat) <= LIMIT_DEG.lat && Math.abs(lon) <= LIMIT_DEG.lon;
+}
+
+/** One latitude or longitude, in decimals or with minutes and seconds. Its range is not checked. */
+export function readDegrees(text: string, axis: Axis, language?: string): number | null {
+  if (PLAIN_DECIMAL.test(text)) return Number(text.replace(',', '.'));
+  const angle = text.length > MAX_SPELLING_LENGTH ? null : readAngle(tidy(text, language));
+  return angle && (angle.axis ?? axis) === axis ? angle.degrees : null;
+}
+
+function pairUp(first: Angle | null, second: Angle | null): LatLon | null {
+  if (!first || !second || (first.axis && first.axis === second.axis)) return null;
+  const [lat, lon] =
+    first.axis === 'lon' || second.axis === 'lat' ? [second, first] : [first, second];
+  const position = { lat: lat.degrees, lon: lon.degrees };
+  return isOnEarth(position) ? position : null;
+}
+
+function readLabelledPair(tidied: string): LatLon | null {
+  const [, firstLabel, first, secondLabel, second, surplus] = tidied.split(
+    /[{,; ]*"?\b(lat|lon|lng)[a-z]*\.?"? ?[:=]? ?/,
+  );
+  if (!second || surplus || (firstLabel === 'lat') === (secondLabel === 'lat')) return null;
+  const angles = [readAngle(first), readAngle(second.replace(/ ?}$/, ''))];
+  return firstLabel === 'lat' ? pairUp(angles[0], angles[1]) : pairUp(angles[1], angles[0]);
+}
+
+const countNumbers = (half: string) => half.match(/[\d.,]+/g)?.length;
+const letterPlace = (half: string) => `${/^[nsew]/.test(half)} ${/[nsew]$/.test(half)}`;
+
+/**
+ * Spaces and commas stand both inside and between the two halves, so every cut is tried. Where
+ * several work, the one whose halves are spelled alike wins; without one, the text is ambiguous.
+ */
+function readPair(text: string, language?: string): LatLon | null {
+  if (text.length > MAX_SPELLING_LENGTH || PLAIN_DECIMAL.test(text)) return null;
+  const tidied = tidy(text, language);
+  if (tidied.includes('lat')) return readLabelledPair(tidied);
+
+  const readings = [...tidied.matchAll(/ ?[,;/|] ?| |[nsew]/g)].flatMap(({ 0: mark, index }) => {
+    const [head, tail] = [tidied.slice(0, index), tidied.slice(index + mark.length)];
+    const cuts = /[nsew]/.test(mark)
+      ? [
+          [head + mark, tail],
+          [head, mark + tail],
+        ]
+      : [[head, tail]];
+    return cuts.flatMap(([first, second]) => {
+      const position =
+        first.endsWith(' ') || second.startsWith(' ')
+          ? null
+          : pairUp(readAngle(first), readAngle(second));
+      const isEven = countNumbers(first) === countNumbers(second);
+      if (!position || (!isEven && !/[°nsew]/.test(tidied))) return [];
+      return { position, isAlike: isEven && letterPlace(first) === letterPlace(second) };
+    });
+  });
+  const best = readings.length > 1 ? readings.filter(({ isAlike }) => isAlike) : readings;
+  return best.length === 1 ? best[0].position : null;
+}
+
+function unescapeLink(link: string): string {
+  try {
+    return decodeURIComponent(link.replace(/\+/g, ' '));
+  } catch {
+    return link;
+  }
+}
+
+function readLink(link: string): LatLon | null {
+  const plain = unescapeLink(link.slice(0, MAX_LINK_LENGTH));
+  for (const pattern of LINK_PATTERNS) {
+    // Links have no decimal commas, so "47,10" is a pair.
+    const pair = pattern.exec(plain)?.slice(1).join(',').replace(',', ';');
+    const position = pair ? readPair(pair) : null;
+    if (position) return position;
+  }
+  return null;
+}
+
+/**
+ * A position as people type or paste it: decimal degrees with a point or a comma, degrees with
+ * minutes and seconds, a `geo:` address or a map link. Null for anything else, and for a text that
+ * could mean two places. The user's language settles whether "O" is east or west.
+ */
+export function readCoordinates(text: string, language?: string): LatLon | null {
+  const link = /\b(?:geo:|https?:\/\/|www\.).*/i.exec(text);
+  return link ? readLink(link[0]) : readPair(text.trim(), language);
+}
