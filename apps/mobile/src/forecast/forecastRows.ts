@@ -21,7 +21,8 @@ export const forecastKeyOf = (rowKey: string) => [...FORECASTS_KEY, rowKey];
 /** A snapshot of a query cache that holds this one forecast. */
 function snapshotOf(rowKey: string, forecast: Forecast): PersistedClient {
   const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  client.setQueryData(forecastKeyOf(rowKey), forecast, { updatedAt: forecast.fetchedAtMs });
+  // Dated long ago: it never replaces a reply that came first, and its own age decides if it is due.
+  client.setQueryData(forecastKeyOf(rowKey), forecast, { updatedAt: 1 });
   return { buster: '', timestamp: forecast.fetchedAtMs, clientState: dehydrate(client) };
 }
 
