@@ -1,0 +1,43 @@
+import type { LatLon } from '../geo/place';
+import { localDaySpan, type LocalDate, type TimeSpan } from '../time/zoned';
+import { elevationCrossings, spansBetween, type Crossings } from './crossings';
+import { highestMoment } from './extremes';
+import { LIGHT_FLOOR_DEG, riseAirlessDeg } from './light';
+import { createTrack, type Track } from './track';
+
+/** A twilight "rises" at dawn and "sets" at dusk; always up means that it never gets that dark. */
+export interface DayEvents {
+  span: TimeSpan;
+  sun: Crossings;
+  moon: Crossings;
+  civil: Crossings;
+  nautical: Crossings;
+  astronomical: Crossings;
+  solarNoonMs: number;
+  goldenHours: TimeSpan[];
+  blueHours: TimeSpan[];
+}
+
+/** As almanacs give them: the upper limb on a sea-level horizon, whatever the terrain. */
+export function risesAndSets(track: Track, span: TimeSpan): Crossings {
+  const { diameterDeg } = track.at((span.startMs + span.endMs) / 2);
+  return elevationCrossings(track, riseAirlessDeg(diameterDeg), span);
+}
+
+/** From midnight to midnight on the place's own clock. */
+export function dayEvents(place: LatLon & { zone: string }, date: LocalDate): DayEvents {
+  const span = localDaySpan(date, place.zone);
+  const sun = createTrack('sun', place);
+  const { day, golden, blue, nautical, astronomical } = LIGHT_FLOOR_DEG;
+  return {
+    span,
+    sun: risesAndSets(sun, span),
+    moon: risesAndSets(createTrack('moon', place), span),
+    civil: elevationCrossings(sun, blue, span),
+    nautical: elevationCrossings(sun, nautical, span),
+    astronomical: elevationCrossings(sun, astronomical, span),
+    solarNoonMs: highestMoment(sun, span),
+    goldenHours: spansBetween(sun, golden, day, span),
+    blueHours: spansBetween(sun, blue, golden, span),
+  };
+}
