@@ -1,3 +1,5 @@
+import { ORIENTATIONS, SENSORS } from '@fellglow/core/camera/lens';
+import { BODIES } from '@fellglow/core/sky/bodies';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const plans = sqliteTable('Plan', {
@@ -20,11 +22,12 @@ export const plans = sqliteTable('Plan', {
   cameraAzimuth: real().notNull(),
   cameraElevation: real().notNull(),
   focalMm: real().notNull(),
-  body: text({ enum: ['sun', 'moon'] }),
-  sensor: text({ enum: ['fullFrame', 'apsC', 'microFourThirds', 'mediumFormat'] }).notNull(),
-  orientation: text({ enum: ['landscape', 'portrait'] }).notNull(),
+  body: text({ enum: BODIES }),
+  sensor: text({ enum: SENSORS }).notNull(),
+  orientation: text({ enum: ORIENTATIONS }).notNull(),
   note: text(),
   createdAt: integer().notNull(),
 });
 
 export type Plan = typeof plans.$inferSelect;
+export type PlanDraft = Omit<Plan, 'id' | 'createdAt'>;

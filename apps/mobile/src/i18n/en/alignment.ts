@@ -1,1 +1,5 @@
-export const alignment = {} as const;
+export const alignment = {
+  plan: {
+    deleted: '“{{name}}” deleted',
+  },
+} as const;

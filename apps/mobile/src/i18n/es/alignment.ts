@@ -1,4 +1,8 @@
 import type { Catalogue } from '../catalogue';
 import type { alignment as english } from '../en/alignment';
 
-export const alignment: Catalogue<typeof english> = {};
+export const alignment: Catalogue<typeof english> = {
+  plan: {
+    deleted: '«{{name}}» eliminado',
+  },
+};
