@@ -1,0 +1,58 @@
+import { courseBetween, destination } from '../geo/geodesy';
+import type { LatLon } from '../geo/place';
+import { FALL_PER_M2, slopeToDeg, type AirPoint } from './curvature';
+import { eyeRay, raysFrom } from './ray';
+import { NEAREST_GROUND_M } from './skyline';
+import { heightAt, type Terrain } from './terrain';
+
+/** The last stretch is the target's own hill, whose rounded-off top must not hide it. */
+const OWN_GROUND_SHARE = 0.02;
+const MIN_OWN_GROUND_M = 60;
+
+export interface GroundPoint {
+  distanceM: number;
+  /** Null where the ground is unknown. */
+  heightM: number | null;
+}
+
+export interface LineOfSight {
+  isClear: boolean;
+  /** The ground in between that appears highest. Null if the two are too close to have any. */
+  obstacle: { distanceM: number; elevationDeg: number } | null;
+  /** At the target, whatever is lower than this above sea level is hidden. */
+  hiddenBelowM: number;
+}
+
+/** The ground at `count` evenly spaced points, both ends included. */
+export function groundProfile(
+  terrain: Terrain,
+  from: LatLon,
+  to: LatLon,
+  count: number,
+): GroundPoint[] {
+  const course = courseBetween(from, to);
+  return Array.from({ length: count }, (_, index) => {
+    const distanceM = (course.distanceM * index) / (count - 1);
+    return {
+      distanceM,
+      heightM: heightAt(terrain, destination(from, course.azimuthDeg, distanceM)),
+    };
+  });
+}
+
+/** Null if the terrain does not reach from one end to the other. */
+export function lineOfSight(terrain: Terrain, eye: AirPoint, target: AirPoint): LineOfSight | null {
+  if (heightAt(terrain, eye) === null || heightAt(terrain, target) === null) return null;
+  const { azimuthDeg, distanceM } = courseBetween(eye, target);
+  const ray = eyeRay(eye.heightM);
+  const ownGroundM = Math.max(MIN_OWN_GROUND_M, distanceM * OWN_GROUND_SHARE);
+  raysFrom(terrain, eye)(ray, azimuthDeg, NEAREST_GROUND_M, distanceM - ownGroundM);
+  if (ray.touchM === 0) return { isClear: true, obstacle: null, hiddenBelowM: -Infinity };
+
+  const hiddenBelowM = eye.heightM + distanceM * (ray.slope + distanceM * FALL_PER_M2);
+  return {
+    isClear: target.heightM >= hiddenBelowM,
+    obstacle: { distanceM: ray.touchM, elevationDeg: slopeToDeg(ray.slope) },
+    hiddenBelowM,
+  };
+}

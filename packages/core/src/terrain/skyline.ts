@@ -1,0 +1,105 @@
+import { DEFAULT_EYE_HEIGHT_M, type LatLon } from '../geo/place';
+import type { Steps } from '../work/steps';
+import { HORIZON_REACH_M, type Sector } from './blocks';
+import { seaHorizonDeg, slopeToDeg, type AirPoint } from './curvature';
+import { eyeRay, raysFrom } from './ray';
+import { heightAt, type Terrain } from './terrain';
+
+/** About one cell: the heights say nothing of the ground nearer than this. */
+export const NEAREST_GROUND_M = 30;
+export const HORIZON_RAY_COUNT = 1440;
+const RIDGE_BAND_ENDS_M = [2500, 7000, 17_000, HORIZON_REACH_M];
+const RAYS_PER_STEP = 12;
+
+/** Apparent elevations in degrees, one for each ray. */
+export interface Skyline {
+  horizonDeg: Float32Array;
+  /** How far away the ground on the skyline is. */
+  distanceM: Float32Array;
+  /** Each distance band's own skyline, nearest first, whether or not nearer ground hides it. */
+  bandsDeg: Float32Array[];
+}
+
+export interface SkylineOptions {
+  rayCount?: number;
+  /** Where each distance band ends, in rising order. The last is the reach. */
+  bandEdgesM?: number[];
+  refraction?: number;
+}
+
+export type Standpoint = LatLon & { elevationM?: number | null };
+
+/**
+ * The eye of someone standing at a place; null if the ground there is unknown. A stated height
+ * under the terrain's is raised to it, as the eye would otherwise look out from underground.
+ */
+export function eyeAt(
+  terrain: Terrain,
+  { lat, lon, elevationM }: Standpoint,
+  aboveGroundM = DEFAULT_EYE_HEIGHT_M,
+): AirPoint | null {
+  const groundM = heightAt(terrain, { lat, lon });
+  if (groundM === null) return null;
+  return { lat, lon, heightM: Math.max(groundM, elevationM ?? groundM) + aboveGroundM };
+}
+
+function* traceRays(
+  terrain: Terrain,
+  eye: AirPoint,
+  azimuthsDeg: number[],
+  { bandEdgesM = RIDGE_BAND_ENDS_M, refraction }: SkylineOptions,
+): Steps<Skyline> {
+  const count = azimuthsDeg.length;
+  const seaDeg = seaHorizonDeg(eye.heightM);
+  const horizonDeg = new Float32Array(count).fill(seaDeg);
+  const distanceM = new Float32Array(count).fill(Math.max(...bandEdgesM));
+  const bandsDeg = bandEdgesM.map(() => new Float32Array(count).fill(seaDeg));
+  const clearGround = raysFrom(terrain, eye);
+
+  function trace(index: number, band: number) {
+    const ray = eyeRay(eye.heightM, refraction);
+    clearGround(
+      ray,
+      azimuthsDeg[index],
+      bandEdgesM[band - 1] ?? NEAREST_GROUND_M,
+      bandEdgesM[band],
+    );
+    if (ray.touchM === 0) return;
+    const elevationDeg = slopeToDeg(ray.slope);
+    bandsDeg[band][index] = elevationDeg;
+    if (elevationDeg <= horizonDeg[index]) return;
+    horizonDeg[index] = elevationDeg;
+    distanceM[index] = ray.touchM;
+  }
+
+  for (let index = 0; index < count; index++) {
+    for (let band = 0; band < bandEdgesM.length; band++) trace(index, band);
+    if (index % RAYS_PER_STEP === 0) yield index / count;
+  }
+  return { horizonDeg, distanceM, bandsDeg };
+}
+
+/** The whole circle, at evenly spaced azimuths from true north; read it with `profileAt`. */
+export function traceHorizon(
+  terrain: Terrain,
+  eye: AirPoint,
+  options: SkylineOptions = {},
+): Steps<Skyline> {
+  const { rayCount = HORIZON_RAY_COUNT } = options;
+  const azimuthsDeg = Array.from({ length: rayCount }, (_, index) => (360 * index) / rayCount);
+  return traceRays(terrain, eye, azimuthsDeg, options);
+}
+
+/** A camera's frame: the first ray runs along the sector's left edge, the last along its right. */
+export function traceSector(
+  terrain: Terrain,
+  eye: AirPoint,
+  options: Sector & SkylineOptions & { rayCount: number },
+): Steps<Skyline> {
+  const { azimuthDeg, widthDeg, rayCount } = options;
+  const azimuthsDeg = Array.from(
+    { length: rayCount },
+    (_, index) => azimuthDeg + widthDeg * (index / (rayCount - 1) - 0.5),
+  );
+  return traceRays(terrain, eye, azimuthsDeg, options);
+}
