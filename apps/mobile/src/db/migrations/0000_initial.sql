@@ -61,3 +61,21 @@ CREATE TABLE `Spot` (
 	`travelMinutes` integer,
 	`createdAt` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `Surroundings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`missingTiles` integer NOT NULL,
+	`computedAt` integer NOT NULL,
+	`summary` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `Tile` (
+	`kind` text NOT NULL,
+	`key` text NOT NULL,
+	`fetchedAt` integer NOT NULL,
+	`usedAt` integer NOT NULL,
+	`size` integer NOT NULL,
+	`body` blob NOT NULL,
+	PRIMARY KEY(`kind`, `key`)
+);
