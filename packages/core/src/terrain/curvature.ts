@@ -1,15 +1,6 @@
+import { REFRACTION_COEFFICIENT } from '../alignment/sight';
 import { EARTH_RADIUS_M } from '../geo/geodesy';
-import type { LatLon } from '../geo/place';
 import { DEG_PER_RAD } from '../math/angles';
-
-/** Standard air bends a level sight line by this share of the Earth's own curve. */
-export const REFRACTION_COEFFICIENT = 0.13;
-
-/** A point in the air, such as an eye or the top of a tower. */
-export interface AirPoint extends LatLon {
-  /** Above sea level. */
-  heightM: number;
-}
 
 /** Times the square of a distance, how far the Earth falls away under a level sight line. */
 export function fallPerM2With(refraction = REFRACTION_COEFFICIENT): number {

@@ -1,10 +1,10 @@
+import type { PointInAir } from '../alignment/sight';
 import type { Peak } from '../api/features';
 import { courseBetween, roughDistanceM } from '../geo/geodesy';
 import type { LatLon } from '../geo/place';
 import { DEG_PER_RAD, wrapAzimuthDeg } from '../math/angles';
 import { roundTo } from '../math/scalar';
 import { runToEnd, type Steps } from '../work/steps';
-import type { AirPoint } from './curvature';
 import { frameAround, positionOf } from './grid';
 import {
   dropsAround,
@@ -36,17 +36,17 @@ const NAME_WITHIN = { distanceM: 700, latitudeDeg: 0.01, heightM: 400 };
 export interface Landscape {
   terrain: Terrain;
   overview: TerrainLayer;
-  eye: AirPoint;
+  eye: PointInAir;
   peaks: Peak[];
 }
 
-function peakNear(peaks: Peak[], top: AirPoint): Peak | undefined {
+function peakNear(peaks: Peak[], top: PointInAir): Peak | undefined {
   const gapM = (peak: LatLon) => roughDistanceM(peak, top);
   return peaks
     .filter((peak) => Math.abs(peak.lat - top.lat) < NAME_WITHIN.latitudeDeg)
     .filter((peak) => gapM(peak) < NAME_WITHIN.distanceM)
     .filter(
-      (peak) => Math.abs((peak.elevationM ?? top.heightM) - top.heightM) < NAME_WITHIN.heightM,
+      (peak) => Math.abs((peak.elevationM ?? top.altitudeM) - top.altitudeM) < NAME_WITHIN.heightM,
     )
     .sort((a, b) => gapM(a) - gapM(b))[0];
 }
@@ -64,14 +64,14 @@ function pinpoint({ terrain, overview, eye, peaks }: Landscape, top: Top) {
     row: Math.floor(highest / columns),
   });
   const groundM = heightsM[highest] || top.heightM;
-  const peak = peakNear(peaks, { ...position, heightM: groundM });
+  const peak = peakNear(peaks, { ...position, altitudeM: groundM });
   const { lat, lon } = peak ?? position;
   const { azimuthDeg, distanceM } = courseBetween(eye, { lat, lon });
   return {
     name: peak?.name ?? null,
     lat: roundTo(lat, 4),
     lon: roundTo(lon, 4),
-    heightM: Math.round(Math.max(groundM, peak?.elevationM ?? groundM)),
+    altitudeM: Math.round(Math.max(groundM, peak?.elevationM ?? groundM)),
     azimuthDeg: wrapAzimuthDeg(roundTo(azimuthDeg, 1)),
     distanceKm: roundTo(distanceM / 1000, 1),
   };
@@ -101,12 +101,12 @@ function* bestInEachSector<Landform>(
 
 function describeSummit(landscape: Landscape, top: Top): Summit | null {
   const { terrain, overview, eye } = landscape;
-  const isInSight = (point: AirPoint) => lineOfSight(terrain, eye, point)?.isClear;
-  const atMost = { ...positionOf(overview, top), heightM: top.heightM + SMOOTHING_LOSS_M };
-  if (atMost.heightM < SUMMIT.minHeightM || !isInSight(atMost)) return null;
+  const isInSight = (point: PointInAir) => lineOfSight(terrain, eye, point)?.isClear;
+  const atMost = { ...positionOf(overview, top), altitudeM: top.heightM + SMOOTHING_LOSS_M };
+  if (atMost.altitudeM < SUMMIT.minHeightM || !isInSight(atMost)) return null;
 
   const summit = pinpoint(landscape, top);
-  const { heightM: elevationM, ...location } = summit;
+  const { altitudeM: elevationM, ...location } = summit;
   if (elevationM < SUMMIT.minHeightM || summit.distanceKm < MIN_SUMMIT_DISTANCE_KM) return null;
   if (!isInSight(summit)) return null;
   const reliefM = Math.round(elevationM - valleyFloorAt(overview, top));
@@ -120,7 +120,7 @@ function describeRidge(landscape: Landscape, top: Top): Ridge | null {
   const { overview } = landscape;
   const coarseDropsM = dropsAround(overview, top, RIDGE.dropCount);
   if (Math.max(...coarseDropsM) + SMOOTHING_LOSS_M < RIDGE.minReliefM) return null;
-  const { heightM: crestM, ...location } = pinpoint(landscape, top);
+  const { altitudeM: crestM, ...location } = pinpoint(landscape, top);
   const dropsM = coarseDropsM.map((dropM) => Math.round(dropM + crestM - top.heightM));
   if (Math.max(...dropsM) < RIDGE.minReliefM) return null;
   return { ...location, crestM, normalDeg: slopeAxisDeg(overview, top), dropsM };

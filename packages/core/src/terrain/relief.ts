@@ -86,7 +86,7 @@ export function* surveyRelief(
     ridgeBandsDeg: skyline.bandsDeg.slice(0, -1).map((bandDeg) => compactProfile(bandDeg, 2)),
     valleyFloorM: Math.round(valleyFloorAt(overview, gridPointOf(overview, place))),
     aboveNearbyMeanM: Math.round(groundM - nearbyMeanM),
-    ...lowGround(nearby, overview, groundM, eye.heightM),
+    ...lowGround(nearby, overview, groundM, eye.altitudeM),
     summits,
     ridges,
   };

@@ -1,6 +1,7 @@
+import type { PointInAir } from '../alignment/sight';
 import { courseBetween, destination } from '../geo/geodesy';
 import type { LatLon } from '../geo/place';
-import { FALL_PER_M2, slopeToDeg, type AirPoint } from './curvature';
+import { FALL_PER_M2, slopeToDeg } from './curvature';
 import { eyeRay, raysFrom } from './ray';
 import { NEAREST_GROUND_M } from './skyline';
 import { heightAt, type Terrain } from './terrain';
@@ -41,17 +42,21 @@ export function groundProfile(
 }
 
 /** Null if the terrain does not reach from one end to the other. */
-export function lineOfSight(terrain: Terrain, eye: AirPoint, target: AirPoint): LineOfSight | null {
+export function lineOfSight(
+  terrain: Terrain,
+  eye: PointInAir,
+  target: PointInAir,
+): LineOfSight | null {
   if (heightAt(terrain, eye) === null || heightAt(terrain, target) === null) return null;
   const { azimuthDeg, distanceM } = courseBetween(eye, target);
-  const ray = eyeRay(eye.heightM);
+  const ray = eyeRay(eye.altitudeM);
   const ownGroundM = Math.max(MIN_OWN_GROUND_M, distanceM * OWN_GROUND_SHARE);
   raysFrom(terrain, eye)(ray, azimuthDeg, NEAREST_GROUND_M, distanceM - ownGroundM);
   if (ray.touchM === 0) return { isClear: true, obstacle: null, hiddenBelowM: -Infinity };
 
-  const hiddenBelowM = eye.heightM + distanceM * (ray.slope + distanceM * FALL_PER_M2);
+  const hiddenBelowM = eye.altitudeM + distanceM * (ray.slope + distanceM * FALL_PER_M2);
   return {
-    isClear: target.heightM >= hiddenBelowM,
+    isClear: target.altitudeM >= hiddenBelowM,
     obstacle: { distanceM: ray.touchM, elevationDeg: slopeToDeg(ray.slope) },
     hiddenBelowM,
   };

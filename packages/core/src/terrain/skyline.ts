@@ -1,7 +1,8 @@
+import type { PointInAir } from '../alignment/sight';
 import { DEFAULT_EYE_HEIGHT_M, type LatLon } from '../geo/place';
 import type { Steps } from '../work/steps';
 import { HORIZON_REACH_M, type Sector } from './blocks';
-import { seaHorizonDeg, slopeToDeg, type AirPoint } from './curvature';
+import { seaHorizonDeg, slopeToDeg } from './curvature';
 import { eyeRay, raysFrom } from './ray';
 import { heightAt, type Terrain } from './terrain';
 
@@ -37,27 +38,27 @@ export function eyeAt(
   terrain: Terrain,
   { lat, lon, elevationM }: Standpoint,
   aboveGroundM = DEFAULT_EYE_HEIGHT_M,
-): AirPoint | null {
+): PointInAir | null {
   const groundM = heightAt(terrain, { lat, lon });
   if (groundM === null) return null;
-  return { lat, lon, heightM: Math.max(groundM, elevationM ?? groundM) + aboveGroundM };
+  return { lat, lon, altitudeM: Math.max(groundM, elevationM ?? groundM) + aboveGroundM };
 }
 
 function* traceRays(
   terrain: Terrain,
-  eye: AirPoint,
+  eye: PointInAir,
   azimuthsDeg: number[],
   { bandEdgesM = RIDGE_BAND_ENDS_M, refraction }: SkylineOptions,
 ): Steps<Skyline> {
   const count = azimuthsDeg.length;
-  const seaDeg = seaHorizonDeg(eye.heightM);
+  const seaDeg = seaHorizonDeg(eye.altitudeM);
   const horizonDeg = new Float32Array(count).fill(seaDeg);
   const distanceM = new Float32Array(count).fill(Math.max(...bandEdgesM));
   const bandsDeg = bandEdgesM.map(() => new Float32Array(count).fill(seaDeg));
   const clearGround = raysFrom(terrain, eye);
 
   function trace(index: number, band: number) {
-    const ray = eyeRay(eye.heightM, refraction);
+    const ray = eyeRay(eye.altitudeM, refraction);
     clearGround(
       ray,
       azimuthsDeg[index],
@@ -82,7 +83,7 @@ function* traceRays(
 /** The whole circle, at evenly spaced azimuths from true north; read it with `profileAt`. */
 export function traceHorizon(
   terrain: Terrain,
-  eye: AirPoint,
+  eye: PointInAir,
   options: SkylineOptions = {},
 ): Steps<Skyline> {
   const { rayCount = HORIZON_RAY_COUNT } = options;
@@ -93,7 +94,7 @@ export function traceHorizon(
 /** A camera's frame: the first ray runs along the sector's left edge, the last along its right. */
 export function traceSector(
   terrain: Terrain,
-  eye: AirPoint,
+  eye: PointInAir,
   options: Sector & SkylineOptions & { rayCount: number },
 ): Steps<Skyline> {
   const { azimuthDeg, widthDeg, rayCount } = options;

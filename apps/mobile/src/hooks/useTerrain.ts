@@ -1,0 +1,76 @@
+import type { LatLon } from '@fellglow/core/geo/place';
+import {
+  ringBlocks,
+  sectorBlocks,
+  type Sector,
+  type TileBlock,
+} from '@fellglow/core/terrain/blocks';
+import { terrainOfLayers, type Terrain } from '@fellglow/core/terrain/terrain';
+import { SECOND_MS } from '@fellglow/core/time/durations';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useRuntime } from '@/runtime/context';
+import { loadTerrain } from '@/terrain/loadTerrain';
+import { UNTIL_COMPLETE } from '@/terrain/untilComplete';
+
+/** A terrain takes 6 MB of memory: long enough to pass it from one screen to the next. */
+const KEEP_UNUSED_MS = 10 * SECOND_MS;
+
+export interface LiveTerrain {
+  /** Null while it loads, and when none is to be had. */
+  terrain: Terrain | null;
+  isLoading: boolean;
+  /** Of the loading, from 0 to 1. */
+  progress: number;
+  /** Some tiles are missing, and coarser ones stand in where there are any. */
+  isPartial: boolean;
+  retry(): void;
+}
+
+function useBlocks(blocks: TileBlock[]): LiveTerrain {
+  const runtime = useRuntime();
+  const progressKey = ['terrainProgress', blocks];
+  const progress = useQuery<number>({ queryKey: progressKey, queryFn: skipToken, gcTime: 0 });
+  const { data, isPending, refetch } = useQuery({
+    queryKey: ['terrain', blocks],
+    queryFn: () =>
+      loadTerrain(runtime, blocks, (share) => runtime.queryClient.setQueryData(progressKey, share)),
+    ...UNTIL_COMPLETE,
+    gcTime: KEEP_UNUSED_MS,
+    structuralSharing: false,
+  });
+  return {
+    terrain: data?.terrain ?? null,
+    isLoading: isPending,
+    progress: isPending ? (progress.data ?? 0) : 1,
+    isPartial: (data?.missingTiles ?? 0) > 0,
+    retry: () => void refetch({ cancelRefetch: false }),
+  };
+}
+
+/** The ground to 100 km around a place. */
+export function useTerrain(place: LatLon): LiveTerrain {
+  return useBlocks(ringBlocks(place));
+}
+
+/** The same, sharpened by further blocks once they are in. With no signal the rings serve alone. */
+export function useDetailedTerrain(
+  place: LatLon,
+  blocks: TileBlock[],
+): LiveTerrain & { isSharpening: boolean } {
+  const rings = useTerrain(place);
+  const detail = useBlocks(blocks);
+  const terrain = useMemo(
+    () =>
+      rings.terrain && detail.terrain
+        ? terrainOfLayers([...rings.terrain.layers, ...detail.terrain.layers])
+        : rings.terrain,
+    [rings.terrain, detail.terrain],
+  );
+  return { ...rings, terrain, isSharpening: detail.isLoading };
+}
+
+/** Sharpened along a sector, for a telephoto frame. */
+export function useSectorTerrain(place: LatLon, sector: Sector, reachM?: number) {
+  return useDetailedTerrain(place, sectorBlocks(place, sector, reachM));
+}

@@ -1,0 +1,79 @@
+import { hasTiles, ringBlocks } from '@fellglow/core/terrain/blocks';
+import { featureTilesAround } from '@fellglow/core/terrain/featureTiles';
+import { surveyRelief } from '@fellglow/core/terrain/relief';
+import type { Standpoint } from '@fellglow/core/terrain/skyline';
+import { UNKNOWN_SURROUNDINGS, type Surroundings } from '@fellglow/core/terrain/surroundings';
+import { assembleTerrain } from '@fellglow/core/terrain/terrain';
+import { surveyWaterside } from '@fellglow/core/terrain/waterside';
+import { queryOptions } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { readSurvey, surveyKey, writeSurvey, type Survey } from '@/db/surroundings';
+import type { Runtime } from '@/runtime/runtime';
+import { runInSlices } from '@/utils/runInSlices';
+import { loadBlockTiles, loadFeatures } from './loadTerrain';
+import { UNTIL_COMPLETE } from './untilComplete';
+
+export const SURROUNDINGS_KEY = ['surroundings'];
+
+/** Each survey holds about 10 MB of heights while it runs. */
+const inTurn = pLimit(2);
+
+async function survey(
+  runtime: Runtime,
+  place: Standpoint,
+  earlier: Survey | null,
+): Promise<Survey> {
+  const blocks = ringBlocks(place);
+  const [heights, land, named] = await Promise.all([
+    loadBlockTiles(runtime, blocks),
+    loadFeatures(runtime, featureTilesAround(place, 'land')),
+    loadFeatures(runtime, featureTilesAround(place, 'peaks')),
+  ]);
+  const missingTiles = heights.missingTiles + land.missingTiles + named.missingTiles;
+  if (earlier && earlier.missingTiles === missingTiles) return earlier;
+
+  // A part with a hole in it stays unknown, or it would deny the lake or peak that lies there.
+  let { relief, waterside } = earlier?.summary ?? UNKNOWN_SURROUNDINGS;
+  if (land.missingTiles === 0) waterside = surveyWaterside(place, land.tiles);
+  if (heights.missingTiles === 0) {
+    const terrain = await runInSlices(assembleTerrain(blocks, heights.tiles));
+    const peaks = named.tiles.flatMap((tile) => tile.peaks);
+    relief = await runInSlices(surveyRelief(terrain, place, peaks));
+  }
+
+  const result = { summary: { relief, waterside }, missingTiles };
+  // With a full disk the summary is still good for now.
+  await writeSurvey(runtime.db, place, result, runtime.services.clock.nowMs()).catch(
+    () => undefined,
+  );
+  return result;
+}
+
+export function surroundingsQuery(runtime: Runtime, place: Standpoint) {
+  return queryOptions({
+    queryKey: [...SURROUNDINGS_KEY, surveyKey(place)],
+    async queryFn({ client, queryKey }): Promise<Survey> {
+      if (!hasTiles(place)) return { summary: UNKNOWN_SURROUNDINGS, missingTiles: 0 };
+      const stored = await readSurvey(runtime.db, place);
+      if (stored?.missingTiles === 0) return stored;
+      // Screens can work with the ground alone while the rest is tried again.
+      if (stored?.summary.relief)
+        client.setQueryData(queryKey, (shown?: Survey) => shown ?? stored);
+      return inTurn(() => survey(runtime, place, stored));
+    },
+    ...UNTIL_COMPLETE,
+  });
+}
+
+/** The stored summary, worked out first if it is missing or partial. Missing data never rejects. */
+export async function loadSurroundings(runtime: Runtime, place: Standpoint): Promise<Surroundings> {
+  return (await runtime.queryClient.fetchQuery(surroundingsQuery(runtime, place))).summary;
+}
+
+/** For background work, which has no time to download or trace anything. */
+export async function readStoredSurroundings(
+  { db }: Runtime,
+  place: Standpoint,
+): Promise<Surroundings> {
+  return (await readSurvey(db, place))?.summary ?? UNKNOWN_SURROUNDINGS;
+}
