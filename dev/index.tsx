@@ -1,12 +1,13 @@
 import { startApp } from '@/runtime/startApp';
 import { backend } from './standIns/backend';
 import { clock } from './standIns/clock';
+import { entitlements } from './standIns/entitlements';
 import { position } from './standIns/position';
 import { applySeed } from './standIns/seed';
 import { useSwitches } from './standIns/switches';
 
 startApp(
-  { backend, clock, position },
+  { backend, clock, entitlements, position },
   {
     async prepare(runtime) {
       await applySeed(runtime);

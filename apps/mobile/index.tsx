@@ -1,10 +1,14 @@
 import { startApp } from '@/runtime/startApp';
+import { createDeviceEntitlements } from './adapters/deviceEntitlements';
 import { devicePosition } from './adapters/devicePosition';
 import { createHttpBackend } from './adapters/httpBackend';
 import { serverAddress } from './adapters/serverAddress';
 
+const clock = { nowMs: () => Date.now() };
+
 startApp({
   backend: createHttpBackend(serverAddress),
-  clock: { nowMs: () => Date.now() },
+  clock,
+  entitlements: createDeviceEntitlements(clock),
   position: devicePosition,
 });

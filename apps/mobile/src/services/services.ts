@@ -1,4 +1,5 @@
 import type { Backend } from './backend';
+import type { Entitlements } from './entitlements';
 import type { PositionSource } from './position';
 
 export interface Clock {
@@ -9,5 +10,6 @@ export interface Clock {
 export interface Services {
   backend: Backend;
   clock: Clock;
+  entitlements: Entitlements;
   position: PositionSource;
 }

@@ -1,5 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider as NavigationTheme } from 'expo-router';
 import { useMemo } from 'react';
+import { AccessGate } from '@/components/paywall/AccessGate';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useSetting } from '@/hooks/useSettings';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -20,7 +21,11 @@ function Screens() {
     <NavigationTheme value={navigationTheme}>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        screenLayout={({ route, children }) => (
+          <ScreenBoundary>
+            <AccessGate routeName={route.name}>{children}</AccessGate>
+          </ScreenBoundary>
+        )}
       />
     </NavigationTheme>
   );

@@ -1,6 +1,6 @@
 import type { Language, UnitSystem } from '@fellglow/core/api/ai';
 import type { LatLon, Place } from '@fellglow/core/geo/place';
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { ThemeChoice } from '@/theme/ThemeProvider';
 
 export const AI_PROVIDER_IDS = ['builtin', 'own-1', 'own-2', 'own-3'] as const;
@@ -21,6 +21,8 @@ export const settings = sqliteTable('Settings', {
   selectedPlace: text({ mode: 'json' }).$type<Place>(),
   /** The last position seen in the foreground. */
   lastPosition: text({ mode: 'json' }).$type<LatLon & { seenAtMs: number }>(),
+  /** The phone camera's 35 mm equivalent focal length, as corrected by a pinch in AR. */
+  cameraFocalMm: real(),
 });
 
 export type Settings = Omit<typeof settings.$inferSelect, 'id'>;

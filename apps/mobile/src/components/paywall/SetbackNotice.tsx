@@ -1,0 +1,25 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import type { Setback } from './useAppStore';
+
+const LOOKS = {
+  cancelled: { glyph: Info, accent: 'blue' },
+  nothingToRestore: { glyph: SearchX, accent: 'amber' },
+  unreachable: { glyph: CloudOff, accent: 'amber' },
+  failed: { glyph: TriangleAlert, accent: 'red' },
+} as const;
+
+export function SetbackNotice({ setback }: { setback: Setback }) {
+  const { t } = useTranslation('paywall');
+  return (
+    <Notice
+      title={t(`setback.${setback}.title`)}
+      text={t(`setback.${setback}.text`)}
+      {...LOOKS[setback]}
+    />
+  );
+}
