@@ -1,3 +1,10 @@
+CREATE TABLE `Entitlement` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`trialStart` integer NOT NULL,
+	`expiresAt` integer
+);
+--> statement-breakpoint
 CREATE TABLE `ForecastCache` (
 	`key` text PRIMARY KEY NOT NULL,
 	`fetchedAt` integer NOT NULL,
@@ -40,7 +47,8 @@ CREATE TABLE `Settings` (
 	`theme` text DEFAULT 'system' NOT NULL,
 	`onboardedAt` integer,
 	`selectedPlace` text,
-	`lastPosition` text
+	`lastPosition` text,
+	`cameraFocalMm` real
 );
 --> statement-breakpoint
 CREATE TABLE `Spot` (
