@@ -7,34 +7,37 @@ const WATER = { hpa: 6.1094, slope: 17.625, offsetC: 243.04 };
 const ICE = { hpa: 6.1121, slope: 22.587, offsetC: 273.86 };
 
 /** Saturation vapour pressure over water. At the dew point, it is the air's vapour pressure. */
-export function saturationHpa(temperatureC: number): number {
+export function getSaturationHpa(temperatureC: number): number {
   return WATER.hpa * Math.exp((WATER.slope * temperatureC) / (WATER.offsetC + temperatureC));
 }
 
-function saturatesAtC(vapourHpa: number, { hpa, slope, offsetC }: typeof WATER): number {
+function getSaturationPointC(vapourHpa: number, { hpa, slope, offsetC }: typeof WATER): number {
   const logRatio = Math.log(vapourHpa / hpa);
   return (offsetC * logRatio) / (slope - logRatio);
 }
 
-export function relativeHumidityPct(temperatureC: number, dewPointC: number): number {
-  return Math.min(100, (100 * saturationHpa(dewPointC)) / saturationHpa(temperatureC));
+export function getRelativeHumidityPct(temperatureC: number, dewPointC: number): number {
+  return Math.min(100, (100 * getSaturationHpa(dewPointC)) / getSaturationHpa(temperatureC));
 }
 
 /** Perfectly dry air has no dew point, so humidity counts as at least 0.1 %. */
-export function dewPointFromHumidityC(temperatureC: number, humidityPct: number): number {
-  return saturatesAtC((saturationHpa(temperatureC) * Math.max(humidityPct, 0.1)) / 100, WATER);
+export function getDewPointC(temperatureC: number, humidityPct: number): number {
+  return getSaturationPointC(
+    (getSaturationHpa(temperatureC) * Math.max(humidityPct, 0.1)) / 100,
+    WATER,
+  );
 }
 
-export function frostPointC(dewPointC: number): number {
-  return saturatesAtC(saturationHpa(dewPointC), ICE);
+export function getFrostPointC(dewPointC: number): number {
+  return getSaturationPointC(getSaturationHpa(dewPointC), ICE);
 }
 
 /** Solves the psychrometer equation by Newton's method, which three steps settle to 0.01 K. */
-export function wetBulbC(temperatureC: number, dewPointC: number, pressureHpa: number): number {
-  const vapourHpa = saturationHpa(dewPointC);
+export function getWetBulbC(temperatureC: number, dewPointC: number, pressureHpa: number): number {
+  const vapourHpa = getSaturationHpa(dewPointC);
   let wetC = temperatureC - (temperatureC - dewPointC) / 3;
   for (let step = 0; step < 3; step++) {
-    const saturatedHpa = saturationHpa(wetC);
+    const saturatedHpa = getSaturationHpa(wetC);
     const hpaPerK = 6.6e-4 * (1 + 0.00115 * wetC) * pressureHpa;
     const slope = (saturatedHpa * WATER.slope * WATER.offsetC) / (WATER.offsetC + wetC) ** 2;
     wetC -= (saturatedHpa - hpaPerK * (temperatureC - wetC) - vapourHpa) / (slope + hpaPerK);
@@ -43,15 +46,19 @@ export function wetBulbC(temperatureC: number, dewPointC: number, pressureHpa: n
 }
 
 /** Pressure in the standard atmosphere. */
-export function standardPressureHpa(heightM: number): number {
+export function getStandardPressureHpa(heightM: number): number {
   return 1013.25 * (1 - 2.25577e-5 * heightM) ** 5.25588;
 }
 
-export function potentialTemperatureK(temperatureC: number, pressureHpa: number): number {
+export function getPotentialTemperatureK(temperatureC: number, pressureHpa: number): number {
   return (temperatureC + ZERO_CELSIUS_K) * (1000 / pressureHpa) ** 0.2857;
 }
 
 /** The squared Brunt–Väisälä frequency of a layer, in s⁻². Negative where the air overturns. */
-export function buoyancySquared(lowerThetaK: number, upperThetaK: number, depthM: number): number {
+export function getBuoyancySquared(
+  lowerThetaK: number,
+  upperThetaK: number,
+  depthM: number,
+): number {
   return (2 * GRAVITY_MPS2 * (upperThetaK - lowerThetaK)) / ((lowerThetaK + upperThetaK) * depthM);
 }
