@@ -7,7 +7,7 @@ export function listSpots(db: Queryable): Promise<Spot[]> {
   return db.select().from(spots).orderBy(desc(spots.createdAt)).all();
 }
 
-export function placeOfSpot(spot: Spot): Place {
+export function getSpotPlace(spot: Spot): Place {
   const { id, name, lat, lon, elevationM, zone, subjectLat, subjectLon } = spot;
   const hasSubject = subjectLat !== null && subjectLon !== null;
   return {

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { spots } from '@/db/schema/spots';
-import { placeOfSpot } from '@/db/spots';
+import { getSpotPlace } from '@/db/spots';
 import { useRuntime } from '@/runtime/context';
 import { paramsOfPlace, placeFromParams, type PlaceParams } from '@/utils/placeParams';
 import { useSetting, useUpdateSettings } from './useSettings';
@@ -24,7 +24,7 @@ function useUpToDate(place: Place | null): MaybePlace {
   return useMemo(() => {
     if (!place?.spotId) return place;
     if (isPending) return undefined;
-    return found?.[0] ? placeOfSpot(found[0]) : { ...place, spotId: undefined };
+    return found?.[0] ? getSpotPlace(found[0]) : { ...place, spotId: undefined };
   }, [place, found, isPending]);
 }
 

@@ -5,10 +5,10 @@ import type { Runtime } from '@/runtime/runtime';
 
 export const SPOTS_KEY = ['spots'];
 
-export function spotsQuery({ db }: Runtime) {
+export function getSpotsQuery({ db }: Runtime) {
   return queryOptions({ queryKey: SPOTS_KEY, queryFn: () => listSpots(db) });
 }
 
 export function useSpots() {
-  return useQuery(spotsQuery(useRuntime()));
+  return useQuery(getSpotsQuery(useRuntime()));
 }

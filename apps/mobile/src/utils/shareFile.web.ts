@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@fellglow/core/time/durations';
-import { safeFileName, type SharedFile } from './sharedFile';
+import { sanitizeFileName, type SharedFile } from './sharedFile';
 
 function download(file: File): void {
   const link = document.createElement('a');
@@ -12,7 +12,7 @@ function download(file: File): void {
 /** Opens the browser's share sheet, or downloads the file where the browser will not share it. */
 export async function shareFile(shared: SharedFile): Promise<void> {
   const content = 'text' in shared ? shared.text : await (await fetch(shared.uri)).blob();
-  const file = new File([content], safeFileName(shared.name), { type: shared.mimeType });
+  const file = new File([content], sanitizeFileName(shared.name), { type: shared.mimeType });
   if (!navigator.canShare?.({ files: [file] })) return download(file);
   await navigator.share({ files: [file] }).catch((error: DOMException) => {
     if (error.name !== 'AbortError') download(file);

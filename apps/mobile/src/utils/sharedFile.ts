@@ -8,6 +8,6 @@ interface NamedFile {
 export type SharedFile = NamedFile & ({ text: string } | { uri: string });
 
 /** Names are made from the user's own, which may hold what a file system forbids. */
-export function safeFileName(name: string): string {
+export function sanitizeFileName(name: string): string {
   return name.replace(/[\s/\\:*?"<>|#%]+/g, '-');
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { readCoordinates, readDegrees } from './coordinates';
+import { parseCoordinates, parseDegrees } from './coordinates';
 
-describe('readCoordinates', () => {
+describe('parseCoordinates', () => {
   test.each([
     ['47.5576, 10.7498', 47.5576, 10.7498],
     ['47.5576,10.7498', 47.5576, 10.7498],
@@ -35,7 +35,7 @@ describe('readCoordinates', () => {
     ['https://www.openstreetmap.org/#map=15/47.5576/10.7498', 47.5576, 10.7498],
     ['https://www.bing.com/maps?cp=47.5576~10.7498&lvl=12', 47.5576, 10.7498],
   ])('reads %s', (text, lat, lon) => {
-    expect(readCoordinates(text)).toEqual({
+    expect(parseCoordinates(text)).toEqual({
       lat: expect.closeTo(lat, 4),
       lon: expect.closeTo(lon, 4),
     });
@@ -55,17 +55,17 @@ describe('readCoordinates', () => {
     '-47N 10E',
     'geo:0,0?q=Munich',
     'https://example.org/%E0%A4%A',
-  ])('refuses "%s"', (text) => expect(readCoordinates(text)).toBeNull());
+  ])('refuses "%s"', (text) => expect(parseCoordinates(text)).toBeNull());
 
   test('"O" follows the language, and is refused without one', () => {
-    expect(readCoordinates('47,5°N 10,5°O', 'de')?.lon).toBe(10.5);
-    expect(readCoordinates('47,5°N 10,5°O', 'fr')?.lon).toBe(-10.5);
-    expect(readCoordinates('47,5°N 10,5°O')).toBeNull();
+    expect(parseCoordinates('47,5°N 10,5°O', 'de')?.lon).toBe(10.5);
+    expect(parseCoordinates('47,5°N 10,5°O', 'fr')?.lon).toBe(-10.5);
+    expect(parseCoordinates('47,5°N 10,5°O')).toBeNull();
   });
 });
 
-test('readDegrees refuses the other axis and an empty text', () => {
-  expect(readDegrees(`10°30'W`, 'lon')).toBe(-10.5);
-  expect(readDegrees(`10°30'W`, 'lat')).toBeNull();
-  expect(readDegrees('', 'lat')).toBeNull();
+test('parseDegrees refuses the other axis and an empty text', () => {
+  expect(parseDegrees(`10°30'W`, 'lon')).toBe(-10.5);
+  expect(parseDegrees(`10°30'W`, 'lat')).toBeNull();
+  expect(parseDegrees('', 'lat')).toBeNull();
 });

@@ -19,6 +19,8 @@ const ANGLE = new RegExp(
   `^([nsew])? ?([+-])?${NUMBER}(?:(?: ?[°:] ?| )${NUMBER}(?:(?: ?[':] ?| )${NUMBER} ?"?| ?')?| ?°)? ?([nsew])?$`,
 );
 const PLAIN_DECIMAL = /^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?$/i;
+/** Some of a spreadsheet's number formats write -3.5 as "(3.5)" or "3.5-". */
+const ACCOUNTING_NEGATIVE = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 
 const LINK_DEGREES = String.raw`([+-]?\d+(?:\.\d+)?)`;
 /** A link's pin comes before the centre of its view. Each gives the latitude, then the longitude. */
@@ -50,6 +52,7 @@ function tidy(text: string, language?: string): string {
     .replace(/[º˚]|deg(rees)?/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
+    .normalize('NFKC')
     .replace(/[a-zü]+/g, (word) => hemisphereLetter(word, language))
     .replace(/[\s()[\]]+/g, ' ')
     .trim();
@@ -74,14 +77,15 @@ function readAngle(tidied: string): Angle | null {
   };
 }
 
-export function isOnEarth({ lat, lon }: LatLon): boolean {
+export function isValidPosition({ lat, lon }: LatLon): boolean {
   return Math.abs(lat) <= LIMIT_DEG.lat && Math.abs(lon) <= LIMIT_DEG.lon;
 }
 
 /** One latitude or longitude, in decimals or with minutes and seconds. Its range is not checked. */
-export function readDegrees(text: string, axis: Axis, language?: string): number | null {
+export function parseDegrees(text: string, axis: Axis, language?: string): number | null {
   if (PLAIN_DECIMAL.test(text)) return Number(text.replace(',', '.'));
-  const angle = text.length > MAX_SPELLING_LENGTH ? null : readAngle(tidy(text, language));
+  if (text.length > MAX_SPELLING_LENGTH) return null;
+  const angle = readAngle(tidy(text.replace(ACCOUNTING_NEGATIVE, '-$1$2'), language));
   return angle && (angle.axis ?? axis) === axis ? angle.degrees : null;
 }
 
@@ -90,7 +94,7 @@ function pairUp(first: Angle | null, second: Angle | null): LatLon | null {
   const [lat, lon] =
     first.axis === 'lon' || second.axis === 'lat' ? [second, first] : [first, second];
   const position = { lat: lat.degrees, lon: lon.degrees };
-  return isOnEarth(position) ? position : null;
+  return isValidPosition(position) ? position : null;
 }
 
 function readLabelledPair(tidied: string): LatLon | null {
@@ -160,7 +164,7 @@ function readLink(link: string): LatLon | null {
  * minutes and seconds, a `geo:` address or a map link. Null for anything else, and for a text that
  * could mean two places. The user's language settles whether "O" is east or west.
  */
-export function readCoordinates(text: string, language?: string): LatLon | null {
+export function parseCoordinates(text: string, language?: string): LatLon | null {
   const link = /\b(?:geo:|https?:\/\/|www\.).*/i.exec(text);
   return link ? readLink(link[0]) : readPair(text.trim(), language);
 }

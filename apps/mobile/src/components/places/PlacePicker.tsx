@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Row, RowGroup } from '@/components/ui/Rows';
-import { placeOfSpot } from '@/db/spots';
+import { getSpotPlace } from '@/db/spots';
 import { useLocate } from '@/hooks/useLocate';
 import { useSpots } from '@/hooks/useSpots';
 
@@ -34,7 +34,7 @@ export function PlacePicker({ title, onPick, onClose }: PlacePickerProps) {
             key={spot.id}
             glyph={MapPin}
             label={spot.name}
-            onPress={() => onPick(placeOfSpot(spot))}
+            onPress={() => onPick(getSpotPlace(spot))}
           />
         ))}
       </RowGroup>

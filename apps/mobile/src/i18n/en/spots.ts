@@ -1,1 +1,9 @@
-export const spots = {} as const;
+export const spots = {
+  type: {
+    viewpoint: 'Viewpoint',
+    waterfall: 'Waterfall',
+    castle: 'Castle',
+    bridge: 'Bridge',
+    other: 'Other',
+  },
+} as const;
