@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { createTrack } from '../sky/track';
+import { DAY_MS } from '../time/durations';
+import { localDaySpan } from '../time/zoned';
+import { findSkylineEvents } from './skylineEvents';
+
+const MUNICH = { lat: 48.14, lon: 11.58 };
+const LOFOTEN = { lat: 67.93, lon: 13.09 };
+const getDay = (date) => localDaySpan(date, 'Europe/Berlin');
+const createProfile = (getElevationDeg) =>
+  Array.from({ length: 360 }, (_, azimuthDeg) => getElevationDeg(azimuthDeg));
+
+test('the upper limb touches the skyline at the clearing and leaving times', () => {
+  const events = findSkylineEvents('sun', MUNICH, [10], getDay('2027-03-20'));
+  for (const timeMs of [events.clearsMs, events.leavesMs]) {
+    const sun = createTrack('sun', MUNICH).at(timeMs);
+    expect(sun.elevationDeg + sun.diameterDeg / 2).toBeCloseTo(10, 2);
+  }
+});
+
+test('a peak at noon splits the day into two visible spans', () => {
+  const profile = createProfile((azimuthDeg) => (Math.abs(azimuthDeg - 180) < 10 ? 40 : 0));
+  const events = findSkylineEvents('sun', MUNICH, profile, getDay('2027-12-21'));
+  expect(events.visibleSpans).toHaveLength(2);
+  expect(events.clearsMs).toBe(events.visibleSpans[0].startMs);
+  expect(events.leavesMs).toBe(events.visibleSpans[1].endMs);
+});
+
+test('a deep valley gets no winter sun', () => {
+  expect(findSkylineEvents('sun', MUNICH, [25], getDay('2027-12-21'))).toMatchObject({
+    always: 'down',
+    clearsMs: null,
+    leavesMs: null,
+    visibleDurationMs: 0,
+  });
+});
+
+test('the midnight sun is visible all day over a flat horizon', () => {
+  expect(findSkylineEvents('sun', LOFOTEN, [0], getDay('2027-06-21'))).toMatchObject({
+    always: 'up',
+    visibleDurationMs: DAY_MS,
+  });
+});
+
+test('a day without a moonrise has only a leaving time', () => {
+  expect(findSkylineEvents('moon', MUNICH, [0], getDay('2027-01-28'))).toMatchObject({
+    clearsMs: null,
+    leavesMs: expect.any(Number),
+  });
+});

@@ -1,0 +1,36 @@
+import type { Body, Observer } from '../sky/bodies';
+import { crossingsOf, spansAboveSkyline, type Crossings } from '../sky/crossings';
+import { createTrack } from '../sky/track';
+import type { TimeSpan } from '../time/zoned';
+
+/** `risesMs` and `setsMs` hold every crossing: a body can pass behind several peaks in one day. */
+export interface SkylineEvents extends Crossings {
+  /** The first rise above the skyline. Null if there is none on that day. */
+  clearsMs: number | null;
+  /** The last set behind the skyline. Null if there is none on that day. */
+  leavesMs: number | null;
+  visibleSpans: TimeSpan[];
+  visibleDurationMs: number;
+}
+
+/**
+ * When the upper limb of `body` clears and leaves a skyline during `day`. `horizonDeg` holds
+ * apparent elevations at evenly spaced azimuths from true north. `observer.elevationM` sets the
+ * air density for refraction.
+ */
+export function findSkylineEvents(
+  body: Body,
+  observer: Observer,
+  horizonDeg: ArrayLike<number>,
+  day: TimeSpan,
+): SkylineEvents {
+  const visibleSpans = spansAboveSkyline(createTrack(body, observer), horizonDeg, day);
+  const crossings = crossingsOf(visibleSpans, day);
+  return {
+    ...crossings,
+    clearsMs: crossings.risesMs[0] ?? null,
+    leavesMs: crossings.setsMs.at(-1) ?? null,
+    visibleSpans,
+    visibleDurationMs: visibleSpans.reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0),
+  };
+}
