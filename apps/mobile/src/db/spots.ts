@@ -1,10 +1,65 @@
 import type { Place } from '@fellglow/core/geo/place';
-import { desc } from 'drizzle-orm';
-import type { Queryable } from './database';
+import { and, desc, eq, inArray } from 'drizzle-orm';
+import type { Database, Queryable } from './database';
 import { spots, type Spot } from './schema/spots';
+
+/** Keeps one statement far below SQLite's 32,766 parameters, and quick to build on a phone. */
+const INSERT_BATCH_SIZE = 100;
 
 export function listSpots(db: Queryable): Promise<Spot[]> {
   return db.select().from(spots).orderBy(desc(spots.createdAt)).all();
+}
+
+/** The spot with `place.spotId`, or else a spot saved at exactly the position of `place`. */
+export async function findSpot(
+  db: Queryable,
+  { spotId, lat, lon }: Pick<Place, 'spotId' | 'lat' | 'lon'>,
+): Promise<Spot | null> {
+  const spotById = spotId && (await db.select().from(spots).where(eq(spots.id, spotId)).get());
+  if (spotById) return spotById;
+  const isAtPosition = and(eq(spots.lat, lat), eq(spots.lon, lon));
+  return (await db.select().from(spots).where(isAtPosition).get()) ?? null;
+}
+
+export async function upsertSpot(db: Queryable, spot: Spot): Promise<void> {
+  await db.insert(spots).values(spot).onConflictDoUpdate({ target: spots.id, set: spot });
+}
+
+/** Receives the fraction of rows inserted so far, from 0 to 1. */
+type ProgressCallback = (progress: number) => void;
+
+async function insertInBatches(db: Queryable, rows: Spot[], onProgress?: ProgressCallback) {
+  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
+    onProgress?.(start / rows.length);
+    await db.insert(spots).values(rows.slice(start, start + INSERT_BATCH_SIZE));
+  }
+}
+
+/** Inserts all of `rows` or, if the write fails or the app is killed, none. */
+export function insertSpots(
+  db: Database,
+  rows: Spot[],
+  onProgress?: ProgressCallback,
+): Promise<void> {
+  return db.transaction((transaction) => insertInBatches(transaction, rows, onProgress));
+}
+
+/** Everything that `deleteSpots` removed. History and plans are not part of it: they are kept. */
+export interface SpotDeletion {
+  spots: Spot[];
+}
+
+export function deleteSpots(db: Database, ids: string[]): Promise<SpotDeletion> {
+  return db.transaction(async (transaction) => ({
+    spots: await transaction.delete(spots).where(inArray(spots.id, ids)).returning(),
+  }));
+}
+
+/** Undoes `deleteSpots`. The spots keep their ids, so references to them resolve again. */
+export function restoreSpots(db: Database, deletion: SpotDeletion): Promise<void> {
+  return db.transaction(async (transaction) => {
+    await insertInBatches(transaction, deletion.spots);
+  });
 }
 
 export function getSpotPlace(spot: Spot): Place {

@@ -1,36 +1,27 @@
 import type { Place } from '@fellglow/core/geo/place';
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { eq } from 'drizzle-orm';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo } from 'react';
-import { spots } from '@/db/schema/spots';
 import { getSpotPlace } from '@/db/spots';
-import { useRuntime } from '@/runtime/context';
 import { paramsOfPlace, placeFromParams, type PlaceParams } from '@/utils/placeParams';
 import { useSetting, useUpdateSettings } from './useSettings';
-import { SPOTS_KEY } from './useSpots';
+import { useSpot } from './useSpots';
 
 /** Undefined while loading; null when there is no place. */
 export type MaybePlace = Place | null | undefined;
 
-/** A saved spot as it is now. Once deleted, it lives on as an unsaved place. */
-function useUpToDate(place: Place | null): MaybePlace {
-  const { db } = useRuntime();
-  const spotId = place?.spotId;
-  const { data: found, isPending } = useQuery({
-    queryKey: [...SPOTS_KEY, 'place', spotId],
-    queryFn: spotId ? () => db.select().from(spots).where(eq(spots.id, spotId)).all() : skipToken,
-  });
+/** The saved spot at `place` as it is now. A deleted spot remains usable as an unsaved place. */
+function useResolvedPlace(place: Place | null): MaybePlace {
+  const { data: spot, isPending } = useSpot(place);
   return useMemo(() => {
+    if (spot) return getSpotPlace(spot);
     if (!place?.spotId) return place;
-    if (isPending) return undefined;
-    return found?.[0] ? getSpotPlace(found[0]) : { ...place, spotId: undefined };
-  }, [place, found, isPending]);
+    return isPending ? undefined : { ...place, spotId: undefined };
+  }, [place, spot, isPending]);
 }
 
 /** The place that the tabs share. It survives a restart. */
 export function useSelectedPlace(): MaybePlace {
-  return useUpToDate(useSetting('selectedPlace'));
+  return useResolvedPlace(useSetting('selectedPlace'));
 }
 
 export function useSelectPlace(): (place: Place) => void {
@@ -46,7 +37,7 @@ export function useRoutePlace(): MaybePlace {
     () => placeFromParams({ lat, lon, spot, name, elevation, zone }),
     [lat, lon, spot, name, elevation, zone],
   );
-  return useUpToDate(lat === undefined && lon === undefined ? selected : linked);
+  return useResolvedPlace(lat === undefined && lon === undefined ? selected : linked);
 }
 
 /** Moves the open screen, and the tabs with it, to another place. */

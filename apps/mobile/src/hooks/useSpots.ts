@@ -1,5 +1,6 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { listSpots } from '@/db/spots';
+import type { Place } from '@fellglow/core/geo/place';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { findSpot, listSpots } from '@/db/spots';
 import { useRuntime } from '@/runtime/context';
 import type { Runtime } from '@/runtime/runtime';
 
@@ -11,4 +12,13 @@ export function getSpotsQuery({ db }: Runtime) {
 
 export function useSpots() {
   return useQuery(getSpotsQuery(useRuntime()));
+}
+
+/** The saved spot that `place` refers to. Its data is null when there is none. */
+export function useSpot(place: Place | null) {
+  const { db } = useRuntime();
+  return useQuery({
+    queryKey: [...SPOTS_KEY, place?.spotId, place?.lat, place?.lon],
+    queryFn: place ? () => findSpot(db, place) : skipToken,
+  });
 }

@@ -22,3 +22,4 @@ export const spots = sqliteTable('Spot', {
 });
 
 export type Spot = typeof spots.$inferSelect;
+export type SpotDraft = Omit<Spot, 'id' | 'createdAt'>;
