@@ -1,4 +1,5 @@
 import { startApp } from '@/runtime/startApp';
+import { DevFrame } from './panel/DevFrame';
 import { backend } from './standIns/backend';
 import { clock } from './standIns/clock';
 import { entitlements } from './standIns/entitlements';
@@ -9,6 +10,7 @@ import { useSwitches } from './standIns/switches';
 startApp(
   { backend, clock, entitlements, position },
   {
+    Frame: DevFrame,
     async prepare(runtime) {
       await applySeed(runtime);
       // For the browser's console and the browser tests.

@@ -1,13 +1,85 @@
-module.exports = {
-  name: 'Fellglow',
-  slug: 'fellglow',
-  scheme: 'fellglow',
-  version: '1.0.0',
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  platforms: ['ios', 'android', 'web'],
-  ios: { bundleIdentifier: 'app.fellglow' },
-  android: { package: 'app.fellglow' },
-  web: { output: 'single' },
-  extra: { serverUrl: process.env.FELLGLOW_SERVER_URL },
+const path = require('node:path');
+const permissionTexts = require('./locales/en.json').ios;
+
+const LANGUAGES = ['en', 'de', 'fr', 'es', 'it'];
+const PAGE_COLOURS = { light: '#EDE5D8', dark: '#1A1816' };
+const BRAND_COLOUR = '#B4532F';
+
+module.exports = ({ projectRoot }) => {
+  // Expo resolves paths against the project root, which differs for the dev entry point.
+  const resolvePath = (file) => path.relative(projectRoot, path.join(__dirname, file));
+  const resolveImage = (name) => resolvePath(`assets/brand/${name}.png`);
+
+  return {
+    name: 'Fellglow',
+    slug: 'fellglow',
+    scheme: 'fellglow',
+    version: '1.0.0',
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    platforms: ['ios', 'android', 'web'],
+    icon: resolveImage('icon'),
+    locales: Object.fromEntries(
+      LANGUAGES.map((language) => [language, resolvePath(`locales/${language}.json`)]),
+    ),
+    ios: {
+      bundleIdentifier: 'app.fellglow',
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: 'app.fellglow',
+      adaptiveIcon: {
+        foregroundImage: resolveImage('adaptive-foreground'),
+        backgroundImage: resolveImage('adaptive-background'),
+        monochromeImage: resolveImage('adaptive-monochrome'),
+      },
+      // Declared by libraries or by Expo's template, and never used.
+      blockedPermissions: [
+        'android.permission.ACTIVITY_RECOGNITION',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    web: { output: 'single', favicon: resolveImage('favicon') },
+    plugins: [
+      'expo-background-task',
+      'expo-sqlite',
+      '@maplibre/maplibre-react-native',
+      '@react-native-community/datetimepicker',
+      ['expo-localization', { supportedLocales: LANGUAGES }],
+      ['expo-notifications', { icon: resolveImage('notification'), color: BRAND_COLOUR }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-sensors', { motionPermission: permissionTexts.NSMotionUsageDescription }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: permissionTexts.NSCameraUsageDescription,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: permissionTexts.NSMotionUsageDescription,
+        },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: resolveImage('splash'),
+          imageWidth: 160,
+          backgroundColor: PAGE_COLOURS.light,
+          dark: { image: resolveImage('splash-dark'), backgroundColor: PAGE_COLOURS.dark },
+        },
+      ],
+    ],
+    extra: { serverUrl: process.env.FELLGLOW_SERVER_URL },
+  };
 };

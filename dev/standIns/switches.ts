@@ -27,6 +27,7 @@ export interface Switches extends ServerSwitches {
   ownKeyAi: 'answers' | 'rejectsKey' | 'unreachable';
   notifications: Permission | 'device';
   seed: Seed | null;
+  showsPanel: boolean;
 }
 
 const DEFAULT_SWITCHES: Switches = {
@@ -42,6 +43,7 @@ const DEFAULT_SWITCHES: Switches = {
   ownKeyAi: 'answers',
   notifications: 'device',
   seed: null,
+  showsPanel: true,
 };
 
 export const useSwitches = create<Switches>()(

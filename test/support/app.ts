@@ -33,6 +33,7 @@ export function appOn(page: Page) {
         clockOffsetMs: offsetTo(now),
         notifications: 'granted',
         seed: {},
+        showsPanel: false,
         ...switches,
       };
       await page.addInitScript(

@@ -1,0 +1,21 @@
+import express from 'express';
+import { join } from 'node:path';
+import { createDevServer } from '../../dev/server/createDevServer';
+import { expoExport } from '../../tools/build/expoExport';
+
+// Exports the dev entry point for the browser, and serves it with the sample-data API on one port.
+const port = Number(process.argv[2]);
+const devDirectory = join(__dirname, '../../dev');
+const outputDirectory = join(devDirectory, 'dist');
+
+expoExport(devDirectory, ['--platform', 'web', '--output-dir', outputDirectory]);
+
+express()
+  .use(express.static(outputDirectory))
+  .use((request, response, next) => {
+    const isNavigation = request.get('Sec-Fetch-Mode') === 'navigate';
+    if (isNavigation) response.sendFile('index.html', { root: outputDirectory });
+    else next();
+  })
+  .use(createDevServer())
+  .listen(port, '127.0.0.1');
