@@ -9,6 +9,8 @@ export type SpotType = (typeof SPOT_TYPES)[number];
 
 /** Server and app both keep photo points per tile of this zoom. */
 export const POI_TILE_ZOOM = 9;
+/** The maximum number of tiles that the `bbox` of one request may intersect. */
+export const MAX_POI_TILES = 16;
 
 export const poiSchema = positionSchema.extend({
   osmId: z.string(),
