@@ -1,0 +1,73 @@
+import type { CloudLayers, Level, ModelId, Sea, Surface } from '@fellglow/core/api/forecast';
+
+export interface Variable {
+  /** Open-Meteo's name. */
+  name: string;
+  /** The physically possible values, after scaling. Any other value becomes null. */
+  range: [min: number, max: number];
+  decimals: number;
+  /** Converts the source unit to the unit of the API. */
+  scale?: number;
+}
+
+export const MODEL_NAMES: Record<ModelId, string> = {
+  ecmwf: 'ecmwf_ifs025',
+  gfs: 'gfs_seamless',
+  icon: 'icon_seamless',
+};
+
+const definePercentage = (name: string): Variable => ({ name, range: [0, 100], decimals: 0 });
+const defineTemperature = (name: string): Variable => ({ name, range: [-100, 65], decimals: 1 });
+const defineDirection = (name: string): Variable => ({ name, range: [0, 360], decimals: 0 });
+const defineSpeed = (name: string): Variable => ({ name, range: [0, 150], decimals: 1 });
+const definePrecipitation = (name: string): Variable => ({ name, range: [0, 400], decimals: 1 });
+
+export const CLOUD_VARIABLES: Record<keyof CloudLayers, Variable> = {
+  cloudLowPct: definePercentage('cloud_cover_low'),
+  cloudMidPct: definePercentage('cloud_cover_mid'),
+  cloudHighPct: definePercentage('cloud_cover_high'),
+};
+
+export const SURFACE_VARIABLES: Record<keyof Surface, Variable> = {
+  ...CLOUD_VARIABLES,
+  temperatureC: defineTemperature('temperature_2m'),
+  dewPointC: defineTemperature('dew_point_2m'),
+  pressureHpa: { name: 'surface_pressure', range: [250, 1150], decimals: 0 },
+  cloudTotalPct: definePercentage('cloud_cover'),
+  visibilityKm: { name: 'visibility', range: [0, 500], decimals: 1, scale: 0.001 },
+  windMps: defineSpeed('wind_speed_10m'),
+  windFromDeg: defineDirection('wind_direction_10m'),
+  snowDepthM: { name: 'snow_depth', range: [0, 50], decimals: 2 },
+  capeJPerKg: { name: 'cape', range: [0, 12_000], decimals: 0 },
+  weatherCode: { name: 'weather_code', range: [0, 99], decimals: 0 },
+  gustMps: defineSpeed('wind_gusts_10m'),
+  precipitationMm: definePrecipitation('precipitation'),
+  showersMm: definePrecipitation('showers'),
+  directSunWPerM2: { name: 'direct_normal_irradiance', range: [0, 1420], decimals: 0 },
+};
+
+export function getLevelVariables(
+  hPa: number,
+): Record<Exclude<keyof Level, 'pressureHpa'>, Variable> {
+  return {
+    heightM: { name: `geopotential_height_${hPa}hPa`, range: [-1500, 13_000], decimals: 0 },
+    temperatureC: defineTemperature(`temperature_${hPa}hPa`),
+    humidityPct: definePercentage(`relative_humidity_${hPa}hPa`),
+    cloudPct: definePercentage(`cloud_cover_${hPa}hPa`),
+    windMps: defineSpeed(`wind_speed_${hPa}hPa`),
+    windFromDeg: defineDirection(`wind_direction_${hPa}hPa`),
+  };
+}
+
+export const AEROSOL_DEPTH: Variable = {
+  name: 'aerosol_optical_depth',
+  range: [0, 20],
+  decimals: 2,
+};
+
+export const SEA_VARIABLES: Record<Exclude<keyof Sea, 'lat' | 'lon'>, Variable> = {
+  waveHeightM: { name: 'wave_height', range: [0, 30], decimals: 2 },
+  wavePeriodS: { name: 'wave_period', range: [0, 35], decimals: 1 },
+  waveFromDeg: defineDirection('wave_direction'),
+  waterTemperatureC: { name: 'sea_surface_temperature', range: [-3, 42], decimals: 1 },
+};
