@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { startApp } from '@/runtime/startApp';
 import { DevFrame } from './panel/DevFrame';
 import { backend } from './standIns/backend';
@@ -14,7 +15,7 @@ startApp(
     async prepare(runtime) {
       await applySeed(runtime);
       // For the browser's console and the browser tests.
-      Object.assign(globalThis, { fellglowDev: { runtime, switches: useSwitches } });
+      Object.assign(globalThis, { fellglowDev: { runtime, router, switches: useSwitches } });
     },
   },
 );

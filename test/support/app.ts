@@ -51,6 +51,10 @@ export function appOn(page: Page) {
       await started();
     },
 
+    /** Opens `path` in the running app, as a deep link or a notification does. */
+    navigate: (path: string) =>
+      page.evaluate((href) => Reflect.get(globalThis, 'fellglowDev').router.navigate(href), path),
+
     async restart() {
       await page.reload();
       await started();

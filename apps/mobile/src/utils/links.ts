@@ -45,5 +45,8 @@ export const links = {
     linkTo('/alerts/edit', params),
   ask: '/ask',
   settings: '/settings',
+  privacy: '/settings/privacy',
+  credits: '/settings/credits',
+  licences: '/settings/licences',
   paywall: '/paywall',
 };

@@ -6,6 +6,8 @@ export interface PickedFile {
   /** Known before anything is read, so that a huge file can be refused at once. */
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Decodes UTF-8 natively, which is much faster on a phone than decoding `readBytes`. */
+  readText(): Promise<string>;
 }
 
 /** Null when the user cancels. Every file is offered, since phones know no type for GPX or KML. */
@@ -18,5 +20,6 @@ export async function pickFile(): Promise<PickedFile | null> {
     name: asset.name,
     sizeBytes: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readText: () => file.text(),
   };
 }

@@ -1,10 +1,11 @@
-import type { Language, UnitSystem } from '@fellglow/core/api/ai';
+import { LANGUAGES, UNIT_SYSTEMS } from '@fellglow/core/api/ai';
 import type { LatLon, Place } from '@fellglow/core/geo/place';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { ThemeChoice } from '@/theme/ThemeProvider';
 
 export const AI_PROVIDER_IDS = ['builtin', 'own-1', 'own-2', 'own-3'] as const;
 export type AiProviderId = (typeof AI_PROVIDER_IDS)[number];
+
+export const THEME_CHOICES = ['system', 'light', 'dark', 'red'] as const;
 
 /** One row. The API key is not here: it lives in the system's secure store. */
 export const settings = sqliteTable('Settings', {
@@ -13,9 +14,9 @@ export const settings = sqliteTable('Settings', {
   aiConsent: integer({ mode: 'boolean' }).notNull().default(false),
   /** The provider that the consent named. */
   aiConsentRecipient: text({ enum: AI_PROVIDER_IDS }),
-  units: text().$type<UnitSystem>().notNull(),
-  language: text().$type<Language>().notNull(),
-  theme: text().$type<ThemeChoice>().notNull().default('system'),
+  units: text({ enum: UNIT_SYSTEMS }).notNull(),
+  language: text({ enum: LANGUAGES }).notNull(),
+  theme: text({ enum: THEME_CHOICES }).notNull().default('system'),
   /** Like every stored time, in UTC milliseconds. */
   onboardedAt: integer(),
   selectedPlace: text({ mode: 'json' }).$type<Place>(),
