@@ -1,11 +1,10 @@
-import type { Poi } from '@fellglow/core/api/pois';
 import type { ConditionId } from '@fellglow/core/conditions/ids';
 import type { Place } from '@fellglow/core/geo/place';
 import type { LocalDate } from '@fellglow/core/time/zoned';
+import type { PoiParams } from '@/components/spots/poiParams';
 import { paramsOfPlace } from './placeParams';
 
 type Params = Record<string, string | number | undefined>;
-type PoiParams = Partial<Pick<Poi, 'osmId' | 'type'>>;
 
 export function linkTo(path: string, params: Params = {}): string {
   const query = Object.entries(params).flatMap(([name, value]) =>
@@ -39,6 +38,7 @@ export const links = {
   diorama: (place?: Place, timeMs?: number, view?: Params) =>
     linkAt('/diorama', place, { time: timeMs, ...view }),
   plan: (planId: string) => linkTo('/diorama', { plan: planId }),
+  planEdit: (planId: string) => linkTo('/plan-edit', { id: planId }),
   ar: (place?: Place, timeMs?: number) => linkAt('/ar', place, { time: timeMs }),
   alerts: '/alerts',
   alertEdit: (params?: { id?: string; spot?: string; condition?: ConditionId }) =>

@@ -7,6 +7,11 @@ import { Icon, type Glyph } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
 
+/** `RowGroup` draws it between its children. A child that renders several rows adds its own. */
+export function RowDivider() {
+  return <View className="ml-4 h-px bg-outline" />;
+}
+
 interface RowGroupProps {
   title?: string;
   glyph?: Glyph;
@@ -27,7 +32,7 @@ export function RowGroup({ title, glyph, help, children }: RowGroupProps) {
       <Card contours="none" className="">
         {Children.toArray(children).map((row, index) => (
           <Fragment key={isValidElement(row) ? row.key : index}>
-            {index > 0 && <View className="ml-4 h-px bg-outline" />}
+            {index > 0 && <RowDivider />}
             {row}
           </Fragment>
         ))}
