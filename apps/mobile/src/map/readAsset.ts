@@ -1,0 +1,5 @@
+import { loadAssetFile } from './assetFile';
+
+export async function readAsset(moduleId: number): Promise<ArrayBuffer> {
+  return (await loadAssetFile(moduleId)).arrayBuffer();
+}
