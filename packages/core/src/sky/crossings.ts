@@ -6,9 +6,9 @@ import { EARTH_SPIN_RAD_PER_MS } from './ephemeris';
 import { above, appendSpan, below, spansWithin } from './region';
 import type { SkyPosition, Track } from './track';
 
-/** No body crosses the sky faster. */
-const TOP_SPEED_DEG_PER_MS = 1.02 * EARTH_SPIN_RAD_PER_MS * DEG_PER_RAD;
-const COARSEST_SKYLINE_STEP_MS = 5 * MINUTE_MS;
+/** An upper bound on any body's angular speed. */
+const MAX_SPEED_DEG_PER_MS = 1.02 * EARTH_SPIN_RAD_PER_MS * DEG_PER_RAD;
+const MAX_SKYLINE_STEP_MS = 5 * MINUTE_MS;
 
 /** When the body's centre is above a geometric elevation. */
 export function spansAbove(track: Track, airlessDeg: number, span: TimeSpan): TimeSpan[] {
@@ -48,26 +48,32 @@ export function elevationCrossings(track: Track, airlessDeg: number, span: TimeS
 
 function measureSkyline(skylineDeg: ArrayLike<number>) {
   const cellDeg = 360 / skylineDeg.length;
-  let before = skylineDeg[skylineDeg.length - 1];
-  let lowestDeg = before;
-  let highestDeg = before;
+  let previousDeg = skylineDeg[skylineDeg.length - 1];
+  let lowestDeg = previousDeg;
+  let highestDeg = previousDeg;
   let largestStepDeg = 0;
   for (let index = 0; index < skylineDeg.length; index++) {
-    const here = skylineDeg[index];
-    const stepDeg = here > before ? here - before : before - here;
-    if (here < lowestDeg) lowestDeg = here;
-    if (here > highestDeg) highestDeg = here;
+    const currentDeg = skylineDeg[index];
+    const stepDeg = currentDeg > previousDeg ? currentDeg - previousDeg : previousDeg - currentDeg;
+    if (currentDeg < lowestDeg) lowestDeg = currentDeg;
+    if (currentDeg > highestDeg) highestDeg = currentDeg;
     if (stepDeg > largestStepDeg) largestStepDeg = stepDeg;
-    before = here;
+    previousDeg = currentDeg;
   }
   return { cellDeg, lowestDeg, highestDeg, steepestSlope: largestStepDeg / cellDeg };
 }
 
-function findChangeMs(isUpAt: (timeMs: number) => boolean, wasUp: boolean, step: TimeSpan): number {
-  let { startMs, endMs } = step;
-  while (endMs - startMs > SECOND_MS) {
+/** Bisects for the instant at which `predicate` changes. It must differ at the two ends of `span`. */
+export function findTransitionMs(
+  predicate: (timeMs: number) => boolean,
+  span: TimeSpan,
+  precisionMs = SECOND_MS,
+): number {
+  let { startMs, endMs } = span;
+  const startValue = predicate(startMs);
+  while (endMs - startMs > precisionMs) {
     const middleMs = (startMs + endMs) / 2;
-    if (isUpAt(middleMs) === wasUp) startMs = middleMs;
+    if (predicate(middleMs) === startValue) startMs = middleMs;
     else endMs = middleMs;
   }
   return Math.round((startMs + endMs) / 2);
@@ -84,32 +90,32 @@ export function spansAboveSkyline(
   part: 'upperLimb' | 'centre' = 'upperLimb',
 ): TimeSpan[] {
   const { cellDeg, lowestDeg, highestDeg, steepestSlope } = measureSkyline(skylineDeg);
-  const shortestStepMs = Math.min(COARSEST_SKYLINE_STEP_MS, cellDeg / 2 / TOP_SPEED_DEG_PER_MS);
-  const limbShare = part === 'upperLimb' ? 0.5 : 0;
-  const heightDegOf = (body: SkyPosition) => body.elevationDeg + body.diameterDeg * limbShare;
-  const clearanceDegOf = (body: SkyPosition) =>
-    heightDegOf(body) - profileAt(skylineDeg, body.azimuthDeg);
-  const isUpAt = (timeMs: number) => clearanceDegOf(track.at(timeMs)) > 0;
+  const minStepMs = Math.min(MAX_SKYLINE_STEP_MS, cellDeg / 2 / MAX_SPEED_DEG_PER_MS);
+  const limbFraction = part === 'upperLimb' ? 0.5 : 0;
+  const getHeightDeg = (body: SkyPosition) => body.elevationDeg + body.diameterDeg * limbFraction;
+  const getClearanceDeg = (body: SkyPosition) =>
+    getHeightDeg(body) - profileAt(skylineDeg, body.azimuthDeg);
+  const isUpAt = (timeMs: number) => getClearanceDeg(track.at(timeMs)) > 0;
 
   /** How long the body needs to reach the skyline, even if that climbs toward it at its steepest. */
-  function safeStepMs(body: SkyPosition, clearanceDeg: number): number {
-    const heightDeg = heightDegOf(body);
-    const azimuthPace = 1 / Math.cos(Math.max(heightDeg, highestDeg) * RAD_PER_DEG);
-    const toSlopeDeg = Math.abs(clearanceDeg) / (1 + steepestSlope * azimuthPace);
+  function getSafeStepMs(body: SkyPosition, clearanceDeg: number): number {
+    const heightDeg = getHeightDeg(body);
+    const azimuthRate = 1 / Math.cos(Math.max(heightDeg, highestDeg) * RAD_PER_DEG);
+    const toSlopeDeg = Math.abs(clearanceDeg) / (1 + steepestSlope * azimuthRate);
     const freeDeg = Math.max(toSlopeDeg, lowestDeg - heightDeg, heightDeg - highestDeg);
-    return Math.max(shortestStepMs, freeDeg / TOP_SPEED_DEG_PER_MS);
+    return Math.max(minStepMs, freeDeg / MAX_SPEED_DEG_PER_MS);
   }
 
   const spans: TimeSpan[] = [];
   let body = track.at(span.startMs);
-  let clearanceDeg = clearanceDegOf(body);
+  let clearanceDeg = getClearanceDeg(body);
   for (let startMs = span.startMs; startMs < span.endMs;) {
     const wasUp = clearanceDeg > 0;
-    const endMs = Math.min(span.endMs, startMs + Math.round(safeStepMs(body, clearanceDeg)));
+    const endMs = Math.min(span.endMs, startMs + Math.round(getSafeStepMs(body, clearanceDeg)));
     body = track.at(endMs);
-    clearanceDeg = clearanceDegOf(body);
+    clearanceDeg = getClearanceDeg(body);
     const isUp = clearanceDeg > 0;
-    const changeMs = isUp === wasUp ? endMs : findChangeMs(isUpAt, wasUp, { startMs, endMs });
+    const changeMs = isUp === wasUp ? endMs : findTransitionMs(isUpAt, { startMs, endMs });
     if (wasUp) appendSpan(spans, startMs, changeMs);
     else if (isUp) appendSpan(spans, changeMs, endMs);
     startMs = endMs;

@@ -3,7 +3,10 @@ import { localDaySpan, type LocalDate, type TimeSpan } from '../time/zoned';
 import { elevationCrossings, spansBetween, type Crossings } from './crossings';
 import { highestMoment } from './extremes';
 import { LIGHT_FLOOR_DEG, riseAirlessDeg } from './light';
-import { createTrack, type Track } from './track';
+import { createPreciseTrack, createTrack, type Track } from './track';
+
+/** Beyond this latitude, crossings are so shallow that suncalc's 0.015° error can exceed a minute. */
+const POLAR_LATITUDE_DEG = 65;
 
 /** A twilight "rises" at dawn and "sets" at dusk; always up means that it never gets that dark. */
 export interface DayEvents {
@@ -27,12 +30,14 @@ export function risesAndSets(track: Track, span: TimeSpan): Crossings {
 /** From midnight to midnight on the place's own clock. */
 export function dayEvents(place: LatLon & { zone: string }, date: LocalDate): DayEvents {
   const span = localDaySpan(date, place.zone);
-  const sun = createTrack('sun', place);
+  const createBodyTrack =
+    Math.abs(place.lat) > POLAR_LATITUDE_DEG ? createPreciseTrack : createTrack;
+  const sun = createBodyTrack('sun', place);
   const { day, golden, blue, nautical, astronomical } = LIGHT_FLOOR_DEG;
   return {
     span,
     sun: risesAndSets(sun, span),
-    moon: risesAndSets(createTrack('moon', place), span),
+    moon: risesAndSets(createBodyTrack('moon', place), span),
     civil: elevationCrossings(sun, blue, span),
     nautical: elevationCrossings(sun, nautical, span),
     astronomical: elevationCrossings(sun, astronomical, span),
