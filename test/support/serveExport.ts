@@ -1,3 +1,4 @@
+import { createWebAppRouter } from '@fellglow/server/routes/webApp';
 import express from 'express';
 import { join } from 'node:path';
 import { createDevServer } from '../../dev/server/createDevServer';
@@ -9,13 +10,4 @@ const devDirectory = join(__dirname, '../../dev');
 const outputDirectory = join(devDirectory, 'dist');
 
 expoExport(devDirectory, ['--platform', 'web', '--output-dir', outputDirectory]);
-
-express()
-  .use(express.static(outputDirectory))
-  .use((request, response, next) => {
-    const isNavigation = request.get('Sec-Fetch-Mode') === 'navigate';
-    if (isNavigation) response.sendFile('index.html', { root: outputDirectory });
-    else next();
-  })
-  .use(createDevServer())
-  .listen(port, '127.0.0.1');
+express().use(createWebAppRouter(outputDirectory), createDevServer()).listen(port, '127.0.0.1');
