@@ -4,12 +4,13 @@ import { DevFrame } from './panel/DevFrame';
 import { backend } from './standIns/backend';
 import { clock } from './standIns/clock';
 import { entitlements } from './standIns/entitlements';
+import { orientation } from './standIns/orientation';
 import { position } from './standIns/position';
 import { applySeed } from './standIns/seed';
 import { useSwitches } from './standIns/switches';
 
 startApp(
-  { backend, clock, entitlements, position },
+  { backend, clock, entitlements, orientation, position },
   {
     Frame: DevFrame,
     async prepare(runtime) {

@@ -34,6 +34,8 @@ module.exports = ({ projectRoot }) => {
         backgroundImage: resolveImage('adaptive-background'),
         monochromeImage: resolveImage('adaptive-monochrome'),
       },
+      // Without it, expo-sensors limits the AR view to 5 readings a second on Android 12 and later.
+      permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
       // Declared by libraries or by Expo's template, and never used.
       blockedPermissions: [
         'android.permission.ACTIVITY_RECOGNITION',

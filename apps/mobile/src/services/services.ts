@@ -1,5 +1,6 @@
 import type { Backend } from './backend';
 import type { Entitlements } from './entitlements';
+import type { OrientationSource } from './orientation';
 import type { PositionSource } from './position';
 
 export interface Clock {
@@ -11,5 +12,6 @@ export interface Services {
   backend: Backend;
   clock: Clock;
   entitlements: Entitlements;
+  orientation: OrientationSource;
   position: PositionSource;
 }
