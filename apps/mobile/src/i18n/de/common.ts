@@ -119,4 +119,9 @@ export const common: Catalogue<typeof english> = {
     milkyWay: 'Milchstraße',
     aurora: 'Polarlicht',
   },
+  systemSettings: {
+    open: 'Einstellungen öffnen',
+    inBrowser:
+      'Im Browser findest du die Berechtigungen unter dem Symbol neben der Adresse. Ändere sie dort und lade neu.',
+  },
 };

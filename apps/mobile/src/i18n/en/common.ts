@@ -116,4 +116,9 @@ export const common = {
     milkyWay: 'Milky Way',
     aurora: 'Aurora',
   },
+  systemSettings: {
+    open: 'Open Settings',
+    inBrowser:
+      'In a browser, permissions are under the icon beside the address. Change them there, then reload.',
+  },
 } as const;

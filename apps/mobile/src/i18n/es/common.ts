@@ -119,4 +119,9 @@ export const common: Catalogue<typeof english> = {
     milkyWay: 'Vía Láctea',
     aurora: 'Aurora polar',
   },
+  systemSettings: {
+    open: 'Abrir Ajustes',
+    inBrowser:
+      'En el navegador, los permisos están en el icono junto a la dirección. Cámbialos allí y recarga la página.',
+  },
 };

@@ -119,4 +119,9 @@ export const common: Catalogue<typeof english> = {
     milkyWay: 'Voie lactée',
     aurora: 'Aurore polaire',
   },
+  systemSettings: {
+    open: 'Ouvrir les réglages',
+    inBrowser:
+      'Dans un navigateur, les autorisations sont sous l’icône à côté de l’adresse. Modifiez-les, puis rechargez la page.',
+  },
 };

@@ -118,4 +118,9 @@ export const common: Catalogue<typeof english> = {
     milkyWay: 'Via Lattea',
     aurora: 'Aurora polare',
   },
+  systemSettings: {
+    open: 'Apri Impostazioni',
+    inBrowser:
+      'Nel browser, i permessi sono sotto l’icona accanto all’indirizzo. Modificali lì, poi ricarica la pagina.',
+  },
 };
