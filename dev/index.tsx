@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import { startApp } from '@/runtime/startApp';
+import { router } from 'expo-router';
 import { DevFrame } from './panel/DevFrame';
 import { backend } from './standIns/backend';
 import { clock } from './standIns/clock';
