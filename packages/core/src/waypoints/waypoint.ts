@@ -29,18 +29,16 @@ export const GPX_EXTENSION_FIELDS = [
   'osmId',
 ] as const;
 
-export const SKIP_REASONS = [
-  'noPosition',
-  'unreadablePosition',
-  'outOfRange',
-  'extraColumns',
-  'duplicate',
-  'line',
-  'area',
-  'overlay',
-  'link',
-] as const;
-export type SkipReason = (typeof SKIP_REASONS)[number];
+export type SkipReason =
+  | 'noPosition'
+  | 'unreadablePosition'
+  | 'outOfRange'
+  | 'extraColumns'
+  | 'duplicate'
+  | 'line'
+  | 'area'
+  | 'overlay'
+  | 'link';
 
 export interface SkippedEntry {
   reason: SkipReason;
