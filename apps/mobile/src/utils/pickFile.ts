@@ -3,7 +3,9 @@ import { File } from 'expo-file-system';
 
 export interface PickedFile {
   name: string;
-  /** Known before anything is read, so that a huge file can be refused at once. */
+  /** Unique for each pick, also of the same file. */
+  uri: string;
+  /** Known before anything is read, so that an oversized file is rejected immediately. */
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
   /** Decodes UTF-8 natively, which is much faster on a phone than decoding `readBytes`. */
@@ -18,6 +20,7 @@ export async function pickFile(): Promise<PickedFile | null> {
   const file = asset.file ?? new File(asset.uri);
   return {
     name: asset.name,
+    uri: asset.uri,
     sizeBytes: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     readText: () => file.text(),

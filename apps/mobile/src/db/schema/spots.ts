@@ -1,4 +1,4 @@
-import type { SpotType } from '@fellglow/core/api/pois';
+import { SPOT_TYPES } from '@fellglow/core/api/pois';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const spots = sqliteTable('Spot', {
@@ -8,7 +8,7 @@ export const spots = sqliteTable('Spot', {
   lon: real().notNull(),
   /** Null is unknown, not sea level. */
   elevationM: real(),
-  type: text().$type<SpotType>().notNull(),
+  type: text({ enum: SPOT_TYPES }).notNull(),
   osmId: text(),
   viewAzimuthDeg: real(),
   subjectLat: real(),
