@@ -1,6 +1,11 @@
 import type { LatLon } from '../../geo/place';
+import { DEG_PER_RAD } from '../../math/angles';
 import { seededRandom } from '../../math/random';
-import { mix } from '../../math/scalar';
+import { clamp, mix } from '../../math/scalar';
+import type { LocalVector } from '../../sky/direction';
+import { LIGHT_FLOOR_DEG } from '../../sky/light';
+import { profileAt } from '../../terrain/profile';
+import type { HorizonProfile } from '../../terrain/surroundings';
 import {
   createGalacticTransform,
   createGalacticVector,
@@ -8,6 +13,7 @@ import {
 } from './galacticFrame';
 import type { Scene } from './scene';
 import { createChunk, createLineShape, sampleRange, type SkyShape } from './shapes';
+import { LEVEL_HORIZON } from './terrainLayer';
 
 const SECTION_DEG = 20;
 const SECTION_LONGITUDES_DEG = sampleRange(-180, 180 - SECTION_DEG, SECTION_DEG);
@@ -83,14 +89,29 @@ const EQUATOR = sampleRange(0, 360, 10).map((longitudeDeg) =>
 );
 const EQUATOR_SEGMENTS_PER_CHUNK = 3;
 
+/** From 0 at the start of the blue hour to 1 at the end of astronomical twilight. */
+export function getDarkness(sunElevationDeg: number): number {
+  const { golden, astronomical } = LIGHT_FLOOR_DEG;
+  return clamp((sunElevationDeg - golden) / (astronomical - golden), 0, 1);
+}
+
+function isAboveSkyline({ east, north, up }: LocalVector, skylineDeg: HorizonProfile): boolean {
+  return Math.asin(up) * DEG_PER_RAD > profileAt(skylineDeg, Math.atan2(east, north) * DEG_PER_RAD);
+}
+
 export function createMilkyWayLayer(
   position: LatLon,
   timeMs: number,
+  skylineDeg: HorizonProfile | null,
 ): Pick<Scene, 'shapes' | 'sprites'> {
   const transformVector = createGalacticTransform(position, timeMs);
+  const isVisible = (vector: LocalVector) => isAboveSkyline(vector, skylineDeg ?? LEVEL_HORIZON);
   const createStippleShape = (sections: GalacticVector[][]): SkyShape => ({
     kind: 'points',
-    chunks: sections.map((vectors) => createChunk(vectors.map(transformVector))),
+    chunks: sections
+      .map((vectors) => vectors.map(transformVector).filter(isVisible))
+      .filter((vertices) => vertices.length > 0)
+      .map(createChunk),
   });
   return {
     shapes: {

@@ -55,7 +55,7 @@ export function createPathLayer(
     ...event,
     ...EVENT_LAYOUT,
     id: `${event.threshold}-${event.timeMs}`,
-    vector: unitVectorOf(createTrack(event.body, observer).at(event.timeMs)),
+    vector: unitVectorOf(createTrack(event.target, observer).at(event.timeMs)),
   }));
   const shapes: Scene['shapes'] = { events: createPointShape(labels.map(({ vector }) => vector)) };
 

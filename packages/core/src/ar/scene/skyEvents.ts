@@ -22,20 +22,20 @@ export type Threshold =
 const TWILIGHT_THRESHOLDS = ['blue', 'nautical', 'astronomical', 'day', 'golden'] as const;
 
 export interface SkyEvent {
-  body: Body;
+  target: Body;
   threshold: Threshold;
   motion: 'rising' | 'setting';
   timeMs: number;
 }
 
 function listEvents(
-  body: Body,
+  target: Body,
   threshold: Threshold,
   { risesMs, setsMs }: Omit<Crossings, 'always'>,
 ): SkyEvent[] {
   return [
-    ...risesMs.map((timeMs) => ({ body, threshold, motion: 'rising' as const, timeMs })),
-    ...setsMs.map((timeMs) => ({ body, threshold, motion: 'setting' as const, timeMs })),
+    ...risesMs.map((timeMs) => ({ target, threshold, motion: 'rising' as const, timeMs })),
+    ...setsMs.map((timeMs) => ({ target, threshold, motion: 'setting' as const, timeMs })),
   ];
 }
 
