@@ -15,6 +15,8 @@ interface DialogProps {
   accent?: AccentName;
   confirm: ButtonProps;
   declineLabel?: string;
+  /** False while the confirmed action runs and can no longer be cancelled. */
+  canDecline?: boolean;
   onDecline(): void;
   children?: ReactNode;
 }
@@ -27,12 +29,17 @@ export function Dialog({
   accent,
   confirm,
   declineLabel,
+  canDecline = true,
   onDecline,
   children,
 }: DialogProps) {
   const { t } = useTranslation();
   return (
-    <Overlay label={title} onClose={onDecline} className="items-center justify-center px-6 py-12">
+    <Overlay
+      label={title}
+      onClose={() => canDecline && onDecline()}
+      className="items-center justify-center px-6 py-12"
+    >
       <Card
         rank="lead"
         contours="full"
@@ -52,7 +59,12 @@ export function Dialog({
           {children}
           <View className="mt-2 gap-1">
             <Button accent={accent === 'red' ? 'red' : 'green'} {...confirm} />
-            <Button kind="link" label={declineLabel ?? t('cancel')} onPress={onDecline} />
+            <Button
+              kind="link"
+              label={declineLabel ?? t('cancel')}
+              disabled={!canDecline}
+              onPress={onDecline}
+            />
           </View>
         </ScrollView>
       </Card>
