@@ -5,6 +5,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Replaces an abbreviated `label` for screen readers. */
+  accessibilityLabel?: string;
   onPress(): void;
   /** Leave it out for a chip that only acts, such as a preset. */
   selected?: boolean;
@@ -15,11 +17,19 @@ interface ChipProps {
 }
 
 /** 36 high inside a 44 target, so rows of chips need no gap between them. */
-export function Chip({ label, onPress, selected, single, glyph, mono }: ChipProps) {
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  selected,
+  single,
+  glyph,
+  mono,
+}: ChipProps) {
   const shownGlyph = selected && !single ? Check : glyph;
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       role={selected === undefined ? 'button' : single ? 'radio' : 'checkbox'}
       aria-checked={selected}
       onPress={onPress}

@@ -142,7 +142,9 @@ export function Slider({ thumbs, min, max, step, accent = 'amber', track }: Slid
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} onLayout={onLayout} className="h-11 justify-center px-3.5">
-        <View className={`overflow-hidden rounded-full bg-track ${track ? 'h-3.5' : 'h-2'}`}>
+        <View
+          className={`overflow-hidden rounded-full bg-track ${track ? 'h-3.5 border border-outline' : 'h-2'}`}
+        >
           {track ?? (
             <View
               className="h-full"
