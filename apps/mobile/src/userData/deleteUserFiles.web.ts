@@ -1,0 +1,2 @@
+/** In a browser the app writes no file besides its database. */
+export async function deleteUserFiles(): Promise<void> {}

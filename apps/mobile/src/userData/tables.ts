@@ -1,0 +1,19 @@
+import { entitlement } from '@/db/schema/entitlement';
+import { forecastCache } from '@/db/schema/forecastCache';
+import { plans } from '@/db/schema/plans';
+import { settings } from '@/db/schema/settings';
+import { spots } from '@/db/schema/spots';
+import { surroundings } from '@/db/schema/surroundings';
+import { tiles } from '@/db/schema/tiles';
+import { defineUserTable } from './userTable';
+
+/** What the user made. A backup holds these tables and the settings row. */
+export const USER_TABLES = [
+  defineUserTable(spots, { labelKey: 'spots' }),
+  defineUserTable(plans, { labelKey: 'plans' }),
+];
+
+/** What can be fetched or computed again, and is therefore in no backup. */
+export const CACHE_TABLES = [entitlement, forecastCache, surroundings, tiles];
+
+export const ALL_TABLES = [settings, ...USER_TABLES.map(({ table }) => table), ...CACHE_TABLES];
