@@ -1,11 +1,15 @@
-import { createDeviceTrial, newTrial, trialStoreIn } from '@fellglow/mobile/adapters/deviceTrial';
+import {
+  createDeviceTrial,
+  createTrialRecord,
+  createTrialStore,
+} from '@fellglow/mobile/adapters/deviceTrial';
 import type { Entitlements } from '@/services/entitlements';
 import { clock } from './clock';
 import { SAMPLE_OFFERS } from './sampleOffers';
 import { useSwitches } from './switches';
 import { switchStorage } from './switchStorage';
 
-/** Long enough to see the waiting states. */
+/** Long enough to see the loading states. */
 const STORE_DELAY_MS = 400;
 
 const PURCHASE_OUTCOMES = {
@@ -24,20 +28,20 @@ const RESTORE_OUTCOMES = {
   unreachable: 'unreachable',
 } as const;
 
-const records = trialStoreIn(switchStorage);
+const trialStore = createTrialStore(switchStorage);
 
-/** The release's own trial, begun afresh whenever the start date's switch is moved. */
+/** The release's trial logic, restarted whenever the `trialStartMs` switch changes. */
 const trial = createDeviceTrial(clock, {
   read() {
     const { trialStartMs } = useSwitches.getState();
     if (trialStartMs === null) return null;
-    const record = records.read();
-    return record?.trialStart === trialStartMs ? record : newTrial(trialStartMs);
+    const record = trialStore.read();
+    return record?.trialStart === trialStartMs ? record : createTrialRecord(trialStartMs);
   },
-  write: records.write,
+  write: trialStore.write,
 });
 
-async function askStore() {
+async function waitForStoreMode() {
   await new Promise((resolve) => setTimeout(resolve, STORE_DELAY_MS));
   return useSwitches.getState().store;
 }
@@ -51,18 +55,18 @@ export const entitlements: Entitlements = {
   async startTrial() {
     useSwitches.setState(({ trialStartMs }) => ({ trialStartMs: trialStartMs ?? clock.nowMs() }));
   },
-  offer: async (language) =>
-    (await askStore()) === 'unreachable' ? null : SAMPLE_OFFERS[language],
+  getOffer: async (language) =>
+    (await waitForStoreMode()) === 'unreachable' ? null : SAMPLE_OFFERS[language],
   async purchase() {
-    const outcome = PURCHASE_OUTCOMES[await askStore()];
+    const outcome = PURCHASE_OUTCOMES[await waitForStoreMode()];
     if (outcome === 'purchased')
       useSwitches.setState({ entitlement: 'active', store: 'hasPurchase' });
     return outcome;
   },
   async restore() {
-    const outcome = RESTORE_OUTCOMES[await askStore()];
+    const outcome = RESTORE_OUTCOMES[await waitForStoreMode()];
     if (outcome === 'restored') useSwitches.setState({ entitlement: 'active' });
     return outcome;
   },
-  watch: (onChange) => useSwitches.subscribe(onChange),
+  addChangeListener: (listener) => useSwitches.subscribe(listener),
 };

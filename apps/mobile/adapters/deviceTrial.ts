@@ -1,13 +1,10 @@
-import { DAY_MS } from '@fellglow/core/time/durations';
-import { TRIAL_DAYS, type Entitlements } from '@/services/entitlements';
+import { TRIAL_DURATION_MS, type Entitlements } from '@/services/entitlements';
 import type { Clock } from '@/services/services';
-
-const TRIAL_MS = TRIAL_DAYS * DAY_MS;
 
 export interface TrialRecord {
   trialStart: number;
-  usedMs: number;
-  /** What the clock read at the last check. */
+  elapsedMs: number;
+  /** The clock's value at the last check. */
   checkedAt: number;
 }
 
@@ -16,17 +13,18 @@ export interface TrialStore {
   write(record: TrialRecord): void;
 }
 
-export function newTrial(trialStart: number): TrialRecord {
-  return { trialStart, usedMs: 0, checkedAt: trialStart };
+export function createTrialRecord(trialStart: number): TrialRecord {
+  return { trialStart, elapsedMs: 0, checkedAt: trialStart };
 }
 
-/** Time is used up by the clock's forward steps, so a step back returns none of it. */
-function advance({ trialStart, usedMs, checkedAt }: TrialRecord, nowMs: number): TrialRecord {
-  // A flat battery can reset the clock to years ago. Its leap back to today is not time used.
-  const isClockRepaired = checkedAt < trialStart && nowMs >= trialStart + usedMs;
+/** `elapsedMs` sums the clock's forward steps, so setting the clock back never reduces it. */
+function advanceRecord(record: TrialRecord, nowMs: number): TrialRecord {
+  const { trialStart, elapsedMs, checkedAt } = record;
+  // An empty battery can reset the clock by years. The correction of that is not elapsed time.
+  const isClockCorrected = checkedAt < trialStart && nowMs >= trialStart + elapsedMs;
   return {
     trialStart,
-    usedMs: isClockRepaired ? nowMs - trialStart : usedMs + Math.max(0, nowMs - checkedAt),
+    elapsedMs: isClockCorrected ? nowMs - trialStart : elapsedMs + Math.max(0, nowMs - checkedAt),
     checkedAt: nowMs,
   };
 }
@@ -37,31 +35,31 @@ export function createDeviceTrial(
 ): Pick<Entitlements, 'status' | 'startTrial'> {
   return {
     async status() {
-      const stored = store.read();
-      if (!stored) return null;
-      const record = advance(stored, clock.nowMs());
+      const storedRecord = store.read();
+      if (!storedRecord) return null;
+      const record = advanceRecord(storedRecord, clock.nowMs());
       store.write(record);
-      const leftMs = TRIAL_MS - record.usedMs;
+      const remainingMs = TRIAL_DURATION_MS - record.elapsedMs;
       return {
-        status: leftMs > 0 ? 'trial' : 'expired',
+        status: remainingMs > 0 ? 'trial' : 'expired',
         trialStart: record.trialStart,
-        expiresAt: record.checkedAt + leftMs,
+        expiresAt: record.checkedAt + remainingMs,
       };
     },
     async startTrial() {
-      if (!store.read()) store.write(newTrial(clock.nowMs()));
+      if (!store.read()) store.write(createTrialRecord(clock.nowMs()));
     },
   };
 }
 
-interface TextStorage {
+interface KeyValueStorage {
   getItem(key: string): string | null;
-  setItem(key: string, text: string): void;
+  setItem(key: string, value: string): void;
 }
 
 const STORAGE_KEY = 'fellglow.trial';
 
-export function trialStoreIn(storage: TextStorage): TrialStore {
+export function createTrialStore(storage: KeyValueStorage): TrialStore {
   return {
     read: () => JSON.parse(storage.getItem(STORAGE_KEY) ?? 'null'),
     write: (record) => storage.setItem(STORAGE_KEY, JSON.stringify(record)),

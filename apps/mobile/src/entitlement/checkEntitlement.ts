@@ -1,32 +1,37 @@
-import { entitlement as lastAnswer } from '@/db/schema/entitlement';
+import { entitlement as entitlementCache } from '@/db/schema/entitlement';
 import type { Runtime } from '@/runtime/runtime';
 import type { Entitlement } from '@/services/entitlements';
 
-async function remember({ db }: Runtime, entitlement: Entitlement): Promise<void> {
+async function writeCachedEntitlement({ db }: Runtime, entitlement: Entitlement): Promise<void> {
   await db
-    .insert(lastAnswer)
+    .insert(entitlementCache)
     .values({ id: 1, ...entitlement })
-    .onConflictDoUpdate({ target: lastAnswer.id, set: entitlement });
+    .onConflictDoUpdate({ target: entitlementCache.id, set: entitlement });
 }
 
-/** If the service can't answer, its last answer holds until that runs out. */
+async function readCachedEntitlement({ db, services }: Runtime): Promise<Entitlement | null> {
+  const row = await db.select().from(entitlementCache).get();
+  if (!row) return null;
+  const { status, trialStart, expiresAt } = row;
+  const hasExpired = expiresAt !== null && expiresAt <= services.clock.nowMs();
+  return { status: hasExpired ? 'expired' : status, trialStart, expiresAt };
+}
+
+/** If `Entitlements.status` rejects, its last result applies until that result's `expiresAt`. */
 export async function checkEntitlement(runtime: Runtime): Promise<Entitlement | null> {
-  const { db, services } = runtime;
   try {
-    const entitlement = await services.entitlements.status();
-    // A full disk is no reason to lock anyone out.
-    if (entitlement) await remember(runtime, entitlement).catch(() => undefined);
+    const entitlement = await runtime.services.entitlements.status();
+    // A failed cache write, as on a full disk, must not deny access.
+    if (entitlement) await writeCachedEntitlement(runtime, entitlement).catch(() => undefined);
     return entitlement;
   } catch (error) {
-    const last = await db.select().from(lastAnswer).get();
-    if (!last) throw error;
-    const { status, trialStart, expiresAt } = last;
-    const hasRunOut = expiresAt !== null && expiresAt <= services.clock.nowMs();
-    return { status: hasRunOut ? 'expired' : status, trialStart, expiresAt };
+    const cachedEntitlement = await readCachedEntitlement(runtime);
+    if (!cachedEntitlement) throw error;
+    return cachedEntitlement;
   }
 }
 
-/** For work that runs without a screen, such as alerts. */
+/** For background work such as alerts, which does not pass through the router's gate. */
 export async function hasAccess(runtime: Runtime): Promise<boolean> {
   const entitlement = await checkEntitlement(runtime);
   return entitlement !== null && entitlement.status !== 'expired';

@@ -9,19 +9,19 @@ import type { Entitlement } from '@/services/entitlements';
 export const BILLING_KEY = ['billing'];
 export const ENTITLEMENT_KEY = [...BILLING_KEY, 'entitlement'];
 
-/** Checks land on the very end of the access, and often enough between to notice a changed clock. */
-function nextCheckInMs(entitlement: Entitlement | null | undefined, nowMs: number): number {
+/** Polls each minute to notice a clock change, and more often around `expiresAt`. */
+function getPollIntervalMs(entitlement: Entitlement | null | undefined, nowMs: number): number {
   if (!entitlement?.expiresAt || entitlement.status === 'expired') return MINUTE_MS;
   return clamp(Math.abs(entitlement.expiresAt - nowMs), SECOND_MS, MINUTE_MS);
 }
 
-/** Its data is null until a trial has begun. */
+/** Its data is null until a trial has started. */
 export function useEntitlement() {
   const runtime = useRuntime();
   const { queryClient, services } = runtime;
   useEffect(
     () =>
-      services.entitlements.watch?.(
+      services.entitlements.addChangeListener?.(
         () => void queryClient.invalidateQueries({ queryKey: BILLING_KEY }),
       ),
     [queryClient, services],
@@ -30,6 +30,6 @@ export function useEntitlement() {
     queryKey: ENTITLEMENT_KEY,
     queryFn: () => checkEntitlement(runtime),
     refetchOnWindowFocus: 'always',
-    refetchInterval: ({ state }) => nextCheckInMs(state.data, services.clock.nowMs()),
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data, services.clock.nowMs()),
   });
 }

@@ -5,16 +5,16 @@ import { PaintedSky } from '@/components/art/PaintedSky';
 import type { Scene } from '@/theme/scenePalettes';
 
 /** About the height of the tallest step's card, which the ridges rise above. */
-const CARD_ROOM = 360;
-const FADE = { duration: 700 };
+const CARD_HEIGHT = 360;
+const FADE_TIMING = { duration: 700 };
 
 /** One step's sky, which fades in over those of the steps before. */
 export function Backdrop({ scene, isShown }: { scene: Scene; isShown: boolean }) {
   const { bottom } = useSafeAreaInsets();
-  const fade = useAnimatedStyle(() => ({ opacity: withTiming(isShown ? 1 : 0, FADE) }));
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isShown ? 1 : 0, FADE_TIMING) }));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, fade]}>
-      <PaintedSky scene={scene} captionHeight={CARD_ROOM + bottom} />
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <PaintedSky scene={scene} captionHeight={CARD_HEIGHT + bottom} />
     </Animated.View>
   );
 }

@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,15 +19,24 @@ const STEPS = [
   { Step: TrialStep, scene: 'afterglow' },
 ] as const;
 
-/** On a lower screen the emblem stands beside the name, to leave the sky some room. */
-const TALL_SCREEN = 760;
+/** Below this window height the emblem is beside the name, so that the sky stays visible. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 export function Onboarding() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= TALL_SCREEN;
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const [index, setIndex] = useState(0);
   const { Step } = STEPS[index];
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || index === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [index]);
 
   return (
     <View
@@ -36,8 +45,8 @@ export function Onboarding() {
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <StatusBar style="light" />
-      {STEPS.map(({ scene }, step) => (
-        <Backdrop key={scene} scene={scene} isShown={step <= index} />
+      {STEPS.map(({ scene }, stepIndex) => (
+        <Backdrop key={scene} scene={scene} isShown={stepIndex <= index} />
       ))}
       <ScrollView contentContainerClassName="grow justify-between gap-4 p-4">
         <View className={`items-center ${isTall ? 'pt-5' : ''}`}>

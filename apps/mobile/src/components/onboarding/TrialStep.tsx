@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Benefits } from '@/components/paywall/Benefits';
-import { useStanding } from '@/components/paywall/useStanding';
 import { Button } from '@/components/ui/Button';
 import { ENTITLEMENT_KEY } from '@/hooks/useEntitlement';
+import { useEntitlementSummary } from '@/hooks/useEntitlementSummary';
 import { useWrite } from '@/hooks/useWrite';
 import type { Runtime } from '@/runtime/runtime';
 import { TRIAL_DAYS } from '@/services/entitlements';
@@ -15,22 +15,22 @@ async function finishOnboarding({ services, settings }: Runtime): Promise<void> 
 
 export function TrialStep() {
   const { t } = useTranslation('onboarding');
-  const standing = useStanding();
-  const finish = useWrite(finishOnboarding, [ENTITLEMENT_KEY]);
-  // After "delete everything" the trial or subscription runs on, so no new one is promised.
-  const isReturning = standing !== null && standing.status !== 'unstarted';
+  const summary = useEntitlementSummary();
+  const completion = useWrite(finishOnboarding, [ENTITLEMENT_KEY]);
+  // After "delete everything" the trial or subscription continues, so no new trial is offered.
+  const isReturning = summary !== null && summary.status !== 'unstarted';
   return (
     <>
       {isReturning ? (
-        <StepText title={t('trial.welcomeBack')} text={standing.summary} />
+        <StepText title={t('trial.welcomeBack')} text={summary.description} />
       ) : (
         <StepText title={t('trial.title', { days: TRIAL_DAYS })} text={t('trial.text')} />
       )}
       <Benefits />
       <Button
         label={t(isReturning ? 'continue' : 'trial.start')}
-        busy={finish.isPending}
-        onPress={() => finish.mutate()}
+        busy={completion.isPending}
+        onPress={() => completion.mutate()}
       />
     </>
   );

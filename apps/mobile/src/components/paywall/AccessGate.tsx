@@ -8,8 +8,8 @@ import { useSetting } from '@/hooks/useSettings';
 import { links } from '@/utils/links';
 import { Paywall } from './Paywall';
 
-/** Every other route is a feature, so a new screen is locked without anyone remembering to. */
-const OPEN_ROUTES = /^(settings|paywall)(\/|$)/;
+/** Every other route is a feature, so a new screen is gated by default. */
+const UNGATED_ROUTE_PATTERN = /^(settings|paywall)(\/|$)/;
 
 function FeatureGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation(['paywall', 'common']);
@@ -28,7 +28,7 @@ function FeatureGate({ children }: { children: ReactNode }) {
   return entitlement && isOnboarded ? children : <Onboarding />;
 }
 
-/** Shows Onboarding or the Paywall in a screen's place. The route stays, so a link survives both. */
+/** Renders Onboarding or the Paywall instead of a screen. The route is kept, so deep links resume. */
 export function AccessGate({ routeName, children }: { routeName: string; children: ReactNode }) {
-  return OPEN_ROUTES.test(routeName) ? children : <FeatureGate>{children}</FeatureGate>;
+  return UNGATED_ROUTE_PATTERN.test(routeName) ? children : <FeatureGate>{children}</FeatureGate>;
 }

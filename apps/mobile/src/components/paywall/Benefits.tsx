@@ -3,8 +3,7 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconTile } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { IconListItem } from '@/components/ui/IconListItem';
 
 const BENEFITS = [
   { name: 'conditions', glyph: Sunset, accent: 'amber' },
@@ -17,15 +16,13 @@ export function Benefits() {
   return (
     <View className="gap-2.5">
       {BENEFITS.map(({ name, glyph, accent }) => (
-        <View key={name} className="flex-row items-center gap-3">
-          <IconTile glyph={glyph} accent={accent} />
-          <View className="flex-1">
-            <Text weight="semibold">{t(`benefits.${name}.title`)}</Text>
-            <Text variant="label" weight="regular" tone="quiet">
-              {t(`benefits.${name}.text`)}
-            </Text>
-          </View>
-        </View>
+        <IconListItem
+          key={name}
+          glyph={glyph}
+          accent={accent}
+          title={t(`benefits.${name}.title`)}
+          text={t(`benefits.${name}.text`)}
+        />
       ))}
     </View>
   );

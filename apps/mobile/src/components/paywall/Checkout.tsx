@@ -7,40 +7,41 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { links } from '@/utils/links';
 import { OfferCard } from './OfferCard';
-import { useCheckout, useOffer } from './useAppStore';
+import { useCheckout } from './useCheckout';
+import { useOffer } from './useOffer';
 
 export function Checkout() {
   const { t } = useTranslation(['paywall', 'common']);
   const [showsTerms, setShowsTerms] = useState(false);
-  const { start, running, setback } = useCheckout();
+  const { startAction, pendingAction, failure } = useCheckout();
   const { data, isError, isFetching, refetch } = useOffer();
   const offer = isError ? null : data;
 
-  const subscribe: ButtonProps = {
+  const subscribeButton: ButtonProps = {
     label: t('subscribe'),
-    busy: running === 'purchase',
-    disabled: !offer || running === 'restore',
+    busy: pendingAction === 'purchase',
+    disabled: !offer || pendingAction === 'restore',
     onPress() {
       setShowsTerms(false);
-      start('purchase');
+      startAction('purchase');
     },
   };
-  const retry = { label: t('common:retry'), busy: isFetching, onPress: () => void refetch() };
+  const retryButton = { label: t('common:retry'), busy: isFetching, onPress: () => void refetch() };
 
   return (
     <View className="gap-1">
       {offer === null ? (
-        <OfferCard offer={null} setback="unreachable" action={retry} />
+        <OfferCard offer={null} failure={failure ?? 'unreachable'} action={retryButton} />
       ) : (
-        <OfferCard offer={offer} setback={setback} action={subscribe} />
+        <OfferCard offer={offer} failure={failure} action={subscribeButton} />
       )}
       <View className="-mx-4 flex-row flex-wrap justify-center">
         <Button
           kind="link"
           label={t('restore')}
-          busy={running === 'restore'}
-          disabled={running === 'purchase'}
-          onPress={() => start('restore')}
+          busy={pendingAction === 'restore'}
+          disabled={pendingAction === 'purchase'}
+          onPress={() => startAction('restore')}
         />
         {offer !== null && (
           <Button
@@ -50,14 +51,14 @@ export function Checkout() {
             onPress={() => setShowsTerms(true)}
           />
         )}
-        <Button kind="link" label={t('privacy')} onPress={() => router.push(links.settings)} />
+        <Button kind="link" label={t('privacy')} onPress={() => router.push(links.privacy)} />
       </View>
       {showsTerms && offer && (
         <Dialog
           glyph={ScrollText}
           title={`${offer.price} ${t('perYear')}`}
           text={offer.terms}
-          confirm={subscribe}
+          confirm={subscribeButton}
           declineLabel={t('common:close')}
           onDecline={() => setShowsTerms(false)}
         />

@@ -5,17 +5,17 @@ import { Card } from '@/components/ui/Card';
 import { Bone, Skeleton } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import type { Offer } from '@/services/entitlements';
-import { SetbackNotice } from './SetbackNotice';
-import type { Setback } from './useAppStore';
+import { CheckoutNotice } from './CheckoutNotice';
+import type { CheckoutFailure } from './useCheckout';
 
 interface OfferCardProps {
-  /** Undefined while it loads; null when the store is out of reach. */
+  /** Undefined while it loads; null when the store is unreachable. */
   offer: Offer | null | undefined;
-  setback: Setback | null;
+  failure: CheckoutFailure | null;
   action: ButtonProps;
 }
 
-export function OfferCard({ offer, setback, action }: OfferCardProps) {
+export function OfferCard({ offer, failure, action }: OfferCardProps) {
   const { t } = useTranslation('paywall');
   return (
     <Card rank="prompt" className="gap-2.5 p-3.5">
@@ -40,7 +40,7 @@ export function OfferCard({ offer, setback, action }: OfferCardProps) {
           </Text>
         )}
       </View>
-      {setback && <SetbackNotice setback={setback} />}
+      {failure && <CheckoutNotice failure={failure} />}
       <Button {...action} />
       {offer === undefined && <Bone className="mx-6 h-[17px]" />}
       {offer && (

@@ -8,36 +8,36 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useEntitlementSummary } from '@/hooks/useEntitlementSummary';
 import { usePlans } from '@/hooks/usePlans';
 import { useSpots } from '@/hooks/useSpots';
 import { joinFacts } from '@/i18n/formatter';
 import { links } from '@/utils/links';
 import { Benefits } from './Benefits';
 import { Checkout } from './Checkout';
-import { SkyFan } from './SkyFan';
-import { useStanding } from './useStanding';
+import { SkyGallery } from './SkyGallery';
 
-function KeptWork() {
+function SavedDataSummary() {
   const { t } = useTranslation('paywall');
   const spotCount = useSpots().data?.length ?? 0;
   const planCount = usePlans().data?.length ?? 0;
-  const work = joinFacts(
-    spotCount > 0 && t('kept.spots', { count: spotCount }),
-    planCount > 0 && t('kept.plans', { count: planCount }),
+  const counts = joinFacts(
+    spotCount > 0 && t('savedData.spots', { count: spotCount }),
+    planCount > 0 && t('savedData.plans', { count: planCount }),
   );
-  if (!work) return null;
+  if (!counts) return null;
   return (
     <Text tone="quiet" className="text-center">
-      {t('kept.line', { work })}
+      {t('savedData.line', { counts })}
     </Text>
   );
 }
 
-/** Without `onClose` it stands in for a locked screen, and leads only to Settings. */
+/** Without `onClose` it replaces a gated screen, and has a Settings button instead of Close. */
 export function Paywall({ onClose }: { onClose?(): void }) {
   const { t } = useTranslation(['paywall', 'common']);
-  const standing = useStanding();
-  const isSubscribed = standing?.status === 'active';
+  const summary = useEntitlementSummary();
+  const isSubscribed = summary?.status === 'active';
   return (
     <Screen testID="paywall" scrolls={false}>
       <ScrollView contentContainerClassName="grow justify-between gap-4 px-4 py-2.5">
@@ -53,15 +53,15 @@ export function Paywall({ onClose }: { onClose?(): void }) {
             />
           )}
         </View>
-        <SkyFan />
+        <SkyGallery />
         <View>
           <Text role="heading" variant="display" className="mb-1 text-center">
             {t(isSubscribed ? 'subscribedTitle' : 'title')}
           </Text>
           <Text tone="quiet" className="text-center">
-            {standing?.summary}
+            {summary?.description}
           </Text>
-          {standing?.status === 'expired' && <KeptWork />}
+          {summary?.status === 'expired' && <SavedDataSummary />}
         </View>
         <View className="px-2">
           <Benefits />

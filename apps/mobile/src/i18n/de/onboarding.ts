@@ -7,7 +7,6 @@ export const onboarding: Catalogue<typeof english> = {
   language: {
     title: 'Lohnt sich der Wecker?',
     text: 'Fellglow sagt dir, was der Himmel bringen kann, wo und zu welcher Minute. Zuerst deine Sprache.',
-    label: 'Sprache',
   },
   location: {
     title: 'Dein Horizont zuerst',
@@ -21,4 +20,5 @@ export const onboarding: Catalogue<typeof english> = {
     start: 'Kostenlos testen',
     welcomeBack: 'Willkommen zurück',
   },
+  restoreBackup: 'Ich habe ein Backup',
 };

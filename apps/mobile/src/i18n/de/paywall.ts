@@ -5,29 +5,11 @@ export const paywall: Catalogue<typeof english> = {
   title: 'Ein Jahr gutes Licht',
   subscribedTitle: 'Das Licht gehört dir',
   settings: 'Einstellungen',
-  subscription: 'Abo',
   status: {
     unstarted: 'Kein Abo',
     trial: 'Kostenlose Testphase',
     active: 'Abo aktiv',
     expired: 'Abgelaufen',
-  },
-  standing: {
-    unstarted: 'Deine Testphase hat noch nicht begonnen.',
-    trial: 'Deine Testphase läuft.',
-    daysLeft_one: 'Deine Testphase läuft noch {{count}} Tag.',
-    daysLeft_other: 'Deine Testphase läuft noch {{count}} Tage.',
-    endsAt: 'Deine Testphase endet um {{time}}.',
-    active: 'Alles ist freigeschaltet.',
-    paidUntil: 'Alles ist bis {{date}} freigeschaltet.',
-    expired: 'Deine Testphase oder dein Abo ist abgelaufen.',
-  },
-  kept: {
-    line: 'Alles noch da: {{work}}',
-    spots_one: '{{count}} Spot',
-    spots_other: '{{count}} Spots',
-    plans_one: '{{count}} Plan',
-    plans_other: '{{count}} Pläne',
   },
   benefits: {
     conditions: {
@@ -52,7 +34,26 @@ export const paywall: Catalogue<typeof english> = {
   privacy: 'Datenschutz',
   purchased: 'Danke. Auf ein Jahr gutes Licht.',
   restored: 'Dein Abo ist wiederhergestellt.',
-  setback: {
+  summary: {
+    unstarted: 'Deine Testphase hat noch nicht begonnen.',
+    trial: 'Deine Testphase läuft.',
+    daysLeft_one: 'Deine Testphase läuft noch {{count}} Tag.',
+    daysLeft_other: 'Deine Testphase läuft noch {{count}} Tage.',
+    endsAt: 'Deine Testphase endet um {{time}}.',
+    active: 'Alles ist freigeschaltet.',
+    paidUntil: 'Alles ist bis {{date}} freigeschaltet.',
+    trialEnded: 'Deine {{days}} Testtage sind vorbei.',
+    subscriptionEnded: 'Dein Abo ist abgelaufen.',
+    expired: 'Deine Testphase oder dein Abo ist abgelaufen.',
+  },
+  savedData: {
+    line: 'Alles noch da: {{counts}}',
+    spots_one: '{{count}} Spot',
+    spots_other: '{{count}} Spots',
+    plans_one: '{{count}} Plan',
+    plans_other: '{{count}} Pläne',
+  },
+  failure: {
     cancelled: {
       title: 'Kauf abgebrochen',
       text: 'Es wurde nichts abgebucht.',
@@ -70,6 +71,4 @@ export const paywall: Catalogue<typeof english> = {
       text: 'Nutze das Store-Konto, mit dem du das Abo abgeschlossen hast.',
     },
   },
-  manageHelp: 'Ändern oder kündigen kannst du es in den Kontoeinstellungen deines App-Stores.',
-  dataHelp: 'Ob mit oder ohne Abo: Deine Daten kannst du immer exportieren.',
 };

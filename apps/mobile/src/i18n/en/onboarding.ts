@@ -4,7 +4,6 @@ export const onboarding = {
   language: {
     title: 'Worth getting up for?',
     text: 'Fellglow tells you what the sky may do, where, and at what minute. First, your language.',
-    label: 'Language',
   },
   location: {
     title: 'Start with your skyline',
@@ -18,4 +17,5 @@ export const onboarding = {
     start: 'Start my free trial',
     welcomeBack: 'Welcome back',
   },
+  restoreBackup: 'I have a backup',
 } as const;

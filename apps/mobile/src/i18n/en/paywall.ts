@@ -2,29 +2,11 @@ export const paywall = {
   title: 'A year of good light',
   subscribedTitle: 'The light is yours',
   settings: 'Settings',
-  subscription: 'Subscription',
   status: {
     unstarted: 'Not subscribed',
     trial: 'Free trial',
     active: 'Subscribed',
     expired: 'Expired',
-  },
-  standing: {
-    unstarted: 'Your free trial hasn’t started yet.',
-    trial: 'Your free trial is running.',
-    daysLeft_one: '{{count}} day of your trial is left.',
-    daysLeft_other: '{{count}} days of your trial are left.',
-    endsAt: 'Your trial ends at {{time}}.',
-    active: 'Everything is unlocked.',
-    paidUntil: 'Everything is unlocked until {{date}}.',
-    expired: 'Your trial or subscription has ended.',
-  },
-  kept: {
-    line: 'Still here for you: {{work}}',
-    spots_one: '{{count}} spot',
-    spots_other: '{{count}} spots',
-    plans_one: '{{count}} plan',
-    plans_other: '{{count}} plans',
   },
   benefits: {
     conditions: {
@@ -49,7 +31,26 @@ export const paywall = {
   privacy: 'Privacy',
   purchased: 'Thank you. Here’s to a year of good light.',
   restored: 'Your subscription is restored.',
-  setback: {
+  summary: {
+    unstarted: 'Your free trial hasn’t started yet.',
+    trial: 'Your free trial is running.',
+    daysLeft_one: '{{count}} day of your trial is left.',
+    daysLeft_other: '{{count}} days of your trial are left.',
+    endsAt: 'Your trial ends at {{time}}.',
+    active: 'Everything is unlocked.',
+    paidUntil: 'Everything is unlocked until {{date}}.',
+    trialEnded: 'Your {{days}}-day trial has ended.',
+    subscriptionEnded: 'Your subscription has ended.',
+    expired: 'Your trial or subscription has ended.',
+  },
+  savedData: {
+    line: 'Still here for you: {{counts}}',
+    spots_one: '{{count}} spot',
+    spots_other: '{{count}} spots',
+    plans_one: '{{count}} plan',
+    plans_other: '{{count}} plans',
+  },
+  failure: {
     cancelled: {
       title: 'Purchase cancelled',
       text: 'Nothing was charged.',
@@ -67,6 +68,4 @@ export const paywall = {
       text: 'Use the store account that you subscribed with.',
     },
   },
-  manageHelp: 'Change or cancel it in your app store’s account settings.',
-  dataHelp: 'With or without a subscription, your data stays yours to export.',
 } as const;

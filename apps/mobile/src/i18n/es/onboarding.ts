@@ -7,7 +7,6 @@ export const onboarding: Catalogue<typeof english> = {
   language: {
     title: '¿Vale la pena madrugar?',
     text: 'Fellglow te dice qué puede ofrecer el cielo, dónde y en qué minuto. Primero, tu idioma.',
-    label: 'Idioma',
   },
   location: {
     title: 'Empieza por tu horizonte',
@@ -22,4 +21,5 @@ export const onboarding: Catalogue<typeof english> = {
     start: 'Empezar la prueba gratis',
     welcomeBack: 'Hola de nuevo',
   },
+  restoreBackup: 'Tengo una copia de seguridad',
 };

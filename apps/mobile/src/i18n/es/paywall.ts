@@ -5,29 +5,11 @@ export const paywall: Catalogue<typeof english> = {
   title: 'Un año de buena luz',
   subscribedTitle: 'La luz es tuya',
   settings: 'Ajustes',
-  subscription: 'Suscripción',
   status: {
     unstarted: 'Sin suscripción',
     trial: 'Prueba gratis',
     active: 'Suscripción activa',
     expired: 'Caducada',
-  },
-  standing: {
-    unstarted: 'Tu prueba aún no ha empezado.',
-    trial: 'Tu prueba está en curso.',
-    daysLeft_one: 'Te queda {{count}} día de prueba.',
-    daysLeft_other: 'Te quedan {{count}} días de prueba.',
-    endsAt: 'Tu prueba termina a las {{time}}.',
-    active: 'Todo está desbloqueado.',
-    paidUntil: 'Todo está desbloqueado hasta el {{date}}.',
-    expired: 'Tu prueba o suscripción ha terminado.',
-  },
-  kept: {
-    line: 'Todo sigue aquí: {{work}}',
-    spots_one: '{{count}} lugar',
-    spots_other: '{{count}} lugares',
-    plans_one: '{{count}} plan',
-    plans_other: '{{count}} planes',
   },
   benefits: {
     conditions: {
@@ -52,7 +34,26 @@ export const paywall: Catalogue<typeof english> = {
   privacy: 'Privacidad',
   purchased: 'Gracias. Por un año de buena luz.',
   restored: 'Tu suscripción se ha restaurado.',
-  setback: {
+  summary: {
+    unstarted: 'Tu prueba aún no ha empezado.',
+    trial: 'Tu prueba está en curso.',
+    daysLeft_one: 'Te queda {{count}} día de prueba.',
+    daysLeft_other: 'Te quedan {{count}} días de prueba.',
+    endsAt: 'Tu prueba termina a las {{time}}.',
+    active: 'Todo está desbloqueado.',
+    paidUntil: 'Todo está desbloqueado hasta el {{date}}.',
+    trialEnded: 'Tu prueba de {{days}} días ha terminado.',
+    subscriptionEnded: 'Tu suscripción ha terminado.',
+    expired: 'Tu prueba o suscripción ha terminado.',
+  },
+  savedData: {
+    line: 'Todo sigue aquí: {{counts}}',
+    spots_one: '{{count}} lugar',
+    spots_other: '{{count}} lugares',
+    plans_one: '{{count}} plan',
+    plans_other: '{{count}} planes',
+  },
+  failure: {
     cancelled: {
       title: 'Compra cancelada',
       text: 'No se ha cobrado nada.',
@@ -70,6 +71,4 @@ export const paywall: Catalogue<typeof english> = {
       text: 'Usa la cuenta de la tienda con la que te suscribiste.',
     },
   },
-  manageHelp: 'Cámbiala o cancélala en la cuenta de tu tienda de aplicaciones.',
-  dataHelp: 'Con o sin suscripción, siempre puedes exportar tus datos.',
 };

@@ -7,7 +7,6 @@ export const onboarding: Catalogue<typeof english> = {
   language: {
     title: 'Faut-il se lever tôt ?',
     text: 'Fellglow vous dit ce que le ciel peut offrir, où et à quelle minute. D’abord, votre langue.',
-    label: 'Langue',
   },
   location: {
     title: 'Partez de votre horizon',
@@ -21,4 +20,5 @@ export const onboarding: Catalogue<typeof english> = {
     start: 'Commencer l’essai gratuit',
     welcomeBack: 'Bon retour',
   },
+  restoreBackup: 'J’ai une sauvegarde',
 };

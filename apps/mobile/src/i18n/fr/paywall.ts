@@ -5,29 +5,11 @@ export const paywall: Catalogue<typeof english> = {
   title: 'Un an de belle lumière',
   subscribedTitle: 'À vous la lumière',
   settings: 'Réglages',
-  subscription: 'Abonnement',
   status: {
     unstarted: 'Aucun abonnement',
     trial: 'Essai gratuit',
     active: 'Abonnement actif',
     expired: 'Expiré',
-  },
-  standing: {
-    unstarted: 'Votre essai n’a pas encore commencé.',
-    trial: 'Votre essai est en cours.',
-    daysLeft_one: 'Il vous reste {{count}} jour d’essai.',
-    daysLeft_other: 'Il vous reste {{count}} jours d’essai.',
-    endsAt: 'Votre essai se termine à {{time}}.',
-    active: 'Tout est débloqué.',
-    paidUntil: 'Tout est débloqué jusqu’au {{date}}.',
-    expired: 'Votre essai ou abonnement a pris fin.',
-  },
-  kept: {
-    line: 'Toujours là : {{work}}',
-    spots_one: '{{count}} spot',
-    spots_other: '{{count}} spots',
-    plans_one: '{{count}} plan',
-    plans_other: '{{count}} plans',
   },
   benefits: {
     conditions: {
@@ -52,7 +34,26 @@ export const paywall: Catalogue<typeof english> = {
   privacy: 'Vie privée',
   purchased: 'Merci. À une année de belle lumière.',
   restored: 'Votre abonnement est restauré.',
-  setback: {
+  summary: {
+    unstarted: 'Votre essai n’a pas encore commencé.',
+    trial: 'Votre essai est en cours.',
+    daysLeft_one: 'Il vous reste {{count}} jour d’essai.',
+    daysLeft_other: 'Il vous reste {{count}} jours d’essai.',
+    endsAt: 'Votre essai se termine à {{time}}.',
+    active: 'Tout est débloqué.',
+    paidUntil: 'Tout est débloqué jusqu’au {{date}}.',
+    trialEnded: 'Votre essai de {{days}} jours est terminé.',
+    subscriptionEnded: 'Votre abonnement a pris fin.',
+    expired: 'Votre essai ou abonnement a pris fin.',
+  },
+  savedData: {
+    line: 'Toujours là : {{counts}}',
+    spots_one: '{{count}} spot',
+    spots_other: '{{count}} spots',
+    plans_one: '{{count}} plan',
+    plans_other: '{{count}} plans',
+  },
+  failure: {
     cancelled: {
       title: 'Achat annulé',
       text: 'Rien n’a été facturé.',
@@ -70,6 +71,4 @@ export const paywall: Catalogue<typeof english> = {
       text: 'Utilisez le compte avec lequel vous avez souscrit.',
     },
   },
-  manageHelp: 'Modifiez-le ou résiliez-le dans le compte de votre boutique d’applications.',
-  dataHelp: 'Avec ou sans abonnement, vos données restent exportables.',
 };

@@ -7,7 +7,6 @@ export const onboarding: Catalogue<typeof english> = {
   language: {
     title: 'Vale la levataccia?',
     text: 'Fellglow ti dice cosa può offrire il cielo, dove e in quale minuto. Prima, la tua lingua.',
-    label: 'Lingua',
   },
   location: {
     title: 'Parti dal tuo orizzonte',
@@ -22,4 +21,5 @@ export const onboarding: Catalogue<typeof english> = {
     start: 'Inizia la prova gratuita',
     welcomeBack: 'Che bello rivederti',
   },
+  restoreBackup: 'Ho un backup',
 };

@@ -5,29 +5,11 @@ export const paywall: Catalogue<typeof english> = {
   title: 'Un anno di bella luce',
   subscribedTitle: 'La luce è tua',
   settings: 'Impostazioni',
-  subscription: 'Abbonamento',
   status: {
     unstarted: 'Nessun abbonamento',
     trial: 'Prova gratuita',
     active: 'Abbonamento attivo',
     expired: 'Scaduto',
-  },
-  standing: {
-    unstarted: 'La tua prova non è ancora iniziata.',
-    trial: 'La tua prova è in corso.',
-    daysLeft_one: 'Ti resta {{count}} giorno di prova.',
-    daysLeft_other: 'Ti restano {{count}} giorni di prova.',
-    endsAt: 'La tua prova termina alle {{time}}.',
-    active: 'È tutto sbloccato.',
-    paidUntil: 'È tutto sbloccato fino al {{date}}.',
-    expired: 'La prova o l’abbonamento è terminato.',
-  },
-  kept: {
-    line: 'È ancora tutto qui: {{work}}',
-    spots_one: '{{count}} spot',
-    spots_other: '{{count}} spot',
-    plans_one: '{{count}} piano',
-    plans_other: '{{count}} piani',
   },
   benefits: {
     conditions: {
@@ -52,7 +34,26 @@ export const paywall: Catalogue<typeof english> = {
   privacy: 'Privacy',
   purchased: 'Grazie. A un anno di bella luce.',
   restored: 'Il tuo abbonamento è stato ripristinato.',
-  setback: {
+  summary: {
+    unstarted: 'La tua prova non è ancora iniziata.',
+    trial: 'La tua prova è in corso.',
+    daysLeft_one: 'Ti resta {{count}} giorno di prova.',
+    daysLeft_other: 'Ti restano {{count}} giorni di prova.',
+    endsAt: 'La tua prova termina alle {{time}}.',
+    active: 'È tutto sbloccato.',
+    paidUntil: 'È tutto sbloccato fino al {{date}}.',
+    trialEnded: 'La tua prova di {{days}} giorni è terminata.',
+    subscriptionEnded: 'Il tuo abbonamento è terminato.',
+    expired: 'La prova o l’abbonamento è terminato.',
+  },
+  savedData: {
+    line: 'È ancora tutto qui: {{counts}}',
+    spots_one: '{{count}} spot',
+    spots_other: '{{count}} spot',
+    plans_one: '{{count}} piano',
+    plans_other: '{{count}} piani',
+  },
+  failure: {
     cancelled: {
       title: 'Acquisto annullato',
       text: 'Non è stato addebitato nulla.',
@@ -70,6 +71,4 @@ export const paywall: Catalogue<typeof english> = {
       text: 'Usa l’account dello store con cui hai fatto l’abbonamento.',
     },
   },
-  manageHelp: 'Modificalo o disdicilo nell’account del tuo store.',
-  dataHelp: 'Con o senza abbonamento, puoi sempre esportare i tuoi dati.',
 };

@@ -8,27 +8,27 @@ import { CIRRUS } from '@/theme/motifColours';
 import { shadowStyle } from '@/theme/shadows';
 import { useTheme } from '@/theme/ThemeProvider';
 
-/** From the back to the front. `slot` counts from the middle. */
-const PRINTS = [
-  { scene: 'aurora', slot: -2 },
-  { scene: 'reflectingWater', slot: 2 },
-  { scene: 'cloudInversion', slot: -1 },
-  { scene: 'milkyWay', slot: 1 },
-  { scene: 'afterglow', slot: 0 },
+/** In drawing order. `offset` is the card's position relative to the centre card. */
+const CARDS = [
+  { scene: 'aurora', offset: -2 },
+  { scene: 'reflectingWater', offset: 2 },
+  { scene: 'cloudInversion', offset: -1 },
+  { scene: 'milkyWay', offset: 1 },
+  { scene: 'afterglow', offset: 0 },
 ] as const;
 
-const PRINT_ASPECT = 0.72;
-const HALO = [glow(soft(CIRRUS.dusk[0]), 0.35, { x: 50, y: 50, radiusX: 50 })];
+const CARD_ASPECT_RATIO = 0.72;
+const BACKGROUND_MARKS = [glow(soft(CIRRUS.dusk[0]), 0.3, { x: 50, y: 50, radiusX: 50 })];
 
-function Prints({ width, height }: Size) {
+function SkyCards({ width, height }: Size) {
   const { colours } = useTheme();
-  const tallest = Math.min(height, width * 0.54);
-  return PRINTS.map(({ scene, slot }) => {
-    const printHeight = Math.round(tallest * (1 - 0.12 * Math.abs(slot)));
+  const centreHeight = Math.min(height, width * 0.52);
+  return CARDS.map(({ scene, offset }) => {
+    const cardHeight = Math.round(centreHeight * (1 - 0.12 * Math.abs(offset)));
     const transform = [
-      { translateX: slot * tallest * 0.3 },
-      { translateY: (slot ** 2 + Math.abs(slot)) * tallest * 0.018 },
-      { rotate: `${slot * 8}deg` },
+      { translateX: offset * centreHeight * 0.3 },
+      { translateY: (offset ** 2 + Math.abs(offset)) * centreHeight * 0.018 },
+      { rotate: `${offset * 8}deg` },
     ];
     return (
       <View
@@ -39,8 +39,8 @@ function Prints({ width, height }: Size) {
         <View className="overflow-hidden rounded-2xl">
           <PaintedSky
             scene={scene}
-            width={Math.round(printHeight * PRINT_ASPECT)}
-            height={printHeight}
+            width={Math.round(cardHeight * CARD_ASPECT_RATIO)}
+            height={cardHeight}
           />
           <View className="absolute inset-0 rounded-2xl border border-edge" />
         </View>
@@ -49,8 +49,8 @@ function Prints({ width, height }: Size) {
   });
 }
 
-/** A hand of prints. It takes the height that the screen can spare. */
-export function SkyFan() {
+/** Five overlapping sky pictures, sized to the height that the rest of the screen leaves free. */
+export function SkyGallery() {
   const [size, onLayout] = useSize();
   return (
     <View
@@ -60,10 +60,10 @@ export function SkyFan() {
     >
       <View className="absolute -inset-x-4 -inset-y-16">
         <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-          <Painting marks={HALO} />
+          <Painting marks={BACKGROUND_MARKS} />
         </Svg>
       </View>
-      {size && <Prints {...size} />}
+      {size && <SkyCards {...size} />}
     </View>
   );
 }
