@@ -37,6 +37,24 @@ CREATE TABLE `Plan` (
 	`createdAt` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `PoiTile` (
+	`key` text PRIMARY KEY NOT NULL,
+	`fetchedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `Poi` (
+	`osmId` text PRIMARY KEY NOT NULL,
+	`tileKey` text NOT NULL,
+	`name` text,
+	`searchKey` text,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`type` text NOT NULL,
+	`elevationM` real,
+	`viewAzimuthDeg` real
+);
+--> statement-breakpoint
+CREATE INDEX `Poi_tileKey` ON `Poi` (`tileKey`);--> statement-breakpoint
 CREATE TABLE `Settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`aiProvider` text DEFAULT 'builtin' NOT NULL,
