@@ -39,6 +39,7 @@ export const FACTOR_QUANTITIES = {
   snowySummit: 'temperature', // recent mean at the summit
   moistLayer: 'percent', // highest humidity over the valley
   aboveCloud: 'height', // spot over the cloud top; negative inside or under it
+  valleyView: 'height', // the lowest ground in sight; listed only when the cloud lies under it
   lid: 'temperatureChange', // warming across the cloud top
   windAtTop: 'speed',
   skyAbove: 'percent', // cloud above the spot
@@ -113,6 +114,7 @@ export const INPUT_CODES = [
   'upperAir',
   'visibility',
   'humidity',
+  'precipitation',
   'gusts',
   'sunshine',
   'showers',

@@ -98,11 +98,24 @@ export interface Prediction extends EventRef {
   notes: NoteCode[];
 }
 
+/** The place or the season rules the event out, whatever the weather. */
+export interface Impossible {
+  reason: 'impossible';
+  gate: GateCode;
+}
+
+/** An input without which the event cannot be scored is missing. */
+export interface Unavailable {
+  reason: 'unavailable';
+  input: InputCode;
+}
+
+/** Why an event has no prediction at all. */
+export type Exclusion = Impossible | Unavailable;
+
 /** Why a condition has no badge. */
 export type Absence = { condition: ConditionId } & (
-  | { reason: 'unlikely'; limitingFactor: FactorCode; best: Prediction }
-  | { reason: 'impossible'; gate: GateCode }
-  | { reason: 'unavailable'; input: InputCode }
+  { reason: 'unlikely'; limitingFactor: FactorCode; best: Prediction } | Exclusion
 );
 
 export interface Reach {
@@ -122,6 +135,10 @@ export interface Predictions {
 
 export function isBadge(prediction: Pick<Prediction, 'confHigh'>): boolean {
   return prediction.confHigh >= BADGE_MIN_CONF_HIGH;
+}
+
+export function isExclusion(result: object): result is Exclusion {
+  return 'reason' in result;
 }
 
 /** Unique among one place's events. */

@@ -8,7 +8,9 @@ export type CloudLayer = (typeof CLOUD_LAYERS)[number];
 export interface PathColumn {
   distanceKm: number;
   terrainKm: number;
+  /** Under `midBaseKm` only over a sea of cloud, which leaves clear air between the two. */
   lowTopKm: number;
+  midBaseKm: number;
   midTopKm: number;
   /** Null where the model gave no cloud for this column. */
   coverPct: Record<CloudLayer, number> | null;
@@ -39,7 +41,7 @@ export interface ModelRayPath {
   columns: PathColumn[];
   /** From the highest and yellowest to the lowest and reddest. */
   rays: DrawnRay[];
-  /** The rays' light taken together, 0 to 1. */
+  /** The share of the light that arrives, 0 to 1: the score of the `lightPath` factor. */
   lit: number;
 }
 
@@ -48,7 +50,7 @@ export interface RayPathEvidence {
   timeMs: number;
   azimuthDeg: number;
   spotM: number;
-  /** At least one. */
+  /** At least one. For a prediction, draw the one of its `factorsModel`. */
   models: ModelRayPath[];
 }
 
