@@ -2,7 +2,7 @@ import type { LatLon } from '../geo/place';
 import { RAD_PER_DEG } from '../math/angles';
 import { PATCH_BITS } from './ceilings';
 import { fallPerM2With } from './curvature';
-import { gridPointOf } from './grid';
+import { gridPointOf, sampleGrid } from './grid';
 import type { Terrain, TerrainLayer } from './terrain';
 
 const WGS84_RADIUS_M = 6_378_137;
@@ -15,9 +15,9 @@ export interface SightRay {
   heightM: number;
   slope: number;
   fallPerM2: number;
-  /** How it gives way to ground: an eye's ray tilts about its start, a sunbeam lifts as a whole. */
-  givesWayBy: 'tilting' | 'lifting';
-  /** The distance of the ground that it last gave way to. */
+  /** What ground above the ray raises: an eye ray's `slope`, or a sunbeam's `heightM`. */
+  adjusts: 'slope' | 'height';
+  /** The distance of the ground that last raised the ray. */
   touchM: number;
 }
 
@@ -27,7 +27,7 @@ export function eyeRay(heightM: number, refraction?: number): SightRay {
     heightM,
     slope: -1000,
     fallPerM2: fallPerM2With(refraction),
-    givesWayBy: 'tilting',
+    adjusts: 'slope',
     touchM: 0,
   };
 }
@@ -35,10 +35,16 @@ export function eyeRay(heightM: number, refraction?: number): SightRay {
 /** Moves `ray` until it just clears the ground between two distances along an azimuth. */
 export type ClearGround = (ray: SightRay, azimuthDeg: number, fromM: number, toM: number) => void;
 
-function giveWay(ray: SightRay, excessM: number, distanceM: number): void {
-  if (ray.givesWayBy === 'tilting') ray.slope += excessM / distanceM;
+function raiseRay(ray: SightRay, excessM: number, distanceM: number): void {
+  if (ray.adjusts === 'slope') ray.slope += excessM / distanceM;
   else ray.heightM += excessM;
   ray.touchM = distanceM;
+}
+
+/** On a steep slope the highest ground in sight lies at the ray's start, between two crossings. */
+function clearStart(ray: SightRay, groundM: number, distanceM: number): void {
+  const excessM = groundM - ray.heightM - distanceM * (ray.slope + distanceM * ray.fallPerM2);
+  if (excessM > 0 && distanceM > 0) raiseRay(ray, excessM, distanceM);
 }
 
 /**
@@ -72,7 +78,7 @@ function clearCrossings(
     const groundM = cellM + (heightsM[index + vStride] - cellM) * (along - cell);
     const excessM = groundM - heightM - distanceM * (slope + distanceM * fallPerM2);
     if (excessM > 0) {
-      giveWay(ray, excessM, distanceM);
+      raiseRay(ray, excessM, distanceM);
       heightM = ray.heightM;
       slope = ray.slope;
     }
@@ -80,15 +86,15 @@ function clearCrossings(
 }
 
 /** World units per metre toward the east and the north, and how they grow per metre north. */
-function mercatorScaleAt({ lat }: LatLon) {
+function getMercatorScale({ lat }: LatLon) {
   const latRad = lat * RAD_PER_DEG;
-  const squash = 1 - WGS84_ECCENTRICITY_SQUARED * Math.sin(latRad) ** 2;
-  const east = Math.sqrt(squash) / (2 * Math.PI * WGS84_RADIUS_M * Math.cos(latRad));
-  const north = (east * squash) / (1 - WGS84_ECCENTRICITY_SQUARED);
+  const radiusFactor = 1 - WGS84_ECCENTRICITY_SQUARED * Math.sin(latRad) ** 2;
+  const east = Math.sqrt(radiusFactor) / (2 * Math.PI * WGS84_RADIUS_M * Math.cos(latRad));
+  const north = (east * radiusFactor) / (1 - WGS84_ECCENTRICITY_SQUARED);
   return { east, north, growth: Math.tan(latRad) / WGS84_RADIUS_M };
 }
 
-function placeLayer(layer: TerrainLayer, origin: LatLon, worldPerM: number) {
+function locateOrigin(layer: TerrainLayer, origin: LatLon, worldPerM: number) {
   return {
     layer,
     ...gridPointOf(layer, origin),
@@ -104,9 +110,9 @@ function placeLayer(layer: TerrainLayer, origin: LatLon, worldPerM: number) {
  * the finest layer that holds it, and is skipped if that layer's ceiling lies under the ray.
  */
 export function raysFrom({ layers, highestM }: Terrain, origin: LatLon): ClearGround {
-  const scale = mercatorScaleAt(origin);
-  const placed = layers.map((layer) => placeLayer(layer, origin, scale.east));
-  const blindLegM = placed.at(-1)?.legM ?? Infinity;
+  const scale = getMercatorScale(origin);
+  const origins = layers.map((layer) => locateOrigin(layer, origin, scale.east));
+  const fallbackLegM = origins.at(-1)?.legM ?? Infinity;
 
   return (ray, azimuthDeg, fromM, toM) => {
     const sin = Math.sin(azimuthDeg * RAD_PER_DEG);
@@ -119,28 +125,29 @@ export function raysFrom({ layers, highestM }: Terrain, origin: LatLon): ClearGr
     for (let nearM = fromM, farM = 0; nearM < toM; nearM = farM) {
       const x = nearM * (xPerM + nearM * xPerM2);
       const y = nearM * (yPerM + nearM * yPerM2);
-      farM = nearM + blindLegM;
-      for (let index = 0; index < placed.length; index++) {
-        const place = placed[index];
-        const { cellsPerWorld, lastColumn, lastRow } = place;
-        const column = place.column + x * cellsPerWorld;
+      farM = nearM + fallbackLegM;
+      for (let index = 0; index < origins.length; index++) {
+        const start = origins[index];
+        const { cellsPerWorld, lastColumn, lastRow } = start;
+        const column = start.column + x * cellsPerWorld;
         if (column < 0 || column >= lastColumn) continue;
-        const row = place.row + y * cellsPerWorld;
+        const row = start.row + y * cellsPerWorld;
         if (row < 0 || row >= lastRow) continue;
 
-        const lengthM = place.legM < toM - nearM ? place.legM : toM - nearM;
+        const lengthM = start.legM < toM - nearM ? start.legM : toM - nearM;
         const endsM = 2 * nearM + lengthM;
         const across = lengthM * (xPerM + endsM * xPerM2) * cellsPerWorld;
         const down = lengthM * (yPerM + endsM * yPerM2) * cellsPerWorld;
         if (column + across < 0 || column + across >= lastColumn) continue;
         if (row + down < 0 || row + down >= lastRow) continue;
 
-        farM = nearM + place.legM;
+        farM = nearM + start.legM;
+        if (nearM === fromM) clearStart(ray, sampleGrid(start.layer, column, row), nearM);
         const { slope } = ray;
         const lowestM =
           ray.heightM + slope * (slope > 0 ? nearM : farM) + ray.fallPerM2 * nearM * nearM;
         if (slope > 0 && lowestM > highestM) return;
-        const { heightsM, columns, ceilingsM, patchColumns } = place.layer;
+        const { heightsM, columns, ceilingsM, patchColumns } = start.layer;
         const patch =
           ((row + down / 2) >> PATCH_BITS) * patchColumns + ((column + across / 2) >> PATCH_BITS);
         if (ceilingsM[patch] > lowestM) {

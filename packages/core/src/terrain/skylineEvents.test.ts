@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createTrack } from '../sky/track';
 import { DAY_MS } from '../time/durations';
 import { localDaySpan } from '../time/zoned';
-import { findSkylineEvents } from './skylineEvents';
+import { findSkylineEvents, getVisibility } from './skylineEvents';
 
 const MUNICH = { lat: 48.14, lon: 11.58 };
 const LOFOTEN = { lat: 67.93, lon: 13.09 };
@@ -47,4 +47,12 @@ test('a day without a moonrise has only a leaving time', () => {
     clearsMs: null,
     leavesMs: expect.any(Number),
   });
+});
+
+test('visibility names the next crossing of the day, if there is one', () => {
+  const events = findSkylineEvents('sun', MUNICH, [10], getDay('2027-03-20'));
+  const { clearsMs, leavesMs } = events;
+  expect(getVisibility(events, clearsMs - 1)).toEqual({ isVisible: false, nextChangeMs: clearsMs });
+  expect(getVisibility(events, clearsMs)).toEqual({ isVisible: true, nextChangeMs: leavesMs });
+  expect(getVisibility(events, leavesMs)).toEqual({ isVisible: false, nextChangeMs: null });
 });

@@ -34,3 +34,10 @@ export function findSkylineEvents(
     visibleDurationMs: visibleSpans.reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0),
   };
 }
+
+/** `nextChangeMs` is null if the body stays on its side of the skyline until the day ends. */
+export function getVisibility({ visibleSpans, risesMs, setsMs }: SkylineEvents, timeMs: number) {
+  const isVisible = visibleSpans.some(({ startMs, endMs }) => timeMs >= startMs && timeMs < endMs);
+  const nextChangeMs = (isVisible ? setsMs : risesMs).find((changeMs) => changeMs > timeMs) ?? null;
+  return { isVisible, nextChangeMs };
+}
