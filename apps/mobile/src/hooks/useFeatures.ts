@@ -7,7 +7,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRuntime } from '@/runtime/context';
 import { loadFeatures, type LoadedFeatures } from '@/terrain/loadTerrain';
-import { UNTIL_COMPLETE } from '@/terrain/untilComplete';
+import { keepIfNoTileArrived, UNTIL_COMPLETE } from '@/terrain/untilComplete';
 
 export interface LiveBuildings {
   buildings: Building[];
@@ -17,7 +17,7 @@ export interface LiveBuildings {
 }
 
 /** A feature on a tile's edge is listed by both tiles. */
-function distinct<Feature extends { id: string }>(features: Feature[] = []): Feature[] {
+function deduplicateById<Feature extends { id: string }>(features: Feature[] = []): Feature[] {
   return [...new Map(features.map((feature) => [feature.id, feature])).values()];
 }
 
@@ -29,7 +29,7 @@ export function useFeatureTiles(ids: TileId[]): LoadedFeatures | undefined {
     queryFn: () => loadFeatures(runtime, ids),
     ...UNTIL_COMPLETE,
     gcTime: MINUTE_MS,
-    structuralSharing: false,
+    structuralSharing: keepIfNoTileArrived,
   }).data;
 }
 
@@ -37,7 +37,7 @@ export function useBuildingsIn(ids: TileId[]): LiveBuildings {
   const loaded = useFeatureTiles(ids);
   return useMemo(
     () => ({
-      buildings: distinct(loaded?.tiles.flatMap((tile) => tile.buildings)),
+      buildings: deduplicateById(loaded?.tiles.flatMap((tile) => tile.buildings)),
       isLoading: !loaded,
       isPartial: (loaded?.missingTiles ?? 0) > 0,
     }),
@@ -53,5 +53,5 @@ export function useBuildings(place: LatLon): LiveBuildings {
 /** At least the named peaks within 50 km; none while they load. */
 export function usePeaks(place: LatLon): Peak[] {
   const loaded = useFeatureTiles(featureTilesAround(place, 'peaks'));
-  return useMemo(() => distinct(loaded?.tiles.flatMap((tile) => tile.peaks)), [loaded]);
+  return useMemo(() => deduplicateById(loaded?.tiles.flatMap((tile) => tile.peaks)), [loaded]);
 }

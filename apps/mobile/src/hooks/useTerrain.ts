@@ -11,13 +11,13 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRuntime } from '@/runtime/context';
 import { loadTerrain } from '@/terrain/loadTerrain';
-import { UNTIL_COMPLETE } from '@/terrain/untilComplete';
+import { keepIfNoTileArrived, UNTIL_COMPLETE } from '@/terrain/untilComplete';
 
 /** A terrain takes 6 MB of memory: long enough to pass it from one screen to the next. */
-const KEEP_UNUSED_MS = 10 * SECOND_MS;
+const GC_TIME_MS = 10 * SECOND_MS;
 
 export interface LiveTerrain {
-  /** Null while it loads, and when none is to be had. */
+  /** Null while it loads, and when no tile is available. */
   terrain: Terrain | null;
   isLoading: boolean;
   /** Of the loading, from 0 to 1. */
@@ -27,7 +27,7 @@ export interface LiveTerrain {
   retry(): void;
 }
 
-function useBlocks(blocks: TileBlock[]): LiveTerrain {
+function useTerrainBlocks(blocks: TileBlock[]): LiveTerrain {
   const runtime = useRuntime();
   const progressKey = ['terrainProgress', blocks];
   const progress = useQuery<number>({ queryKey: progressKey, queryFn: skipToken, gcTime: 0 });
@@ -36,8 +36,8 @@ function useBlocks(blocks: TileBlock[]): LiveTerrain {
     queryFn: () =>
       loadTerrain(runtime, blocks, (share) => runtime.queryClient.setQueryData(progressKey, share)),
     ...UNTIL_COMPLETE,
-    gcTime: KEEP_UNUSED_MS,
-    structuralSharing: false,
+    gcTime: GC_TIME_MS,
+    structuralSharing: keepIfNoTileArrived,
   });
   return {
     terrain: data?.terrain ?? null,
@@ -50,16 +50,16 @@ function useBlocks(blocks: TileBlock[]): LiveTerrain {
 
 /** The ground to 100 km around a place. */
 export function useTerrain(place: LatLon): LiveTerrain {
-  return useBlocks(ringBlocks(place));
+  return useTerrainBlocks(ringBlocks(place));
 }
 
-/** The same, sharpened by further blocks once they are in. With no signal the rings serve alone. */
+/** The rings plus `blocks` once those have loaded. Offline, the stored rings are used alone. */
 export function useDetailedTerrain(
   place: LatLon,
   blocks: TileBlock[],
-): LiveTerrain & { isSharpening: boolean } {
+): LiveTerrain & { isLoadingDetail: boolean } {
   const rings = useTerrain(place);
-  const detail = useBlocks(blocks);
+  const detail = useTerrainBlocks(blocks);
   const terrain = useMemo(
     () =>
       rings.terrain && detail.terrain
@@ -67,10 +67,10 @@ export function useDetailedTerrain(
         : rings.terrain,
     [rings.terrain, detail.terrain],
   );
-  return { ...rings, terrain, isSharpening: detail.isLoading };
+  return { ...rings, terrain, isLoadingDetail: detail.isLoading };
 }
 
-/** Sharpened along a sector, for a telephoto frame. */
+/** With finer tiles along a sector, for a telephoto frame. */
 export function useSectorTerrain(place: LatLon, sector: Sector, reachM?: number) {
   return useDetailedTerrain(place, sectorBlocks(place, sector, reachM));
 }

@@ -4,40 +4,39 @@ import { plans } from '@/db/schema/plans';
 import { listSpots } from '@/db/spots';
 import { deleteSurvey, listSurveyKeys, surveyKey } from '@/db/surroundings';
 import { deleteTile, listTileSizes } from '@/db/tiles';
-import { tilesOfPlace } from './placeTiles';
+import { getPlaceTiles } from './placeTiles';
 
-/** Besides what saved spots and plans need: room for about 30 places that lie far apart. */
-const MAX_SPARE_TILE_BYTES = 96 * 2 ** 20;
-const MAX_SPARE_SURVEYS = 200;
+/** On top of the tiles that saved spots and plans pin: about 30 places that share no tiles. */
+const MAX_UNPINNED_TILE_BYTES = 96 * 2 ** 20;
+const MAX_UNPINNED_SURVEY_COUNT = 200;
 
-async function keptTileKeys(db: Queryable) {
-  const standpoint = { lat: plans.photographerLat, lon: plans.photographerLon };
-  const places = [...(await listSpots(db)), ...(await db.select(standpoint).from(plans).all())];
-  const needed = places.map(tilesOfPlace);
+async function listPinnedTileKeys(db: Queryable) {
+  const planPosition = { lat: plans.photographerLat, lon: plans.photographerLon };
+  const places = [...(await listSpots(db)), ...(await db.select(planPosition).from(plans).all())];
+  const placeTiles = places.map(getPlaceTiles);
   return {
-    terrain: new Set(needed.flatMap(({ terrain }) => terrain.map(tileKey))),
-    features: new Set(needed.flatMap(({ features }) => features.map(tileKey))),
+    terrain: new Set(placeTiles.flatMap(({ terrain }) => terrain.map(tileKey))),
+    features: new Set(placeTiles.flatMap(({ features }) => features.map(tileKey))),
   };
 }
 
-/** Deletes the least recently used tiles that no saved spot or plan needs. */
-export async function evictSpareTiles(db: Queryable, maxSpareBytes = MAX_SPARE_TILE_BYTES) {
-  const stored = await listTileSizes(db);
-  if (stored.reduce((bytes, { size }) => bytes + size, 0) <= maxSpareBytes) return;
-  const kept = await keptTileKeys(db);
-  let spareBytes = 0;
-  for (const tile of stored.filter(({ kind, key }) => !kept[kind].has(key))) {
-    spareBytes += tile.size;
-    if (spareBytes > maxSpareBytes) await deleteTile(db, tile);
+/** Deletes the least recently used unpinned tiles until at most `maxBytes` of them remain. */
+export async function evictTiles(db: Queryable, maxBytes = MAX_UNPINNED_TILE_BYTES) {
+  const storedTiles = await listTileSizes(db);
+  if (storedTiles.reduce((bytes, { size }) => bytes + size, 0) <= maxBytes) return;
+  const pinnedKeys = await listPinnedTileKeys(db);
+  let unpinnedBytes = 0;
+  for (const tile of storedTiles.filter(({ kind, key }) => !pinnedKeys[kind].has(key))) {
+    unpinnedBytes += tile.size;
+    if (unpinnedBytes > maxBytes) await deleteTile(db, tile);
   }
 }
 
-/** Deletes the oldest summaries of places that are not saved. */
-export async function evictSpareSurveys(db: Queryable, maxSpare = MAX_SPARE_SURVEYS) {
-  const stored = await listSurveyKeys(db);
-  if (stored.length <= maxSpare) return;
-  const kept = new Set((await listSpots(db)).map(surveyKey));
-  for (const key of stored.filter((each) => !kept.has(each)).slice(maxSpare)) {
-    await deleteSurvey(db, key);
-  }
+/** Deletes the oldest surveys of unsaved places until at most `maxCount` of them remain. */
+export async function evictSurveys(db: Queryable, maxCount = MAX_UNPINNED_SURVEY_COUNT) {
+  const storedKeys = await listSurveyKeys(db);
+  if (storedKeys.length <= maxCount) return;
+  const pinnedKeys = new Set((await listSpots(db)).map(surveyKey));
+  const unpinnedKeys = storedKeys.filter((key) => !pinnedKeys.has(key));
+  for (const key of unpinnedKeys.slice(maxCount)) await deleteSurvey(db, key);
 }

@@ -2,7 +2,7 @@ import { ringBlocks } from '@fellglow/core/terrain/blocks';
 import type { Standpoint } from '@fellglow/core/terrain/skyline';
 import type { Runtime } from '@/runtime/runtime';
 import { loadBlockTiles, loadFeatures } from './loadTerrain';
-import { tilesOfPlace } from './placeTiles';
+import { getPlaceTiles } from './placeTiles';
 import { loadSurroundings } from './surroundings';
 
 /**
@@ -12,7 +12,7 @@ import { loadSurroundings } from './surroundings';
 export async function keepForOffline(runtime: Runtime, spot: Standpoint): Promise<boolean> {
   const [heights, features] = await Promise.all([
     loadBlockTiles(runtime, ringBlocks(spot)),
-    loadFeatures(runtime, tilesOfPlace(spot).features),
+    loadFeatures(runtime, getPlaceTiles(spot).features),
     loadSurroundings(runtime, spot).catch(() => undefined),
   ]);
   return heights.missingTiles + features.missingTiles === 0;

@@ -6,7 +6,7 @@ import { featureTilesAround } from '@fellglow/core/terrain/featureTiles';
 const FEATURE_KINDS = ['land', 'peaks', 'buildings'] as const;
 
 /** Every tile that the terrain screens need to work at a place with no signal. */
-export function tilesOfPlace(place: LatLon): { terrain: TileId[]; features: TileId[] } {
+export function getPlaceTiles(place: LatLon): { terrain: TileId[]; features: TileId[] } {
   return {
     terrain: ringBlocks(place).flatMap(tilesOfBlock),
     features: FEATURE_KINDS.flatMap((kind) => featureTilesAround(place, kind)),

@@ -10,42 +10,46 @@ import pLimit from 'p-limit';
 import { readSurvey, surveyKey, writeSurvey, type Survey } from '@/db/surroundings';
 import type { Runtime } from '@/runtime/runtime';
 import { runInSlices } from '@/utils/runInSlices';
+import { evictSurveys } from './eviction';
 import { loadBlockTiles, loadFeatures } from './loadTerrain';
 import { UNTIL_COMPLETE } from './untilComplete';
 
 export const SURROUNDINGS_KEY = ['surroundings'];
 
 /** Each survey holds about 10 MB of heights while it runs. */
-const inTurn = pLimit(2);
+const limitConcurrency = pLimit(2);
 
-async function survey(
+async function storeSurvey({ db, services }: Runtime, place: Standpoint, survey: Survey) {
+  await writeSurvey(db, place, survey, services.clock.nowMs());
+  await evictSurveys(db);
+}
+
+async function surveyPlace(
   runtime: Runtime,
   place: Standpoint,
-  earlier: Survey | null,
+  previous: Survey | null,
 ): Promise<Survey> {
   const blocks = ringBlocks(place);
-  const [heights, land, named] = await Promise.all([
+  const [heights, land, peakTiles] = await Promise.all([
     loadBlockTiles(runtime, blocks),
     loadFeatures(runtime, featureTilesAround(place, 'land')),
     loadFeatures(runtime, featureTilesAround(place, 'peaks')),
   ]);
-  const missingTiles = heights.missingTiles + land.missingTiles + named.missingTiles;
-  if (earlier && earlier.missingTiles === missingTiles) return earlier;
+  const missingTiles = heights.missingTiles + land.missingTiles + peakTiles.missingTiles;
+  if (previous && previous.missingTiles === missingTiles) return previous;
 
-  // A part with a hole in it stays unknown, or it would deny the lake or peak that lies there.
-  let { relief, waterside } = earlier?.summary ?? UNKNOWN_SURROUNDINGS;
+  // A part with missing tiles stays null: those tiles may contain a lake or a peak.
+  let { relief, waterside } = previous?.summary ?? UNKNOWN_SURROUNDINGS;
   if (land.missingTiles === 0) waterside = surveyWaterside(place, land.tiles);
   if (heights.missingTiles === 0) {
     const terrain = await runInSlices(assembleTerrain(blocks, heights.tiles));
-    const peaks = named.tiles.flatMap((tile) => tile.peaks);
+    const peaks = peakTiles.tiles.flatMap((tile) => tile.peaks);
     relief = await runInSlices(surveyRelief(terrain, place, peaks));
   }
 
   const result = { summary: { relief, waterside }, missingTiles };
-  // With a full disk the summary is still good for now.
-  await writeSurvey(runtime.db, place, result, runtime.services.clock.nowMs()).catch(
-    () => undefined,
-  );
+  // A failed cache write, such as on a full disk, must not discard the result.
+  await storeSurvey(runtime, place, result).catch(() => undefined);
   return result;
 }
 
@@ -59,7 +63,7 @@ export function surroundingsQuery(runtime: Runtime, place: Standpoint) {
       // Screens can work with the ground alone while the rest is tried again.
       if (stored?.summary.relief)
         client.setQueryData(queryKey, (shown?: Survey) => shown ?? stored);
-      return inTurn(() => survey(runtime, place, stored));
+      return limitConcurrency(() => surveyPlace(runtime, place, stored));
     },
     ...UNTIL_COMPLETE,
   });

@@ -7,9 +7,10 @@ import { markTileUsed, readTile, writeTile, type TileAddress } from '@/db/tiles'
 import type { Runtime } from '@/runtime/runtime';
 import type { Backend } from '@/services/backend';
 import { createDownloadQueue } from './downloadQueue';
-import { evictSpareSurveys, evictSpareTiles } from './eviction';
+import { evictTiles } from './eviction';
 
-const EVICT_EVERY_WRITES = 64;
+const WRITES_PER_EVICTION = 64;
+const TERRAIN_TILE_BYTES = TERRAIN_TILE_SIZE ** 2 * Int16Array.BYTES_PER_ELEMENT;
 
 interface TileFormat<Tile> {
   kind: TileRow['kind'];
@@ -20,20 +21,27 @@ interface TileFormat<Tile> {
   decode(body: TileRow['body']): Tile;
 }
 
+function decodeTerrainTile(body: TileRow['body']): TerrainTile {
+  if (typeof body === 'string' || body.length !== TERRAIN_TILE_BYTES) {
+    throw new Error(`A terrain tile body must be a blob of ${TERRAIN_TILE_BYTES} bytes.`);
+  }
+  // Copying aligns the bytes for 16-bit access.
+  return new Int16Array(new Uint8Array(body).buffer);
+}
+
 // Each kind has its own queue, so that slow map features never hold up heights.
 const downloadTerrain = createDownloadQueue(6);
 const downloadFeatures = createDownloadQueue(4);
 
-const TERRAIN: TileFormat<TerrainTile> = {
+const TERRAIN_FORMAT: TileFormat<TerrainTile> = {
   kind: 'terrain',
   refreshAfterMs: Infinity,
   download: (backend, id) => downloadTerrain(() => backend.terrainTile(id)),
   encode: (tile) => new Uint8Array(tile.buffer, tile.byteOffset, tile.byteLength),
-  decode: (body) =>
-    new Int16Array(new Uint8Array(body as Uint8Array).buffer, 0, TERRAIN_TILE_SIZE ** 2),
+  decode: decodeTerrainTile,
 };
 
-const FEATURES: TileFormat<FeatureTile> = {
+const FEATURE_FORMAT: TileFormat<FeatureTile> = {
   kind: 'features',
   refreshAfterMs: 90 * DAY_MS,
   download: (backend, id) => downloadFeatures(() => backend.featureTile(id)),
@@ -43,15 +51,12 @@ const FEATURES: TileFormat<FeatureTile> = {
 
 let writeCount = 0;
 
-async function store({ db, services }: Runtime, address: TileAddress, body: TileRow['body']) {
-  if (writeCount++ % EVICT_EVERY_WRITES === 0) {
-    await evictSpareTiles(db);
-    await evictSpareSurveys(db);
-  }
+async function storeTile({ db, services }: Runtime, address: TileAddress, body: TileRow['body']) {
+  if (writeCount++ % WRITES_PER_EVICTION === 0) await evictTiles(db);
   await writeTile(db, address, body, services.clock.nowMs());
 }
 
-async function readStored<Tile>(
+async function readStoredTile<Tile>(
   { db, services }: Runtime,
   format: TileFormat<Tile>,
   address: TileAddress,
@@ -60,21 +65,21 @@ async function readStored<Tile>(
   if (!row) return null;
   const nowMs = services.clock.nowMs();
   if (nowMs - row.usedAt > DAY_MS) await markTileUsed(db, address, nowMs).catch(() => undefined);
-  return { tile: format.decode(row.body), isDue: nowMs - row.fetchedAt > format.refreshAfterMs };
+  return { tile: format.decode(row.body), isStale: nowMs - row.fetchedAt > format.refreshAfterMs };
 }
 
-async function readThrough<Tile>(runtime: Runtime, format: TileFormat<Tile>, id: TileId) {
+async function readOrDownloadTile<Tile>(runtime: Runtime, format: TileFormat<Tile>, id: TileId) {
   const address = { kind: format.kind, key: tileKey(id) };
-  const stored = await readStored(runtime, format, address).catch(() => null);
-  if (stored && !stored.isDue) return stored.tile;
+  const stored = await readStoredTile(runtime, format, address).catch(() => null);
+  if (stored && !stored.isStale) return stored.tile;
   const tile = await format.download(runtime.services.backend, id).catch(() => null);
   if (tile === null) return stored?.tile ?? null;
-  // With a full disk the tile is still good for now.
-  await store(runtime, address, format.encode(tile)).catch(() => undefined);
+  // A failed cache write, such as on a full disk, must not discard the downloaded tile.
+  await storeTile(runtime, address, format.encode(tile)).catch(() => undefined);
   return tile;
 }
 
-/** Callers who want the same tile at the same time share one read and one download. */
+/** Concurrent requests for one tile share one read and one download. */
 function loadTile<Tile>(
   runtime: Runtime,
   format: TileFormat<Tile>,
@@ -83,7 +88,7 @@ function loadTile<Tile>(
   return runtime.queryClient
     .fetchQuery({
       queryKey: ['tile', format.kind, tileKey(id)],
-      queryFn: () => readThrough(runtime, format, id),
+      queryFn: () => readOrDownloadTile(runtime, format, id),
       staleTime: 0,
       gcTime: 0,
       structuralSharing: false,
@@ -91,12 +96,12 @@ function loadTile<Tile>(
     .catch(() => null);
 }
 
-/** From the device, else from the server. Null if it is not to be had. */
+/** From the device, else from the server. Null if it is unavailable. */
 export function loadTerrainTile(runtime: Runtime, id: TileId): Promise<TerrainTile | null> {
-  return loadTile(runtime, TERRAIN, id);
+  return loadTile(runtime, TERRAIN_FORMAT, id);
 }
 
-/** From the device, else from the server. Null if it is not to be had. */
+/** From the device, else from the server. Null if it is unavailable. */
 export function loadFeatureTile(runtime: Runtime, id: TileId): Promise<FeatureTile | null> {
-  return loadTile(runtime, FEATURES, id);
+  return loadTile(runtime, FEATURE_FORMAT, id);
 }

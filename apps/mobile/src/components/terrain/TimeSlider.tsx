@@ -1,36 +1,13 @@
 import type { LatLon } from '@fellglow/core/geo/place';
-import { mix } from '@fellglow/core/math/scalar';
-import { createTrack } from '@fellglow/core/sky/track';
 import { MINUTE_MS } from '@fellglow/core/time/durations';
 import type { TimeSpan } from '@fellglow/core/time/zoned';
-import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { SkyGradient } from '@/components/shared/SkyGradient';
 import { Slider } from '@/components/ui/Slider';
 import { useFormat } from '@/hooks/useFormat';
 import { useLocalDay } from '@/hooks/useLocalDay';
-import { skyColourAt } from '@/theme/skyScale';
-import { useTheme } from '@/theme/ThemeProvider';
 
 export const TIME_STEP_MS = 5 * MINUTE_MS;
-const SKY_STOP_COUNT = 97;
-
-const SkyTrack = memo(function SkyTrack({ lat, lon, startMs, endMs }: LatLon & TimeSpan) {
-  const { paint } = useTheme();
-  const sun = createTrack('sun', { lat, lon });
-  const [first, second, ...rest] = Array.from({ length: SKY_STOP_COUNT }, (_, stop) =>
-    paint(skyColourAt(sun.at(mix(startMs, endMs, stop / (SKY_STOP_COUNT - 1))).airlessDeg)),
-  );
-  return (
-    <LinearGradient
-      colors={[first, second, ...rest]}
-      start={[0, 0]}
-      end={[1, 0]}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-});
 
 interface TimeSliderProps {
   place: LatLon & { zone: string };
@@ -60,7 +37,7 @@ export function TimeSlider({
       min={startMs}
       max={endMs - stepMs}
       step={stepMs}
-      track={<SkyTrack lat={place.lat} lon={place.lon} startMs={startMs} endMs={endMs} />}
+      track={<SkyGradient lat={place.lat} lon={place.lon} startMs={startMs} endMs={endMs} />}
     />
   );
 }

@@ -1,0 +1,66 @@
+import { UNKNOWN_SURROUNDINGS } from '@fellglow/core/terrain/surroundings';
+import { expect, test } from 'vitest';
+import { surroundings } from '@/db/schema/surroundings';
+import { createTileRuntime, GROUND_HEIGHT_M, rejectAsUnavailable } from '../../test/tileBackend';
+import { groundHeightAt } from './groundHeight';
+import { keepForOffline } from './offline';
+import { loadSurroundings, readStoredSurroundings } from './surroundings';
+
+const PLACE = { lat: 46.5, lon: 9.8 };
+const EXPECTED = { relief: { groundM: GROUND_HEIGHT_M }, waterside: { water: null, coast: null } };
+
+test('a survey is stored for background work', async () => {
+  const { runtime } = await createTileRuntime();
+  await loadSurroundings(runtime, PLACE);
+  expect(await readStoredSurroundings(runtime, PLACE)).toMatchObject(EXPECTED);
+});
+
+test('one missing terrain tile leaves the relief unknown', async () => {
+  const { runtime, backend } = await createTileRuntime();
+  backend.terrainTile.mockImplementationOnce(rejectAsUnavailable);
+  expect(await loadSurroundings(runtime, PLACE)).toEqual({ ...EXPECTED, relief: null });
+});
+
+test('missing map features leave the water unknown, not absent', async () => {
+  const { runtime, backend } = await createTileRuntime();
+  backend.featureTile.mockImplementation(rejectAsUnavailable);
+  expect(await loadSurroundings(runtime, PLACE)).toMatchObject({ ...EXPECTED, waterside: null });
+});
+
+test('a partial survey is completed by downloading only the missing tile', async () => {
+  const { runtime, backend } = await createTileRuntime();
+  backend.terrainTile.mockImplementationOnce(rejectAsUnavailable);
+  await loadSurroundings(runtime, PLACE);
+  expect(await loadSurroundings(runtime, PLACE)).toMatchObject(EXPECTED);
+  expect(backend.terrainTile).toHaveBeenCalledTimes(25);
+});
+
+test.each([
+  ['damaged', { summary: '{"relief":{"groundM"' }],
+  ['older', { version: 0, summary: JSON.stringify(UNKNOWN_SURROUNDINGS) }],
+])('a %s survey row is recomputed', async (_, changes) => {
+  const firstRun = await createTileRuntime();
+  await loadSurroundings(firstRun.runtime, PLACE);
+  await firstRun.db.update(surroundings).set(changes);
+  const { runtime } = await createTileRuntime(firstRun.db);
+  expect(await loadSurroundings(runtime, PLACE)).toMatchObject(EXPECTED);
+});
+
+test('the surroundings of a pole are unknown', async () => {
+  const { runtime } = await createTileRuntime();
+  expect(await loadSurroundings(runtime, { lat: -90, lon: 0 })).toEqual(UNKNOWN_SURROUNDINGS);
+});
+
+test('the ground height is null, not 0, without terrain', async () => {
+  const { runtime, backend } = await createTileRuntime();
+  backend.terrainTile.mockImplementation(rejectAsUnavailable);
+  expect(await groundHeightAt(runtime, PLACE)).toBeNull();
+});
+
+test('keepForOffline reports success only when every tile has arrived', async () => {
+  const { runtime, backend } = await createTileRuntime();
+  await backend.featureTile.withImplementation(rejectAsUnavailable, async () => {
+    expect(await keepForOffline(runtime, PLACE)).toBe(false);
+  });
+  expect(await keepForOffline(runtime, PLACE)).toBe(true);
+});

@@ -1,0 +1,25 @@
+import { vi } from 'vitest';
+import { BackendError } from '@/services/backend';
+import { testRuntime } from './testRuntime';
+
+export const EMPTY_FEATURE_TILE = {
+  peaks: [],
+  water: [],
+  coastlines: [],
+  paths: [],
+  buildings: [],
+};
+export const GROUND_HEIGHT_M = 1234;
+
+export const rejectAsUnavailable = () => Promise.reject(new BackendError('unavailable'));
+
+/** A runtime whose backend serves level, empty tiles. Pass an existing `db` to simulate a restart. */
+export async function createTileRuntime(db) {
+  const backend = {
+    terrainTile: vi.fn(async () => new Int16Array(256 * 256).fill(GROUND_HEIGHT_M)),
+    featureTile: vi.fn(async () => EMPTY_FEATURE_TILE),
+  };
+  const clock = { nowMs: vi.fn(() => Date.parse('2027-10-21')) };
+  const runtime = await testRuntime({ backend, clock }, db);
+  return { runtime, backend, clock, db: runtime.db };
+}
