@@ -11,6 +11,8 @@ const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 /** An advisory lock serialises instances that start together. Closing the connection releases it. */
 export async function migrateDatabase(connectionString: string): Promise<void> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  // A lost connection also rejects the running query, which reports it.
+  client.on('error', () => {});
   await client.connect();
   try {
     const db = drizzle(client);

@@ -6,6 +6,7 @@ import { requireBody, type SourceResponse } from '../response';
 import { MODEL_NAMES, type Variable } from './variables';
 
 const HOUR_S = HOUR_MS / SECOND_MS;
+const MAX_STEP_DECIMALS = 2;
 const MAX_SPAN_S = 31 * 24 * HOUR_S;
 /** Open-Meteo writes `nan`, which is invalid JSON, for a location outside a model's domain. */
 const NAN_LITERAL = /(?<=[:,[])-?nan\b/g;
@@ -53,8 +54,9 @@ interface SeriesFilter {
 function convertValue(rawValue: unknown, variable: Variable): number | null {
   if (typeof rawValue !== 'number') return null;
   const [min, max] = variable.range;
-  const value = roundTo(rawValue * (variable.scale ?? 1), variable.decimals);
-  return value >= min && value <= max ? value : null;
+  const value = rawValue * (variable.scale ?? 1);
+  if (value < min || value > max) return null;
+  return roundTo(Math.round(value / variable.step) * variable.step, MAX_STEP_DECIMALS);
 }
 
 /** Indexes values by timestamp, so a missing row becomes null. Undefined if every value is null. */

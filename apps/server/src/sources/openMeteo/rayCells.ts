@@ -6,7 +6,7 @@ import type { BatchDataset } from '../../cache/dataset';
 import { snapToGrid } from '../grid';
 import { FORECAST_HOURS, PAST_HOURS, type OpenMeteoClient } from './client';
 import { parseLocations, readFields, type LocationData } from './parse';
-import { CLOUD_VARIABLES, MODEL_NAMES } from './variables';
+import { MODEL_NAMES, RAY_CELL_VARIABLES } from './variables';
 
 /** The IFS grid, about 28 km. */
 const GRID_STEP_DEG = 0.25;
@@ -25,7 +25,7 @@ function getGridPoint(position: LatLon): LatLon {
 function readCell(location: LocationData): RayCell | undefined {
   const cloud: RayCell['cloud'] = {};
   for (const model of MODEL_IDS) {
-    const layers = readFields(location, CLOUD_VARIABLES, { model });
+    const layers = readFields(location, RAY_CELL_VARIABLES, { model });
     if (layers) cloud[model] = layers;
   }
   return Object.keys(cloud).length > 0 ? { terrainM: location.elevation, cloud } : undefined;
@@ -43,7 +43,7 @@ export function createRayCellDataset(client: OpenMeteoClient): RayCellDataset {
       client.fetchHourly({
         positions: positions.map(getGridPoint),
         models: Object.values(MODEL_NAMES),
-        variables: Object.values(CLOUD_VARIABLES),
+        variables: Object.values(RAY_CELL_VARIABLES),
         parameters: {
           // Returns the mean terrain height of the first model's cell.
           elevation: positions.map(() => 'nan').join(),

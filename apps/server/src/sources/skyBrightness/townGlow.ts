@@ -7,8 +7,6 @@ const MAX_DISTANCE_KM = 200;
 /** Walker's law: artificial ÷ natural brightness = 0.01 × population × km^-2.5. */
 const GLOW_PER_PERSON = 0.01;
 const DISTANCE_EXPONENT = -2.5;
-/** The law holds from outside a town, so the distance is never taken as less than its radius. */
-const PEOPLE_PER_KM2 = 1000;
 const MIN_RADIUS_KM = 2;
 /** City districts, whose population the city already counts, and abandoned settlements. */
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW'];
@@ -26,10 +24,19 @@ for (const { featureCode, population, loc } of cities) {
   townsByDegreeOfLatitude.set(Math.floor(lat), towns);
 }
 
+/**
+ * Walker's law holds only outside a town, so distances are floored at this radius: 2.7 km for
+ * 10,000 people and 15 km for 3 million. A constant density would make big cities darker at their
+ * centre than small ones.
+ */
+function estimateRadiusKm(population: number): number {
+  return Math.max(MIN_RADIUS_KM, 0.17 * population ** 0.3);
+}
+
 function getTownGlow(town: Town, position: LatLon): number {
   const distanceKm = roughDistanceM(position, town) / 1000;
   if (distanceKm > MAX_DISTANCE_KM) return 0;
-  const radiusKm = Math.max(MIN_RADIUS_KM, Math.sqrt(town.population / PEOPLE_PER_KM2 / Math.PI));
+  const radiusKm = estimateRadiusKm(town.population);
   return GLOW_PER_PERSON * town.population * Math.max(distanceKm, radiusKm) ** DISTANCE_EXPONENT;
 }
 
