@@ -1,10 +1,8 @@
 import type { Place } from '@fellglow/core/geo/place';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { Database, Queryable } from './database';
+import { insertRows } from './insertRows';
 import { spots, type Spot } from './schema/spots';
-
-/** Keeps one statement far below SQLite's 32,766 parameters, and quick to build on a phone. */
-const INSERT_BATCH_SIZE = 100;
 
 export function listSpots(db: Queryable): Promise<Spot[]> {
   return db.select().from(spots).orderBy(desc(spots.createdAt)).all();
@@ -25,23 +23,13 @@ export async function upsertSpot(db: Queryable, spot: Spot): Promise<void> {
   await db.insert(spots).values(spot).onConflictDoUpdate({ target: spots.id, set: spot });
 }
 
-/** Receives the fraction of rows inserted so far, from 0 to 1. */
-type ProgressCallback = (progress: number) => void;
-
-async function insertInBatches(db: Queryable, rows: Spot[], onProgress?: ProgressCallback) {
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    onProgress?.(start / rows.length);
-    await db.insert(spots).values(rows.slice(start, start + INSERT_BATCH_SIZE));
-  }
-}
-
 /** Inserts all of `rows` or, if the write fails or the app is killed, none. */
 export function insertSpots(
   db: Database,
   rows: Spot[],
-  onProgress?: ProgressCallback,
+  onProgress?: (progress: number) => void,
 ): Promise<void> {
-  return db.transaction((transaction) => insertInBatches(transaction, rows, onProgress));
+  return db.transaction((transaction) => insertRows(transaction, spots, rows, onProgress));
 }
 
 /** Everything that `deleteSpots` removed. History and plans are not part of it: they are kept. */
@@ -58,7 +46,7 @@ export function deleteSpots(db: Database, ids: string[]): Promise<SpotDeletion> 
 /** Undoes `deleteSpots`. The spots keep their ids, so references to them resolve again. */
 export function restoreSpots(db: Database, deletion: SpotDeletion): Promise<void> {
   return db.transaction(async (transaction) => {
-    await insertInBatches(transaction, deletion.spots);
+    await insertRows(transaction, spots, deletion.spots);
   });
 }
 
