@@ -1,1 +1,49 @@
-export const conditions = {} as const;
+export const conditions = {
+  changePlace: '{{name}}. Change place',
+  alerts: 'Alerts',
+  saveSpot: 'Save as a spot',
+  bestChance: 'Best chance',
+  face: 'Face {{bearing}}',
+  none: {
+    title: 'Sleep in',
+    text: 'Nothing reaches a fair chance here in this forecast. The reasons are under “Not expected”.',
+  },
+  timeline: {
+    title: 'Next 72 h',
+  },
+  sunriseAt: 'Sunrise {{time}}',
+  absent: {
+    title: 'Not expected',
+    more: '{{name}} and {{others}} more',
+  },
+  day: {
+    title: 'Light',
+    astronomical: 'Astronomical twilight',
+    nautical: 'Nautical twilight',
+    civil: 'Civil twilight',
+    blue: 'Blue hour',
+    golden: 'Golden hour',
+    sun: 'Sunrise, sunset',
+    skyline: 'Over the skyline',
+    moon: 'Moon {{phase}}',
+    always: {
+      up: 'Up all day',
+      down: 'Down all day',
+    },
+    twilightAlways: {
+      up: 'Never this dark',
+      down: 'Never this bright',
+    },
+    sunrise: 'Sunrise',
+    sunset: 'Sunset',
+    firstLight: 'First light',
+    lastLight: 'Last light',
+    later: '{{event}}, {{duration}} later',
+    earlier: '{{event}}, {{duration}} earlier',
+    chart: 'The sun’s path against the skyline, {{range}}',
+  },
+  tools: 'Plan the shot',
+  rawWeather: 'Raw weather data',
+  credits: 'Data: {{names}}',
+  estimate: 'Forecasts are estimates. Local conditions may differ.',
+} as const;

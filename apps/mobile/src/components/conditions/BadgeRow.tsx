@@ -1,0 +1,60 @@
+import type { Prediction } from '@fellglow/core/conditions/prediction';
+import type { Place } from '@fellglow/core/geo/place';
+import { View } from 'react-native';
+import { ConditionIcon } from '@/components/art/ConditionIcon';
+import { BandBar } from '@/components/shared/BandBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/hooks/useFormat';
+import { useNowMs } from '@/hooks/useNow';
+import { usePredictionTexts } from '@/hooks/usePredictionTexts';
+import { openPrediction } from './openPrediction';
+import { WarningLine } from './WarningLine';
+
+interface BadgeRowProps {
+  place: Place;
+  prediction: Prediction;
+  /** For a list that has no day headings. */
+  showsDay?: boolean;
+  onLongPress?(): void;
+}
+
+/** One prediction in a list. A press opens its detail. */
+export function BadgeRow({ place, prediction, showsDay, onLongPress }: BadgeRowProps) {
+  const format = useFormat(place.zone);
+  const texts = usePredictionTexts(place.zone);
+  const nowMs = useNowMs();
+  const { condition, suggestedTime, confLow, confHigh } = prediction;
+  return (
+    <Touchable
+      testID="badge"
+      label={texts.getBadgeLabel(prediction, nowMs)}
+      onPress={() => openPrediction(place, prediction)}
+      onLongPress={onLongPress}
+      className="flex-row items-center gap-3 px-3 py-1.5"
+    >
+      <ConditionIcon condition={condition} />
+      <View className="flex-1">
+        <View className="flex-row items-center justify-between gap-2">
+          <Text variant="rowTitle" className="shrink">
+            {texts.getName(condition)}
+          </Text>
+          <Text variant="label" mono>
+            {format.band(confLow, confHigh)}
+          </Text>
+        </View>
+        <View className="flex-row justify-between gap-2">
+          <Text variant="meta" tone="quiet" className="shrink">
+            {showsDay && `${texts.getDayLabel(prediction, nowMs)} `}
+            <Text variant="label" mono>
+              {format.time(suggestedTime)}
+            </Text>
+            {` · ${texts.getReason(prediction)}`}
+          </Text>
+          <BandBar confLow={confLow} confHigh={confHigh} className="mt-0.5 w-[30%]" />
+        </View>
+        <WarningLine warnings={prediction.warnings} />
+      </View>
+    </Touchable>
+  );
+}

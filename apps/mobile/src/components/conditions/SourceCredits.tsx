@@ -1,0 +1,20 @@
+import type { Forecast } from '@fellglow/core/api/forecast';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { joinFacts } from '@/i18n/formatter';
+
+export function SourceCredits({ forecast }: { forecast: Forecast }) {
+  const { t } = useTranslation('conditions');
+  const names = new Set(forecast.sources.flatMap(({ credits }) => credits.map(({ name }) => name)));
+  return (
+    <View className="gap-0.5 px-4">
+      <Text variant="caption" tone="quiet" className="text-center">
+        {t('estimate')}
+      </Text>
+      <Text variant="caption" tone="quiet" className="text-center">
+        {t('credits', { names: joinFacts(...names) })}
+      </Text>
+    </View>
+  );
+}

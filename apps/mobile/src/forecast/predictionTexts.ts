@@ -1,0 +1,114 @@
+import type { FactorCode } from '@fellglow/core/conditions/codes';
+import type { ConditionId } from '@fellglow/core/conditions/ids';
+import type { Absence, Prediction } from '@fellglow/core/conditions/prediction';
+import { localDateOf } from '@fellglow/core/time/zoned';
+import { createFormatter, joinFacts, type FormatterOptions } from '@/i18n/formatter';
+import { i18n } from '@/i18n/i18n';
+import { formatQuantity } from '@/i18n/quantityFormats';
+
+/** Below this score, the limiting factor replaces the condition's favourable description. */
+const MIN_FAVOURABLE_SCORE = 0.5;
+
+const NIGHT_CONDITIONS: ConditionId[] = ['milkyWay', 'aurora'];
+
+/** The factor whose value each `forecast:summary` sentence quotes. */
+const SUMMARY_FACTORS: Record<ConditionId, FactorCode> = {
+  colourfulDawn: 'lightPath',
+  afterglow: 'lightPath',
+  goldenLight: 'sunHeight',
+  alpenglow: 'lightPath',
+  cloudInversion: 'aboveCloud',
+  groundFog: 'saturation',
+  steamFog: 'warmWater',
+  reflectingWater: 'calm',
+  hoarfrost: 'frostGrowth',
+  freshSnow: 'newSnow',
+  lenticularClouds: 'crossWind',
+  brockenSpectre: 'sunHeight',
+  rainbow: 'sunHeight',
+  bigSurf: 'breakers',
+  milkyWay: 'coreHeight',
+  aurora: 'ovalReach',
+};
+
+function findUnfavourableFactor({ factors, limitingFactor }: Prediction): FactorCode | undefined {
+  return factors.find(({ code, score }) => code === limitingFactor && score < MIN_FAVOURABLE_SCORE)
+    ?.code;
+}
+
+/** Turns predictions into the user's words. Needs no React, so notifications can use it too. */
+export function createPredictionTexts(options: FormatterOptions) {
+  const format = createFormatter(options);
+  const t = i18n.getFixedT(options.language, ['forecast', 'common']);
+  const isToday = (timeMs: number, nowMs: number) =>
+    localDateOf(timeMs, options.zone) === localDateOf(nowMs, options.zone);
+
+  const getName = (condition: ConditionId): string => t(`common:conditionName.${condition}`);
+
+  /** A lower-case phrase for a list row. */
+  function getReason(prediction: Prediction): string {
+    const unfavourable = findUnfavourableFactor(prediction);
+    return unfavourable ? t(`limit.${unfavourable}`) : t(`reason.${prediction.condition}`);
+  }
+
+  /** One full sentence. */
+  function getSummary(prediction: Prediction): string {
+    const { condition, factors } = prediction;
+    const reason = getReason(prediction);
+    if (findUnfavourableFactor(prediction)) return t('summaryLimited', { reason });
+
+    const factor = factors.find(({ code }) => code === SUMMARY_FACTORS[condition]);
+    if (!factor || factor.value === null) return `${reason[0].toUpperCase()}${reason.slice(1)}.`;
+    return t(`summary.${condition}`, {
+      value: formatQuantity(format, factor.quantity, factor.value),
+    });
+  }
+
+  function getAbsenceReason(absence: Absence): string {
+    switch (absence.reason) {
+      case 'unlikely':
+        return t('absence.unlikely', { reason: t(`limit.${absence.limitingFactor}`) });
+      case 'impossible':
+        return t('absence.impossible', { reason: t(`gate.${absence.gate}`) });
+      case 'unavailable':
+        return t('absence.unavailable', { reason: t(`input.${absence.input}`) });
+    }
+  }
+
+  /** "Tonight", "Tomorrow" or "Sat 23". */
+  function getDayLabel({ condition, date, suggestedTime }: Prediction, nowMs: number): string {
+    const isTonight =
+      NIGHT_CONDITIONS.includes(condition) && date === localDateOf(nowMs, options.zone);
+    return isTonight ? t('tonight') : format.day(suggestedTime, nowMs);
+  }
+
+  /** The whole badge in one line, for screen readers. */
+  function getBadgeLabel(prediction: Prediction, nowMs: number): string {
+    return joinFacts(
+      getName(prediction.condition),
+      `${getDayLabel(prediction, nowMs)} ${format.time(prediction.suggestedTime)}`,
+      format.band(prediction.confLow, prediction.confHigh),
+      ...prediction.warnings.map((warning) => t(`warningName.${warning}`)),
+    );
+  }
+
+  /** "as of 15:20", with the date if the forecast was fetched on another day. */
+  function getAsOfLabel(fetchedAtMs: number, nowMs: number): string {
+    const time = format.time(fetchedAtMs);
+    return t('asOf', {
+      time: isToday(fetchedAtMs, nowMs) ? time : `${format.date(fetchedAtMs)} ${time}`,
+    });
+  }
+
+  return {
+    getName,
+    getReason,
+    getSummary,
+    getAbsenceReason,
+    getDayLabel,
+    getBadgeLabel,
+    getAsOfLabel,
+  };
+}
+
+export type PredictionTexts = ReturnType<typeof createPredictionTexts>;

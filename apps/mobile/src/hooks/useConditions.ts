@@ -1,0 +1,35 @@
+import type { PredictInputs, Predictions } from '@fellglow/core/conditions/prediction';
+import type { Place } from '@fellglow/core/geo/place';
+import type { Surroundings } from '@fellglow/core/terrain/surroundings';
+import { useMemo } from 'react';
+import { getPredictions, PREDICTION_STEP_MS } from '@/forecast/predictionCache';
+import { useForecast, type LiveForecast } from './useForecast';
+import { useNowMs } from './useNow';
+import { useSurroundings } from './useSurroundings';
+
+export interface LiveConditions extends LiveForecast {
+  surroundings: Surroundings;
+  /** Null while there is no forecast. */
+  inputs: PredictInputs | null;
+  predictions: Predictions | null;
+}
+
+/** Predicts as soon as the forecast has loaded, and again when the surroundings have. */
+export function useConditions(place: Place): LiveConditions {
+  const liveForecast = useForecast(place);
+  const { surroundings, isLoading: isLoadingSurroundings } = useSurroundings(place);
+  const nowMs = useNowMs(PREDICTION_STEP_MS);
+
+  const { forecast } = liveForecast;
+  const inputs = useMemo(
+    () => forecast && { place, forecast, surroundings, calibration: {}, nowMs },
+    [place, forecast, surroundings, nowMs],
+  );
+  return {
+    ...liveForecast,
+    isRefreshing: liveForecast.isRefreshing || isLoadingSurroundings,
+    surroundings,
+    inputs,
+    predictions: inputs && getPredictions(inputs),
+  };
+}

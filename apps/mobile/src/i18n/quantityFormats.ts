@@ -1,0 +1,28 @@
+import type { Quantity } from '@fellglow/core/conditions/codes';
+import type { Formatter } from './formatter';
+import { NO_BREAK_SPACE } from './numberFormats';
+
+const QUANTITY_FORMATS: Record<Quantity, (format: Formatter, value: number) => string> = {
+  percent: (format, value) => format.percent(value),
+  temperature: (format, value) => format.temperature(value),
+  temperatureChange: (format, value) => format.temperatureChange(value),
+  speed: (format, value) => format.speed(value, Math.abs(value) < 3 ? 1 : 0),
+  height: (format, value) => format.height(value),
+  waveHeight: (format, value) => format.height(value, 1),
+  distance: (format, value) => format.distance(value),
+  rain: (format, value) => format.rain(value),
+  snow: (format, value) => format.snow(value),
+  degrees: (format, value) => format.degrees(value),
+  hours: (format, value) => `${format.number(value)}${NO_BREAK_SPACE}h`,
+  seconds: (format, value) => `${format.number(value)}${NO_BREAK_SPACE}s`,
+  irradiance: (format, value) => `${format.number(value)}${NO_BREAK_SPACE}W/m²`,
+  opticalDepth: (format, value) => `AOD${NO_BREAK_SPACE}${format.number(value, 2)}`,
+  skyBrightness: (format, value) => `SQM${NO_BREAK_SPACE}${format.number(value, 1)}`,
+  kp: (format, value) => `Kp${NO_BREAK_SPACE}${format.number(value, 1)}`,
+  ratio: (format, value) => `${format.number(value, 1)}×`,
+};
+
+/** Formats a metric `value` from core in the user's language and units. */
+export function formatQuantity(format: Formatter, quantity: Quantity, value: number): string {
+  return QUANTITY_FORMATS[quantity](format, value);
+}
