@@ -1,10 +1,13 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FONTS } from '@/theme/type';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
+
+/** iOS's numeric keypads have no minus sign. */
+export const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export interface FieldProps {
   label: string;
