@@ -15,7 +15,8 @@ const AI_TIMEOUT_MS = 60_000;
 
 const terrainTileSchema = z
   .custom<ArrayBuffer>((body) => (body as ArrayBuffer).byteLength === 2 * TERRAIN_TILE_SIZE ** 2)
-  .transform((body) => new Int16Array(body));
+  // Under Node, axios returns a Buffer, which Int16Array would read as one value per byte.
+  .transform((body) => new Int16Array(new Uint8Array(body).buffer));
 
 function toBackendError(error: unknown): BackendError {
   if (!isAxiosError(error)) return new BackendError('unreadable');
