@@ -7,7 +7,7 @@ import {
   type Bounds,
 } from '@fellglow/core/geo/tiles';
 import { RAD_PER_DEG, wrapSignedDeg } from '@fellglow/core/math/angles';
-import { clamp } from '@fellglow/core/math/scalar';
+import { clamp, roundTo } from '@fellglow/core/math/scalar';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 18;
@@ -46,8 +46,9 @@ export interface MapViewport extends Camera {
   metresPerPoint: number;
 }
 
-export function wrapPosition({ lat, lon }: LatLon): LatLon {
-  return { lat, lon: wrapSignedDeg(lon) };
+/** Wraps the longitude and rounds to about 10 cm, which is less than one point at `MAX_ZOOM`. */
+export function normalisePosition({ lat, lon }: LatLon): LatLon {
+  return { lat: roundTo(lat, 6), lon: roundTo(wrapSignedDeg(lon), 6) };
 }
 
 /** The position at a screen offset from `camera.centre`. The longitude is not wrapped. */
@@ -115,7 +116,7 @@ export function getCameraForTarget(
   const resolved = resolveTarget(target, layout, current);
   const camera = { ...resolved, zoom: clamp(resolved.zoom, MIN_ZOOM, MAX_ZOOM) };
   const centre = unprojectOffset(camera, 0, (layout.bottom - layout.top) / 2);
-  return { ...camera, centre: wrapPosition(centre) };
+  return { ...camera, centre: normalisePosition(centre) };
 }
 
 export function getViewport(
@@ -128,7 +129,7 @@ export function getViewport(
   ]);
   const { west, south, east, north } = getExtent(corners);
   const spansWorld = east - west >= 360;
-  const centre = wrapPosition(unprojectOffset(camera, 0, (top - bottom) / 2));
+  const centre = normalisePosition(unprojectOffset(camera, 0, (top - bottom) / 2));
   return {
     ...camera,
     centre,

@@ -1,4 +1,4 @@
-import type { LatLon } from '@fellglow/core/geo/place';
+import type { LatLon, Place } from '@fellglow/core/geo/place';
 import type { Bounds } from '@fellglow/core/geo/tiles';
 import type { ReactElement } from 'react';
 
@@ -52,4 +52,10 @@ export interface MapPressHandlers {
   onPinPress?(pin: MapPin): void;
   onLinePress?(line: MapLine, position: LatLon): void;
   onLongPress?(position: LatLon): void;
+}
+
+/** The pin of `place`. It takes the `id` of any pin at the same position, so as to replace it. */
+export function createPlacePin({ spotId, name, lat, lon }: Place, pins: readonly MapPin[]): MapPin {
+  const id = spotId ?? pins.find((pin) => pin.lat === lat && pin.lon === lon)?.id ?? 'place';
+  return { id, kind: spotId ? 'spot' : 'point', name, lat, lon };
 }

@@ -1,11 +1,10 @@
 import type { LatLon } from '@fellglow/core/geo/place';
-import { roundTo } from '@fellglow/core/math/scalar';
 import { useSuspenseQuery } from '@tanstack/react-query';
 import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { useSetting } from '@/hooks/useSettings';
 import { loadBaseMapUrls } from '@/map/baseMapUrls';
-import { wrapPosition, type MapViewport } from '@/map/camera';
+import { normalisePosition, type MapViewport } from '@/map/camera';
 import type { MapContent, MapPressHandlers } from '@/map/content';
 import { findPressTarget } from '@/map/pressTarget';
 import { createBaseStyle } from '@/map/style/baseStyle';
@@ -16,14 +15,6 @@ import { EngineMap, EngineMarker } from './engine';
 import type { EngineMapProps } from './engineTypes';
 import { FeatureSources } from './FeatureSources';
 import { ReliefSources } from './ReliefSources';
-
-/** About 10 cm, which is less than one point at the highest zoom. */
-const POSITION_DECIMALS = 6;
-
-function normalisePosition(position: LatLon): LatLon {
-  const { lat, lon } = wrapPosition(position);
-  return { lat: roundTo(lat, POSITION_DECIMALS), lon: roundTo(lon, POSITION_DECIMALS) };
-}
 
 interface MapCanvasProps
   extends MapContent, MapPressHandlers, Pick<EngineMapProps, 'cameraRequest' | 'onCameraIdle'> {

@@ -1,0 +1,1 @@
+export { NearbyList as default } from '@/components/map/tab/NearbyList';

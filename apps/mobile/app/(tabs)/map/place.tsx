@@ -1,0 +1,1 @@
+export { PlaceSheet as default } from '@/components/map/tab/PlaceSheet';
