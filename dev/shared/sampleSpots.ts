@@ -2,8 +2,8 @@ import { DEMO_PLACE } from './demoRegion';
 
 const blancaPeak = {
   subjectName: 'Blanca Peak',
-  subjectLat: 37.5775,
-  subjectLon: -105.4856,
+  subjectLat: 37.5767,
+  subjectLon: -105.4858,
   subjectHeightM: 0,
 };
 
