@@ -13,6 +13,7 @@ const OVERLAY_COLOURS = {
   casing: withAlpha('#151028', 0.45),
   label: withAlpha('#151028', 0.72),
   cameraTint: withAlpha('#151028', 0),
+  glow: { band: '#B9B8F0', core: '#FFE2C4', dust: '#161433', sun: '#FFF4DC' },
 };
 
 export type OverlayColours = typeof OVERLAY_COLOURS;
@@ -26,14 +27,13 @@ const RED_OVERLAY_COLOURS: OverlayColours = {
   subject: PALETTES.red.art,
   casing: withAlpha(PALETTES.red.page, 0.45),
   label: withAlpha(PALETTES.red.page, 0.8),
-  cameraTint: withAlpha('#3A0000', 0.84),
+  cameraTint: withAlpha('#3A0000', 0.86),
+  glow: { band: '#A81C15', core: '#D8352A', dust: PALETTES.red.page, sun: '#A81C15' },
 };
 
 export function getOverlayColours(themeName: ThemeName): OverlayColours {
   return themeName === 'red' ? RED_OVERLAY_COLOURS : OVERLAY_COLOURS;
 }
-
-export const GLOW_COLOURS = { band: '#B9B8F0', core: '#FFE2C4', dust: '#161433', sun: '#FFE9B8' };
 
 const UPPER_SKY_BY_SUN_ELEVATION: ColourScale = [
   [-18, '#080B20'],

@@ -101,7 +101,7 @@ export function SkyView({ place, isCameraOn, onToggleCamera, onCameraError }: Sk
         </View>
         <View
           onLayout={onNoticesLayout}
-          className="absolute inset-x-4 bottom-0"
+          className="absolute inset-x-2 bottom-0"
           style={{ paddingBottom: PANEL_OVERLAP_PX }}
         >
           <SkyNotices
@@ -124,9 +124,7 @@ export function SkyView({ place, isCameraOn, onToggleCamera, onCameraError }: Sk
         {isAdjusting && !hasSensor && <LookAroundControls onDone={toggleAdjusting} />}
         {!isAdjusting && (
           <>
-            <TimeControls place={place} time={time} />
-            <View className="flex-row gap-1.5">
-              <LensPicker lens={lens} onChange={setLens} />
+            <TimeControls place={place} time={time}>
               <IconButton
                 role="switch"
                 aria-checked={isCameraOn}
@@ -134,7 +132,8 @@ export function SkyView({ place, isCameraOn, onToggleCamera, onCameraError }: Sk
                 label={t('camera.label')}
                 onPress={onToggleCamera}
               />
-            </View>
+            </TimeControls>
+            <LensPicker lens={lens} onChange={setLens} />
           </>
         )}
       </BottomPanel>

@@ -100,12 +100,11 @@ export const ar: Catalogue<typeof english> = {
   },
   notice: {
     dismiss: 'Hinweis ausblenden',
-    compassTitle: 'Kompass kalibrieren',
-    compass: 'Schwenke das Handy fern von Metall in einer Acht.',
-    align: 'Ausrichten',
+    compass: 'Kompass kalibrieren: Schwenke das Handy fern von Metall in einer Acht.',
+    align: 'Von Hand ausrichten',
     noSensor: 'Kein Bewegungssensor. Zieh, um dich umzusehen.',
     noSkyline: 'Ohne Geländedaten fehlt die Horizontlinie. Geh online, um sie zu laden.',
-    elsewhere: 'Himmel von {{name}}, {{distance}} entfernt.',
-    useHere: 'Hier zeigen',
+    elsewhere: 'Das ist der Himmel über {{name}}, {{distance}} von dir entfernt.',
+    useHere: 'Himmel an meinem Standort zeigen',
   },
 };

@@ -96,12 +96,11 @@ export const ar = {
   },
   notice: {
     dismiss: 'Dismiss note',
-    compassTitle: 'Calibrate the compass',
-    compass: 'Wave the phone in a figure of eight, away from metal.',
-    align: 'Align',
+    compass: 'Calibrate the compass: wave the phone in a figure of eight, away from metal.',
+    align: 'Align by hand',
     noSensor: 'No motion sensor. Drag to look around.',
     noSkyline: 'Terrain is unavailable, so there is no skyline. Connect to load it.',
-    elsewhere: 'This is the sky at {{name}}, {{distance}} from you.',
-    useHere: 'Show here',
+    elsewhere: 'This is the sky at {{name}}, {{distance}} from where you are.',
+    useHere: 'Show the sky where I am',
   },
 } as const;

@@ -100,12 +100,11 @@ export const ar: Catalogue<typeof english> = {
   },
   notice: {
     dismiss: 'Ocultar el aviso',
-    compassTitle: 'Calibra la brújula',
-    compass: 'Mueve el móvil en forma de ocho, lejos del metal.',
-    align: 'Alinear',
+    compass: 'Calibra la brújula: mueve el móvil en forma de ocho, lejos del metal.',
+    align: 'Alinear a mano',
     noSensor: 'Sin sensor de movimiento. Arrastra para mirar alrededor.',
     noSkyline: 'Sin datos del terreno no hay perfil del horizonte. Conéctate para cargarlos.',
-    elsewhere: 'Cielo desde {{name}}, a {{distance}} de ti.',
-    useHere: 'Ver aquí',
+    elsewhere: 'Este es el cielo desde {{name}}, a {{distance}} de ti.',
+    useHere: 'Mostrar el cielo donde estoy',
   },
 };

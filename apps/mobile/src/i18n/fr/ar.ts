@@ -100,12 +100,11 @@ export const ar: Catalogue<typeof english> = {
   },
   notice: {
     dismiss: 'Masquer la note',
-    compassTitle: 'Calibrez la boussole',
-    compass: 'Décrivez un huit avec le téléphone, loin du métal.',
-    align: 'Aligner',
+    compass: 'Calibrez la boussole : décrivez un huit avec le téléphone, loin du métal.',
+    align: 'Aligner à la main',
     noSensor: 'Pas de capteur de mouvement. Faites glisser la vue.',
     noSkyline: 'Relief indisponible : pas de ligne de crête. Connectez-vous pour le charger.',
-    elsewhere: 'Ciel vu de {{name}}, à {{distance}} de vous.',
-    useHere: 'Voir ici',
+    elsewhere: 'Voici le ciel vu de {{name}}, à {{distance}} de vous.',
+    useHere: 'Afficher le ciel à ma position',
   },
 };

@@ -100,12 +100,11 @@ export const ar: Catalogue<typeof english> = {
   },
   notice: {
     dismiss: 'Nascondi l’avviso',
-    compassTitle: 'Calibra la bussola',
-    compass: 'Muovi il telefono a forma di otto, lontano dal metallo.',
-    align: 'Allinea',
+    compass: 'Calibra la bussola: disegna un otto con il telefono, lontano dal metallo.',
+    align: 'Allinea a mano',
     noSensor: 'Nessun sensore di movimento. Trascina per guardarti intorno.',
     noSkyline: 'Senza dati del terreno manca il profilo dell’orizzonte. Connettiti per caricarli.',
-    elsewhere: 'Cielo da {{name}}, a {{distance}} da te.',
-    useHere: 'Mostra qui',
+    elsewhere: 'Questo è il cielo da {{name}}, a {{distance}} da te.',
+    useHere: 'Mostra il cielo dove mi trovo',
   },
 };

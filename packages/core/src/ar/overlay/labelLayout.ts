@@ -58,23 +58,38 @@ export function createLabelLayout(bounds: ScreenRect, sizes: LabelSizes, rotatio
   }
 
   /** Beside `point`. The label slides along that side to stay inside `bounds`. */
-  function addBesidePoint({ id, sides, gapPx }: Omit<LabelAnchor, 'vector'>, point: ScreenPoint) {
+  function addBesidePoint(
+    { id, sides, gapPx, shiftPx }: Omit<LabelAnchor, 'vector'>,
+    point: ScreenPoint,
+  ) {
     const size = sizes[id];
     if (!size) return;
     const rotatedSize = getRotatedSize(size);
     const maxOffset = getMaxOffset(rotatedSize);
-    const centres = sides.map((side) => {
+
+    function getCentre(side: LabelSide, offsetPx: number): ScreenPoint {
       const direction = rotatePoint(SIDE_DIRECTIONS[side], rotationDeg);
       return Math.abs(direction.x) > Math.abs(direction.y)
         ? {
             x: point.x + direction.x * (gapPx + rotatedSize.width / 2),
-            y: clamp(point.y, boundsCentre.y - maxOffset.y, boundsCentre.y + maxOffset.y),
+            y: clamp(
+              point.y + offsetPx,
+              boundsCentre.y - maxOffset.y,
+              boundsCentre.y + maxOffset.y,
+            ),
           }
         : {
-            x: clamp(point.x, boundsCentre.x - maxOffset.x, boundsCentre.x + maxOffset.x),
+            x: clamp(
+              point.x + offsetPx,
+              boundsCentre.x - maxOffset.x,
+              boundsCentre.x + maxOffset.x,
+            ),
             y: point.y + direction.y * (gapPx + rotatedSize.height / 2),
           };
-    });
+    }
+
+    const offsetsPx = shiftPx ? [0, shiftPx, -shiftPx] : [0];
+    const centres = offsetsPx.flatMap((offsetPx) => sides.map((side) => getCentre(side, offsetPx)));
     addAtFirstFree(id, size, centres);
   }
 

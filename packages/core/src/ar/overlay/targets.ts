@@ -10,6 +10,7 @@ const MARKER_SIZE = { width: MARKER_SIZE_PX, height: MARKER_SIZE_PX };
 const CALLOUT_LAYOUT = {
   sides: ['above', 'right', 'left', 'below'],
   gapPx: MARKER_SIZE_PX / 2 + 3,
+  shiftPx: MARKER_SIZE_PX,
 } as const;
 /** A viewing direction this close to the subject's bearing needs no guide beside the subject's. */
 const SHARED_GUIDE_DEG = 5;

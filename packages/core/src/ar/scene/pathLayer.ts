@@ -16,7 +16,7 @@ const SEGMENTS_PER_CHUNK = 9;
 /** The smallest daylight saving shift (Lord Howe Island). */
 const CLOCK_SCAN_STEP_MS = 30 * MINUTE_MS;
 const HOUR_LAYOUT = { sides: ['right', 'left', 'above'], gapPx: 9 } as const;
-const EVENT_LAYOUT = { sides: ['left', 'right', 'below'], gapPx: 11 } as const;
+const EVENT_LAYOUT = { sides: ['left', 'right'], gapPx: 11, shiftPx: 9 } as const;
 
 export type HourLabel = LabelAnchor & { target: SkyTarget; timeMs: number };
 export type EventLabel = LabelAnchor & SkyEvent;

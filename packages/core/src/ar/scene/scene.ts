@@ -47,6 +47,8 @@ export interface LabelAnchor {
   /** In order of preference. */
   sides: readonly LabelSide[];
   gapPx: number;
+  /** If no side is free, each is tried again with the label shifted along it by this much. */
+  shiftPx?: number;
 }
 
 /** Everything that the overlay draws, independent of the camera's attitude. */

@@ -14,7 +14,7 @@ export function BottomPanel({ children }: { children: ReactNode }) {
       style={{ marginTop: -PANEL_OVERLAP_PX, paddingBottom: insets.bottom }}
     >
       <CornerContours />
-      <View className="min-h-[192px] justify-between px-4 pb-2.5 pt-1">{children}</View>
+      <View className="min-h-[196px] justify-between px-4 pb-3 pt-1">{children}</View>
     </View>
   );
 }

@@ -20,7 +20,7 @@ export const LensPicker = memo(function LensPicker({ lens, onChange }: LensPicke
   const orientation = lens?.orientation ?? 'landscape';
   const otherOrientation = orientation === 'landscape' ? 'portrait' : 'landscape';
   return (
-    <View className="flex-1 flex-row gap-1.5">
+    <View className="flex-row gap-1.5">
       <ScrollView
         horizontal
         role="radiogroup"
@@ -39,19 +39,19 @@ export const LensPicker = memo(function LensPicker({ lens, onChange }: LensPicke
             key={focalMm}
             single
             mono
-            label={format.focalLength(focalMm)}
+            label={lens?.focalMm === focalMm ? format.focalLength(focalMm) : format.number(focalMm)}
+            accessibilityLabel={format.focalLength(focalMm)}
             selected={lens?.focalMm === focalMm}
             onPress={() => onChange({ focalMm, sensor: 'fullFrame', orientation })}
           />
         ))}
       </ScrollView>
-      {lens && (
-        <IconButton
-          glyph={otherOrientation === 'portrait' ? RectangleVertical : RectangleHorizontal}
-          label={t(`lens.${otherOrientation}`)}
-          onPress={() => onChange({ ...lens, orientation: otherOrientation })}
-        />
-      )}
+      <IconButton
+        glyph={otherOrientation === 'portrait' ? RectangleVertical : RectangleHorizontal}
+        label={t(`lens.${otherOrientation}`)}
+        disabled={lens === null}
+        onPress={() => onChange(lens && { ...lens, orientation: otherOrientation })}
+      />
     </View>
   );
 });

@@ -1,7 +1,7 @@
 import type { Place } from '@fellglow/core/geo/place';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PlacePicker } from '@/components/places/PlacePicker';
@@ -52,7 +52,14 @@ function PlaceButton({ place }: { place: Place }) {
   );
 }
 
-export function TimeControls({ place, time }: { place: Place; time: SharedTime }) {
+interface TimeControlsProps {
+  place: Place;
+  time: SharedTime;
+  /** A further button beside the time steps. */
+  children: ReactNode;
+}
+
+export function TimeControls({ place, time, children }: TimeControlsProps) {
   const format = useFormat(place.zone);
   const { timeMs, setTime } = time;
   return (
@@ -71,7 +78,12 @@ export function TimeControls({ place, time }: { place: Place; time: SharedTime }
           </Text>
         </DayPicker>
       </View>
-      <TimeHeading {...time} zone={place.zone} />
+      <View className="flex-row items-center gap-1.5">
+        <View className="flex-1">
+          <TimeHeading {...time} zone={place.zone} />
+        </View>
+        {children}
+      </View>
       <TimeSlider place={place} timeMs={timeMs} onChange={setTime} />
     </>
   );

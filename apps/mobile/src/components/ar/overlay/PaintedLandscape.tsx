@@ -6,11 +6,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { getLandscapeColours, GLOW_COLOURS } from '@/theme/arColours';
+import { getLandscapeColours } from '@/theme/arColours';
 import { mixColours } from '@/theme/colour';
 import { useTheme } from '@/theme/ThemeProvider';
 import { Glow } from './Glow';
-import { useOverlay } from './overlayContext';
+import { useOverlay, useOverlayColours } from './overlayContext';
 import { PathCanvas, ProjectedPath } from './ProjectedPath';
 
 /** The height of the sky gradient above the horizon, in focal lengths. */
@@ -71,6 +71,7 @@ export function PaintedLandscape({
   children,
 }: PaintedLandscapeProps) {
   const { paint } = useTheme();
+  const { glow } = useOverlayColours();
   const { upperSky, lowerSky, farRidge, foreground } = getLandscapeColours(sunElevationDeg);
   return (
     <>
@@ -82,7 +83,7 @@ export function PaintedLandscape({
       <View className="absolute inset-0" style={{ opacity: 1 - darkness }}>
         <Glow
           spriteId="sunGlow"
-          colour={paint(GLOW_COLOURS.sun)}
+          colour={glow.sun}
           opacity={0.7}
           widthDeg={2 * SUN_GLOW_RADIUS_DEG}
           heightDeg={2 * SUN_GLOW_RADIUS_DEG}
