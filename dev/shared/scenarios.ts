@@ -38,7 +38,7 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
   hoarfrost: lakeShore,
   freshSnow: ridge,
   lenticularClouds: ridge,
-  brockenSpectre: { place: sampleSpot('High Dune') },
+  brockenSpectre: ridge,
   rainbow: lakeShore,
   bigSurf: arcticBeach,
   milkyWay: { ...ridge, now: '2027-07-02T21:40:00Z' },

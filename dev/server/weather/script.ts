@@ -14,7 +14,7 @@ const DEFAULT_AIR_MASS = {
   farBankPct: 0,
   /** 1 when the valleys are filled with cloud, to `deckDepthM` above the region's floor. */
   deck: 0,
-  deckDepthM: 750,
+  deckDepthM: 900,
   /** Against the season's mean. */
   warmthK: 0,
   /** The dew-point spread at the coldest hour. */

@@ -14,12 +14,12 @@ const DEFAULT_SCRIPT: Script = {
     [
       15,
       18.6,
-      { bandHighPct: 56, farBankPct: 88, lowPct: 12, midPct: 9, aerosolOpticalDepth: 0.06 },
+      { bandHighPct: 56, farBankPct: 30, lowPct: 4, midPct: 3, aerosolOpticalDepth: 0.06 },
     ],
     [20.5, 26, { ...CLEAR, windMps: 2.5 }],
     // Second day: the valleys fill with cloud, and showers follow it.
     [27.5, 32.5, { ...CLOUD_SEA, midPct: 6, highPct: 8 }],
-    [38, 40.3, { lowPct: 48, midPct: 22, precipitationMm: 0.7, showerShare: 1, warmthK: 2 }],
+    [38, 40.3, { lowPct: 48, midPct: 22, precipitationMm: 0.7, showerShare: 1, warmthK: 4 }],
     [44, 50, CLEAR],
     // Third day: a cold, still dawn under altocumulus, then wind over the crests.
     [51, 55.5, { windMps: 0.9, warmthK: -4, dawnSpreadK: 2 }],
@@ -74,7 +74,7 @@ export const SCRIPTS: Record<ScenarioId, Script> = {
     spells: [[-3, 3, { lowPct: 100, midPct: 100, precipitationMm: 1.6, dawnSpreadK: 1 }]],
   },
   lenticularClouds: { days: 1, always: { wave: 1, windAloftMps: 21, windMps: 9 } },
-  brockenSpectre: { days: 1, always: { ...CLEAR, deckDepthM: 300 }, spells: [[2, 9, CLOUD_SEA]] },
+  brockenSpectre: { days: 1, always: CLEAR, spells: [[2, 9, CLOUD_SEA]] },
   rainbow: {
     days: 1,
     seaLevelMeanC: 34,

@@ -1,15 +1,18 @@
 import { roughDistanceM } from '@fellglow/core/geo/geodesy';
 import type { LatLon } from '@fellglow/core/geo/place';
 import { RAD_PER_DEG } from '@fellglow/core/math/angles';
-import { clamp } from '@fellglow/core/math/scalar';
+import { clamp, mix } from '@fellglow/core/math/scalar';
 import { DAY_MS } from '@fellglow/core/time/durations';
 import { SCENARIOS, type ScenarioId } from '../../shared/scenarios';
+import { getDemoWeight } from '../land/demoTerrain';
 import { getRegionalFloorM } from '../land/hills';
 import { applySmoothstep, noise3D } from '../noise';
 import { computeAirMass, type AirMass } from './script';
 import { SCRIPTS } from './scripts';
 import { getSeasonFactor, getSolarTime } from './solarTime';
 
+/** The San Luis Valley. One floor for the whole demo region keeps its cloud top level. */
+const DEMO_FLOOR_M = 2300;
 const BAND_SPACING_DEG = 12;
 const FAR_BANK_WEST_DEG = 3.5;
 const SEASON_LAG_MS = 25 * DAY_MS;
@@ -98,7 +101,7 @@ export function computeSituation(site: Site, timeMs: number): Situation {
     swellM: air.swellM * getVariationFactor(10, 0.15),
     seaLevelC: meanC + air.warmthK + 1.5 * getVariation(site, timeMs, 11),
     groundM: site.groundM,
-    deckTopM: floorM + air.deckDepthM,
+    deckTopM: mix(floorM, DEMO_FLOOR_M, getDemoWeight(site.lat, site.lon)) + air.deckDepthM,
     hour,
     sunElevationDeg,
   });

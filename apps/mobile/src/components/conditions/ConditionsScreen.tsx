@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useTranslation } from 'react-i18next';
 import { PlaceRoute } from '@/components/places/PlaceRoute';
+import { ToolLinks } from '@/components/spots/detail/ToolLinks';
 import { Button } from '@/components/ui/Button';
+import { Card, SectionHeader } from '@/components/ui/Card';
 import { Bone, RowBones, Skeleton } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { useConditions } from '@/hooks/useConditions';
@@ -40,6 +42,10 @@ function PlaceConditions({ place }: { place: Place }) {
         <PredictionList place={place} predictions={predictions} relief={surroundings.relief} />
       )}
       <DayCard place={place} relief={surroundings.relief} />
+      <Card className="gap-3 p-3.5">
+        <SectionHeader title={t('tools')} />
+        <ToolLinks place={place} />
+      </Card>
       {forecast && (
         <>
           <Button

@@ -14,6 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { useNowMs } from '@/hooks/useNow';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
+import { useSize } from '@/hooks/useSize';
 import { SUN } from '@/theme/motifColours';
 import { SCENE_PALETTES } from '@/theme/scenePalettes';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -34,6 +35,7 @@ export function LeadCard({ place, prediction, relief, onLongPress }: LeadCardPro
   const format = useFormat(place.zone);
   const texts = usePredictionTexts(place.zone);
   const nowMs = useNowMs();
+  const [captionSize, onCaptionLayout] = useSize();
   const { condition, date, suggestedTime, confLow, confHigh } = prediction;
   const { azimuthDeg } = prediction.direction;
 
@@ -51,24 +53,32 @@ export function LeadCard({ place, prediction, relief, onLongPress }: LeadCardPro
         glow={paint(SCENE_PALETTES[condition].tile[1])}
         className=""
       >
-        <View className="min-h-[178px] justify-between px-3.5 pb-2 pt-3">
-          <PaintedSky scene={condition} relief={relief} azimuthDeg={azimuthDeg} seed={date} />
+        <View className="min-h-[178px] justify-between gap-20 px-3.5 pt-3">
+          <PaintedSky
+            scene={condition}
+            relief={relief}
+            azimuthDeg={azimuthDeg}
+            seed={date}
+            captionHeight={captionSize?.height}
+          />
           <View className="flex-row items-center gap-1.5 self-start rounded-full bg-glass px-2.5 py-1">
             <Icon glyph={Star} size={12} colour={paint(SUN.dusk)} strokeWidth={2.5} />
             <Text variant="overline" weight="bold" tone="art">
               {t('bestChance')}
             </Text>
           </View>
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-            <Text variant="display" tone="art" className="shrink">
+          <View onLayout={onCaptionLayout} className="flex-row items-end gap-3 pb-2">
+            <Text variant="display" tone="art" className="flex-1">
               {texts.getName(condition)}
             </Text>
-            <Text variant="label" weight="medium" tone="art">
-              {`${texts.getDayLabel(prediction, nowMs)}  `}
+            <View className="items-end">
+              <Text variant="meta" weight="medium" tone="art" className="-mb-1">
+                {texts.getDayLabel(prediction, nowMs)}
+              </Text>
               <Text variant="screenTitle" mono tone="art">
                 {format.time(suggestedTime)}
               </Text>
-            </Text>
+            </View>
           </View>
         </View>
         <View className="gap-1.5 px-3.5 pb-3 pt-2.5">

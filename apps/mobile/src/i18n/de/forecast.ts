@@ -65,7 +65,7 @@ export const forecast: Catalogue<typeof english> = {
     valleyView: 'Tiefster sichtbarer Punkt',
   },
   limit: {
-    lightPath: 'ferne Wolken dämpfen das Licht',
+    lightPath: 'Wolken im Lichtweg',
     lowCanvas: 'kaum passende Wolken',
     midCanvas: 'kaum passende Wolken',
     highCanvas: 'kaum passende Wolken',

@@ -62,7 +62,7 @@ export const forecast = {
     valleyView: 'Lowest ground in sight',
   },
   limit: {
-    lightPath: 'distant cloud dims the light',
+    lightPath: 'cloud toward the sun',
     lowCanvas: 'poor cloud for colour',
     midCanvas: 'poor cloud for colour',
     highCanvas: 'poor cloud for colour',

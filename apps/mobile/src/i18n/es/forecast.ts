@@ -65,7 +65,7 @@ export const forecast: Catalogue<typeof english> = {
     valleyView: 'Punto visible más bajo',
   },
   limit: {
-    lightPath: 'nubes lejanas atenúan la luz',
+    lightPath: 'nubes hacia el sol',
     lowCanvas: 'pocas nubes que teñir',
     midCanvas: 'pocas nubes que teñir',
     highCanvas: 'pocas nubes que teñir',

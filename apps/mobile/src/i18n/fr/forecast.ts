@@ -65,7 +65,7 @@ export const forecast: Catalogue<typeof english> = {
     valleyView: 'Point visible le plus bas',
   },
   limit: {
-    lightPath: 'des nuages lointains voilent la lumière',
+    lightPath: 'nuages côté soleil',
     lowCanvas: 'peu de nuages à colorer',
     midCanvas: 'peu de nuages à colorer',
     highCanvas: 'peu de nuages à colorer',

@@ -65,7 +65,7 @@ export const forecast: Catalogue<typeof english> = {
     valleyView: 'Punto visibile più basso',
   },
   limit: {
-    lightPath: 'nubi lontane smorzano la luce',
+    lightPath: 'nubi verso il sole',
     lowCanvas: 'poche nubi da colorare',
     midCanvas: 'poche nubi da colorare',
     highCanvas: 'poche nubi da colorare',
