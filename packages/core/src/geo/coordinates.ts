@@ -3,7 +3,7 @@ import type { LatLon } from './place';
 export type Axis = keyof LatLon;
 
 const LIMIT_DEG = { lat: 90, lon: 180 };
-const MAX_SPELLING_LENGTH = 100;
+const MAX_TEXT_LENGTH = 100;
 const MAX_LINK_LENGTH = 4000;
 
 // "O" is left out: it is east in German, but west in French, Spanish and Italian.
@@ -40,12 +40,12 @@ interface Angle {
   axis?: Axis;
 }
 
-function hemisphereLetter(word: string, language?: string): string {
+function abbreviateHemisphere(word: string, language?: string): string {
   if (word === 'o' && language && language !== 'en') return language === 'de' ? 'e' : 'w';
   return Object.entries(HEMISPHERE_WORDS).find(([, words]) => words.test(word))?.[0] ?? word;
 }
 
-function tidy(text: string, language?: string): string {
+function normalizeText(text: string, language?: string): string {
   return text
     .toLowerCase()
     .replace(/[−–—]/g, '-')
@@ -53,17 +53,17 @@ function tidy(text: string, language?: string): string {
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .normalize('NFKC')
-    .replace(/[a-zü]+/g, (word) => hemisphereLetter(word, language))
+    .replace(/[a-zü]+/g, (word) => abbreviateHemisphere(word, language))
     .replace(/[\s()[\]]+/g, ' ')
     .trim();
 }
 
-function readAngle(tidied: string): Angle | null {
-  const match = ANGLE.exec(tidied);
+function parseAngle(normalized: string): Angle | null {
+  const match = ANGLE.exec(normalized);
   if (!match) return null;
-  const [, before, sign, , , , after] = match;
-  const hemisphere = before ?? after;
-  if ((before && after) || (sign === '-' && /[ne]/.test(hemisphere ?? ''))) return null;
+  const [, prefix, sign, , , , suffix] = match;
+  const hemisphere = prefix ?? suffix;
+  if ((prefix && suffix) || (sign === '-' && /[ne]/.test(hemisphere ?? ''))) return null;
 
   const parts = match.slice(3, 6).filter(Boolean);
   if (parts.slice(0, -1).some((part) => /[.,]/.test(part))) return null;
@@ -84,12 +84,12 @@ export function isValidPosition({ lat, lon }: LatLon): boolean {
 /** One latitude or longitude, in decimals or with minutes and seconds. Its range is not checked. */
 export function parseDegrees(text: string, axis: Axis, language?: string): number | null {
   if (PLAIN_DECIMAL.test(text)) return Number(text.replace(',', '.'));
-  if (text.length > MAX_SPELLING_LENGTH) return null;
-  const angle = readAngle(tidy(text.replace(ACCOUNTING_NEGATIVE, '-$1$2'), language));
+  if (text.length > MAX_TEXT_LENGTH) return null;
+  const angle = parseAngle(normalizeText(text.replace(ACCOUNTING_NEGATIVE, '-$1$2'), language));
   return angle && (angle.axis ?? axis) === axis ? angle.degrees : null;
 }
 
-function pairUp(first: Angle | null, second: Angle | null): LatLon | null {
+function combineAngles(first: Angle | null, second: Angle | null): LatLon | null {
   if (!first || !second || (first.axis && first.axis === second.axis)) return null;
   const [lat, lon] =
     first.axis === 'lon' || second.axis === 'lat' ? [second, first] : [first, second];
@@ -97,50 +97,58 @@ function pairUp(first: Angle | null, second: Angle | null): LatLon | null {
   return isValidPosition(position) ? position : null;
 }
 
-function readLabelledPair(tidied: string): LatLon | null {
-  const [, firstLabel, first, secondLabel, second, surplus] = tidied.split(
+function parseLabelledPair(normalized: string): LatLon | null {
+  const [, firstLabel, first, secondLabel, second, extraLabel] = normalized.split(
     /[{,; ]*"?\b(lat|lon|lng)[a-z]*\.?"? ?[:=]? ?/,
   );
-  if (!second || surplus || (firstLabel === 'lat') === (secondLabel === 'lat')) return null;
-  const angles = [readAngle(first), readAngle(second.replace(/ ?}$/, ''))];
-  return firstLabel === 'lat' ? pairUp(angles[0], angles[1]) : pairUp(angles[1], angles[0]);
+  if (!second || extraLabel || (firstLabel === 'lat') === (secondLabel === 'lat')) return null;
+  const angles = [parseAngle(first), parseAngle(second.replace(/ ?}$/, ''))];
+  return firstLabel === 'lat'
+    ? combineAngles(angles[0], angles[1])
+    : combineAngles(angles[1], angles[0]);
 }
 
-const countNumbers = (half: string) => half.match(/[\d.,]+/g)?.length;
-const letterPlace = (half: string) => `${/^[nsew]/.test(half)} ${/[nsew]$/.test(half)}`;
+const countNumbers = (text: string) => text.match(/[\d.,]+/g)?.length;
+
+function hasSameHemispherePosition(first: string, second: string): boolean {
+  return [/^[nsew]/, /[nsew]$/].every((pattern) => pattern.test(first) === pattern.test(second));
+}
+
+/** Every way to split `text` in two: at a separator, or on either side of a hemisphere letter. */
+function listSplits(text: string): [string, string][] {
+  const splits: [string, string][] = [];
+  for (const { 0: token, index } of text.matchAll(/ ?[,;/|] ?| |[nsew]/g)) {
+    const head = text.slice(0, index);
+    const tail = text.slice(index + token.length);
+    if (/[nsew]/.test(token)) splits.push([head + token, tail], [head, token + tail]);
+    else splits.push([head, tail]);
+  }
+  // A split beside a space repeats the split at that space.
+  return splits.filter(([first, second]) => !first.endsWith(' ') && !second.startsWith(' '));
+}
 
 /**
- * Spaces and commas stand both inside and between the two halves, so every cut is tried. Where
- * several work, the one whose halves are spelled alike wins; without one, the text is ambiguous.
+ * Spaces and commas occur both inside and between the two angles, so every split is tried. Of
+ * several valid ones, only a single split with both angles in the same notation is accepted.
  */
-function readPair(text: string, language?: string): LatLon | null {
-  if (text.length > MAX_SPELLING_LENGTH || PLAIN_DECIMAL.test(text)) return null;
-  const tidied = tidy(text, language);
-  if (tidied.includes('lat')) return readLabelledPair(tidied);
+function parsePair(text: string, language?: string): LatLon | null {
+  if (text.length > MAX_TEXT_LENGTH || PLAIN_DECIMAL.test(text)) return null;
+  const normalized = normalizeText(text, language);
+  if (normalized.includes('lat')) return parseLabelledPair(normalized);
 
-  const readings = [...tidied.matchAll(/ ?[,;/|] ?| |[nsew]/g)].flatMap(({ 0: mark, index }) => {
-    const [head, tail] = [tidied.slice(0, index), tidied.slice(index + mark.length)];
-    const cuts = /[nsew]/.test(mark)
-      ? [
-          [head + mark, tail],
-          [head, mark + tail],
-        ]
-      : [[head, tail]];
-    return cuts.flatMap(([first, second]) => {
-      const position =
-        first.endsWith(' ') || second.startsWith(' ')
-          ? null
-          : pairUp(readAngle(first), readAngle(second));
-      const isEven = countNumbers(first) === countNumbers(second);
-      if (!position || (!isEven && !/[°nsew]/.test(tidied))) return [];
-      return { position, isAlike: isEven && letterPlace(first) === letterPlace(second) };
-    });
+  const hasMarkers = /[°nsew]/.test(normalized);
+  const candidates = listSplits(normalized).flatMap(([first, second]) => {
+    const position = combineAngles(parseAngle(first), parseAngle(second));
+    const isBalanced = countNumbers(first) === countNumbers(second);
+    if (!position || (!isBalanced && !hasMarkers)) return [];
+    return { position, isSameNotation: isBalanced && hasSameHemispherePosition(first, second) };
   });
-  const best = readings.length > 1 ? readings.filter(({ isAlike }) => isAlike) : readings;
-  return best.length === 1 ? best[0].position : null;
+  const matches =
+    candidates.length > 1 ? candidates.filter(({ isSameNotation }) => isSameNotation) : candidates;
+  return matches.length === 1 ? matches[0].position : null;
 }
 
-function unescapeLink(link: string): string {
+function decodeLink(link: string): string {
   try {
     return decodeURIComponent(link.replace(/\+/g, ' '));
   } catch {
@@ -148,12 +156,12 @@ function unescapeLink(link: string): string {
   }
 }
 
-function readLink(link: string): LatLon | null {
-  const plain = unescapeLink(link.slice(0, MAX_LINK_LENGTH));
+function parseLink(link: string): LatLon | null {
+  const decodedLink = decodeLink(link.slice(0, MAX_LINK_LENGTH));
   for (const pattern of LINK_PATTERNS) {
     // Links have no decimal commas, so "47,10" is a pair.
-    const pair = pattern.exec(plain)?.slice(1).join(',').replace(',', ';');
-    const position = pair ? readPair(pair) : null;
+    const pair = pattern.exec(decodedLink)?.slice(1).join(',').replace(',', ';');
+    const position = pair ? parsePair(pair) : null;
     if (position) return position;
   }
   return null;
@@ -166,5 +174,5 @@ function readLink(link: string): LatLon | null {
  */
 export function parseCoordinates(text: string, language?: string): LatLon | null {
   const link = /\b(?:geo:|https?:\/\/|www\.).*/i.exec(text);
-  return link ? readLink(link[0]) : readPair(text.trim(), language);
+  return link ? parseLink(link[0]) : parsePair(text.trim(), language);
 }

@@ -1,8 +1,11 @@
 import { foldText } from '../search/fold';
 import type { Waypoint } from './waypoint';
 
-/** `position` holds both coordinates in one text, and `link` holds a map URL. */
-type Field = keyof Waypoint | 'position' | 'link' | 'elevationFt';
+/**
+ * `position` holds both coordinates in one text, and `link` holds a map URL. `latRef` and `lonRef`
+ * hold the hemisphere, which EXIF stores apart from the degrees.
+ */
+type Field = keyof Waypoint | 'position' | 'link' | 'latRef' | 'lonRef' | 'elevationFt';
 
 /** One point's fields as unparsed text. */
 export type RawPoint = Partial<Record<Field, string>>;
@@ -18,6 +21,8 @@ const FIELD_ALIASES: [Field, string][] = [
     'position',
     'coordinates coordinate coords latlon latlng latlong latitudelongitude koordinaten coordonnees coordenadas wkt gps position posicion posizione geometry location',
   ],
+  ['latRef', 'latituderef latref ns'],
+  ['lonRef', 'longituderef lonref ew'],
   ['link', 'googlemapsurl googlemaps url link'],
   [
     'name',
@@ -32,7 +37,10 @@ const FIELD_ALIASES: [Field, string][] = [
     'elevation ele elev altitude alt hohe hoehe altitud elevacion altitudine quota height',
   ],
   ['type', 'type typ tipo category kategorie categorie categoria sym tourism waterway historic'],
-  ['viewAzimuthDeg', 'viewazimuth azimuth azimut acimut bearing heading direction blickrichtung'],
+  [
+    'viewAzimuthDeg',
+    'viewazimuth azimuth azimut acimut bearing heading direction imgdirection blickrichtung',
+  ],
   ['zone', 'timezone zeitzone zone'],
   ['travelMinutes', 'travelminutes'],
 ];
@@ -47,7 +55,8 @@ const STOP_WORD =
 const MAX_LABEL_LENGTH = 60;
 
 function splitWords(label: string): string[] {
-  return foldText(label.replace(/([a-z])([A-Z])/g, '$1 $2')).split(/[^a-z\d]+/);
+  const spacedLabel = label.replace(/([a-z]|GPS)([A-Z])/g, '$1 $2');
+  return foldText(spacedLabel).split(/[^a-z\d]+/);
 }
 
 function findAliases(label: string) {

@@ -26,7 +26,9 @@ function hasAxisColumns(columns: ColumnMap): boolean {
 
 /** Integers are excluded: without a header they are more likely ids, years or elevations. */
 function isDegreesCell(cell = ''): boolean {
-  return /[.,°]/.test(cell) && (parseDegrees(cell, 'lat') ?? parseDegrees(cell, 'lon')) !== null;
+  if (!/[.,°]/.test(cell)) return false;
+  const degrees = parseDegrees(cell, 'lat') ?? parseDegrees(cell, 'lon');
+  return degrees !== null && Math.abs(degrees) <= 180;
 }
 
 function isPositionCell(cell: string): boolean {

@@ -18,6 +18,11 @@ test.each([
     'map links',
     'Title,URL\n"Süd, top","geo:47.5,10.75"\nStack,"https://maps.example/?q=58.9,-3.4"',
   ],
+  [
+    'EXIF hemisphere columns',
+    'Title,GPSLatitude,GPSLatitudeRef,GPSLongitude,GPSLongitudeRef\n"Süd, top",47.5,North,10.75 E,East\nStack,58.9,N,3.4,W',
+  ],
+  ['no header and the elevation first', '"Süd, top",2962.5,47.5,10.75\nStack,212.0,58.9,-3.4'],
   ['no header', 'Peaks\n47.5,10.75,"Süd, top"\n58.9,-3.4,Stack'],
   ['no header and decimal commas', '1;Süd, top;47,5;10,75\n2;Stack;58,9;-3,4'],
 ])('parses a file with %s', (_, file) => {

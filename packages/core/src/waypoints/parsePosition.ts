@@ -23,8 +23,14 @@ export function parseLatLon(latText = '', lonText = ''): LatLon | PositionError 
   return { lat, lon };
 }
 
-export function parsePosition({ lat, lon, position, link }: RawPoint): LatLon | PositionError {
-  if (lat || lon) return parseLatLon(lat, lon);
+function appendHemisphere(degrees?: string, hemisphere?: string): string | undefined {
+  const hasHemisphere = /[a-z]$/i.test(degrees ?? '');
+  return degrees && hemisphere && !hasHemisphere ? `${degrees} ${hemisphere}` : degrees;
+}
+
+export function parsePosition(raw: RawPoint): LatLon | PositionError {
+  const { lat, lon, latRef, lonRef, position, link } = raw;
+  if (lat || lon) return parseLatLon(appendHemisphere(lat, latRef), appendHemisphere(lon, lonRef));
   if (!position) return parseCoordinates(link ?? '') ?? { reason: 'noPosition' };
   if (/^(multi)?linestring/i.test(position)) return { reason: 'line' };
   if (/^(multi)?polygon/i.test(position)) return { reason: 'area' };
