@@ -1,7 +1,11 @@
+import { rankPredictions } from '@fellglow/core/conditions/ranking';
 import type { Place } from '@fellglow/core/geo/place';
 import type { LocalDate } from '@fellglow/core/time/zoned';
 import { View } from 'react-native';
+import { useConditions } from '@/hooks/useConditions';
 import { useSpot } from '@/hooks/useSpots';
+import { BestCondition } from './detail/BestCondition';
+import { NextConditions } from './detail/NextConditions';
 import { SpotActions } from './detail/SpotActions';
 import { SpotFacts } from './detail/SpotFacts';
 import { SpotHeader } from './detail/SpotHeader';
@@ -20,11 +24,18 @@ interface SpotDetailProps {
 /** A saved spot or an unsaved place. The parent provides scrolling and the gutter. */
 export function SpotDetail({ place, poi, date, onClose }: SpotDetailProps) {
   const { data: spot = null } = useSpot(place);
+  const conditions = useConditions(place);
+  const rankedBadges = rankPredictions(conditions.predictions?.badges ?? []);
+  const bestBadge = rankedBadges.at(0);
+  const scene = bestBadge?.condition ?? 'overcast';
   return (
     <View testID="spot-detail" className="gap-3">
-      <SpotHeader place={place} spot={spot} poi={poi} onClose={onClose} />
+      <SpotHeader place={place} spot={spot} poi={poi} scene={scene} onClose={onClose}>
+        <BestCondition place={place} prediction={bestBadge} conditions={conditions} />
+      </SpotHeader>
       <SpotReadouts place={place} date={date} />
       <ToolLinks place={place} />
+      <NextConditions place={place} rankedBadges={rankedBadges.slice(1)} conditions={conditions} />
       <SpotFacts place={place} spot={spot} />
       <SpotActions place={place} spot={spot} />
     </View>

@@ -22,12 +22,15 @@ export const spots: Catalogue<typeof english> = {
     sunAllDay: 'Den ganzen Tag Sonne',
     noDirectSun: 'Keine direkte Sonne',
     facts: 'Über diesen Ort',
+    nothingExpected: 'Nichts Besonderes in dieser Vorhersage',
+    nextConditions: 'Auch einen Blick wert',
+    allConditions: 'Alle Bedingungen',
   },
   tool: {
     shadows: 'Schatten',
     horizon: 'Horizont',
     diorama: 'Diorama',
-    ar: 'AR-Himmel',
+    ar: 'AR',
     alignment: 'Ausrichten',
   },
   subject: {

@@ -19,6 +19,9 @@ export const spots = {
     sunAllDay: 'Sun all day',
     noDirectSun: 'No direct sun',
     facts: 'About this place',
+    nothingExpected: 'Nothing special in this forecast',
+    nextConditions: 'Also worth a look',
+    allConditions: 'All conditions',
   },
   tool: {
     shadows: 'Shadows',

@@ -22,6 +22,9 @@ export const spots: Catalogue<typeof english> = {
     sunAllDay: 'Sol todo el día',
     noDirectSun: 'Sin sol directo',
     facts: 'Sobre este lugar',
+    nothingExpected: 'Nada especial en esta previsión',
+    nextConditions: 'También merece la pena',
+    allConditions: 'Todas las condiciones',
   },
   tool: {
     shadows: 'Sombras',

@@ -22,12 +22,15 @@ export const spots: Catalogue<typeof english> = {
     sunAllDay: 'Soleil toute la journée',
     noDirectSun: 'Pas de soleil direct',
     facts: 'À propos de ce lieu',
+    nothingExpected: 'Rien de spécial dans cette prévision',
+    nextConditions: 'À voir aussi',
+    allConditions: 'Toutes les conditions',
   },
   tool: {
     shadows: 'Ombres',
     horizon: 'Horizon',
     diorama: 'Diorama',
-    ar: 'Ciel en RA',
+    ar: 'Ciel RA',
     alignment: 'Aligner',
   },
   subject: {

@@ -22,6 +22,9 @@ export const spots: Catalogue<typeof english> = {
     sunAllDay: 'Sole tutto il giorno',
     noDirectSun: 'Niente sole diretto',
     facts: 'Su questo luogo',
+    nothingExpected: 'Niente di speciale in questa previsione',
+    nextConditions: 'Da non perdere',
+    allConditions: 'Tutte le condizioni',
   },
   tool: {
     shadows: 'Ombre',

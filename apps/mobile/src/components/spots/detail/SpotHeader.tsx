@@ -4,6 +4,7 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PaintedSky } from '@/components/art/PaintedSky';
@@ -17,6 +18,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePlaceName } from '@/hooks/usePlaceName';
 import { useSurroundings } from '@/hooks/useSurroundings';
 import { joinFacts } from '@/i18n/formatter';
+import { SCENE_PALETTES, type Scene } from '@/theme/scenePalettes';
+import { useTheme } from '@/theme/ThemeProvider';
 import { links } from '@/utils/links';
 import type { PoiParams } from '../poiParams';
 
@@ -36,11 +39,15 @@ interface SpotHeaderProps {
   place: Place;
   spot: Spot | null;
   poi?: PoiParams;
+  scene: Scene;
   onClose(): void;
+  /** Shown under the picture. */
+  children: ReactNode;
 }
 
-export function SpotHeader({ place, spot, poi, onClose }: SpotHeaderProps) {
+export function SpotHeader({ place, spot, poi, scene, onClose, children }: SpotHeaderProps) {
   const { t } = useTranslation(['spots', 'common']);
+  const { paint } = useTheme();
   const format = useFormat();
   const name = usePlaceName(place);
   const { relief } = useSurroundings(place).surroundings;
@@ -50,10 +57,10 @@ export function SpotHeader({ place, spot, poi, onClose }: SpotHeaderProps) {
   const openEditor = () => router.push(links.spotEdit(place, poi));
 
   return (
-    <Card rank="prompt" contours="none" className="">
+    <Card rank="prompt" contours="none" glow={paint(SCENE_PALETTES[scene].tile[1])} className="">
       <View className="min-h-[136px] justify-between gap-5">
         <PaintedSky
-          scene="goldenLight"
+          scene={scene}
           relief={relief}
           azimuthDeg={place.viewAzimuthDeg}
           seed={positionKey(place)}
@@ -90,6 +97,7 @@ export function SpotHeader({ place, spot, poi, onClose }: SpotHeaderProps) {
           </Text>
         </View>
       </View>
+      {children}
     </Card>
   );
 }

@@ -1,33 +1,24 @@
 import type { Place } from '@fellglow/core/geo/place';
-import { crossingsOf, spansAboveSkyline, type Crossings } from '@fellglow/core/sky/crossings';
-import { risesAndSets } from '@fellglow/core/sky/dayEvents';
-import { createTrack } from '@fellglow/core/sky/track';
-import type { HorizonProfile } from '@fellglow/core/terrain/surroundings';
-import { localDateOf, localDaySpan, type LocalDate } from '@fellglow/core/time/zoned';
+import { localDateOf, type LocalDate } from '@fellglow/core/time/zoned';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { computeDayLight } from '@/components/conditions/day/dayLight';
 import { ReadoutRow, type Readout } from '@/components/ui/ReadoutRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useNowMs } from '@/hooks/useNow';
 import { useSurroundings } from '@/hooks/useSurroundings';
 
-/** Against the terrain's skyline, or against the almanac's flat horizon without `horizonDeg`. */
-function findSunCrossings(place: Place, date: LocalDate, horizonDeg?: HorizonProfile): Crossings {
-  const sun = createTrack('sun', place);
-  const day = localDaySpan(date, place.zone);
-  if (!horizonDeg) return risesAndSets(sun, day);
-  return crossingsOf(spansAboveSkyline(sun, horizonDeg, day), day);
-}
-
+/** Without terrain, the almanac's sunrise and sunset replace the first and last light. */
 export function SpotReadouts({ place, date }: { place: Place; date?: LocalDate }) {
   const { t } = useTranslation('spots');
   const format = useFormat(place.zone);
   const today = localDateOf(useNowMs(), place.zone);
-  const horizonDeg = useSurroundings(place).surroundings.relief?.horizonDeg;
-  const { risesMs, setsMs, always } = useMemo(
-    () => findSunCrossings(place, date ?? today, horizonDeg),
-    [place, date, today, horizonDeg],
+  const { relief } = useSurroundings(place).surroundings;
+  const { skyline, sun } = useMemo(
+    () => computeDayLight(place, relief, date ?? today),
+    [place, relief, date, today],
   );
+  const { risesMs, setsMs, always } = skyline ?? sun;
 
   const view: Readout =
     place.viewAzimuthDeg === undefined
@@ -45,11 +36,11 @@ export function SpotReadouts({ place, date }: { place: Place; date?: LocalDate }
         view,
         {
           value: formatTime(risesMs.at(0)),
-          caption: t(horizonDeg ? 'detail.firstLight' : 'sunrise'),
+          caption: t(skyline ? 'detail.firstLight' : 'sunrise'),
         },
         {
           value: formatTime(setsMs.at(-1)),
-          caption: t(horizonDeg ? 'detail.lastLight' : 'sunset'),
+          caption: t(skyline ? 'detail.lastLight' : 'sunset'),
         },
       ]}
     />

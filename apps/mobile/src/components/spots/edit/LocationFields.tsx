@@ -5,18 +5,15 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { PlacePicker } from '@/components/places/PlacePicker';
 import { SectionHeader } from '@/components/ui/Card';
-import { FormTextField } from '@/components/ui/Field';
+import { FormTextField, SIGNED_NUMBER_KEYBOARD } from '@/components/ui/Field';
 import { useFormat } from '@/hooks/useFormat';
 import { formatZoneName } from '../zoneName';
 import { PickerField } from './PickerField';
 import { USER_EDIT, type SpotFormValues } from './spotForm';
 import { ZonePicker } from './ZonePicker';
-
-/** The iOS number pads have no minus sign. */
-const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function LocationFields({ terrainHeightM }: { terrainHeightM: number | null }) {
   const { t } = useTranslation('spots');
