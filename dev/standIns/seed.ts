@@ -1,8 +1,10 @@
 import { zoneAt } from '@fellglow/core/geo/zone';
 import { randomUUID } from 'expo-crypto';
+import { insertPlan } from '@/db/plans';
 import { spots } from '@/db/schema/spots';
 import type { Runtime } from '@/runtime/runtime';
 import { DEMO_PLACE } from '../shared/demoRegion';
+import { SAMPLE_PLANS } from '../shared/samplePlans';
 import { SAMPLE_SPOTS } from '../shared/sampleSpots';
 import { useSwitches, type Seed } from './switches';
 
@@ -19,11 +21,18 @@ export async function seedSpots({ db, services }: Runtime, wanted: Seed['spots']
   }
 }
 
+export async function seedPlans({ db, services }: Runtime, drafts: Seed['plans'] = []) {
+  for (const draft of drafts === 'sample' ? SAMPLE_PLANS : drafts) {
+    await insertPlan(db, { ...draft, id: randomUUID(), createdAt: services.clock.nowMs() });
+  }
+}
+
 export async function applySeed(runtime: Runtime): Promise<void> {
   const { seed, trialStartMs } = useSwitches.getState();
   if (!seed) return;
   const nowMs = runtime.services.clock.nowMs();
   await seedSpots(runtime, seed.spots);
+  await seedPlans(runtime, seed.plans);
   await runtime.settings.update({
     onboardedAt: nowMs,
     selectedPlace: DEMO_PLACE,

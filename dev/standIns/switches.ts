@@ -2,6 +2,7 @@ import type { LatLon } from '@fellglow/core/geo/place';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Settings } from '@/db/schema/settings';
+import type { PlanDraft } from '@/db/schema/plans';
 import type { Spot } from '@/db/schema/spots';
 import type { Permission } from '@/services/position';
 import { DEMO_PLACE } from '../shared/demoRegion';
@@ -12,6 +13,7 @@ import { switchStorage } from './switchStorage';
 export interface Seed {
   settings?: Partial<Settings>;
   spots?: 'sample' | (Pick<Spot, 'name' | 'lat' | 'lon'> & Partial<Spot>)[];
+  plans?: 'sample' | PlanDraft[];
 }
 
 /** What the dev panel and the browser tests can change about the stand-ins. */
