@@ -2,7 +2,6 @@ import { roughDistanceM } from '@fellglow/core/geo/geodesy';
 import type { LatLon, Place } from '@fellglow/core/geo/place';
 import { placeAt } from '@fellglow/core/geo/zone';
 import Compass from 'lucide-react-native/icons/compass';
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Mountain from 'lucide-react-native/icons/mountain';
@@ -62,7 +61,7 @@ export function SkyNotices({
           glyph={Compass}
 
           text={t('notice.compass')}
-          action={{ glyph: Crosshair, label: t('notice.align'), onPress: onCalibrate }}
+          action={{ glyph: Move, label: t('notice.align'), onPress: onCalibrate }}
         />
       )}
       {isSensorMissing && <SkyNotice glyph={Move} text={t('notice.noSensor')} />}

@@ -16,7 +16,7 @@ import { LiveText } from '../overlay/LiveText';
 import { CompassTape } from './CompassTape';
 
 const READOUT_STYLE = { fontSize: 14, letterSpacing: -0.4, textAlign: 'center' } as const;
-const SCRIM_STYLE = [StyleSheet.absoluteFill, { bottom: -48, pointerEvents: 'none' } as const];
+const SCRIM_STYLE = [StyleSheet.absoluteFill, { bottom: -24, pointerEvents: 'none' } as const];
 
 /** Switches the whole app to the red theme, and back to the theme that the screen opened with. */
 function NightModeButton() {
@@ -57,7 +57,7 @@ export function TopBar({ hasSensor, isAdjusting, onToggleAdjusting }: TopBarProp
           withAlpha(colours.glass, 0.2),
           withAlpha(colours.glass, 0),
         ]}
-        locations={[0, 0.55, 0.8, 1]}
+        locations={[0, 0.68, 0.87, 1]}
         style={SCRIM_STYLE}
       />
       <View className="flex-row gap-2 px-4 pb-2 pt-3">
