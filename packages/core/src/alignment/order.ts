@@ -1,4 +1,4 @@
-import type { Pass } from './passes';
+import type { SkyState } from './passes';
 import type { Alignment } from './search';
 
 export const ALIGNMENT_ORDERS = ['light', 'closest', 'date'] as const;
@@ -10,12 +10,12 @@ const NEW_MOON_RANK = 3;
 /** A thinner crescent is within about 16° of the sun and rarely visible. */
 const MIN_VISIBLE_LIT_FRACTION = 0.02;
 
-function getLightRank({ moon, light }: Pass): number {
+function getLightRank({ moon, light }: SkyState): number {
   return moon && moon.litFraction < MIN_VISIBLE_LIT_FRACTION ? NEW_MOON_RANK : LIGHT_RANKS[light];
 }
 
-export function hasBestLight(pass: Pass): boolean {
-  return pass.moon !== null && getLightRank(pass) === 0;
+export function hasBestLight(state: SkyState): boolean {
+  return state.moon !== null && getLightRank(state) === 0;
 }
 
 const COMPARATORS: Record<AlignmentOrder, (a: Alignment, b: Alignment) => number> = {

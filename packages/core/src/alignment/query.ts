@@ -27,7 +27,7 @@ export interface DateRange {
 
 export interface PassQuery extends DateRange, MoonFilters {
   body: Body;
-  /** The `nextPageMs` of a truncated list, to continue it. */
+  /** Skips everything earlier. The `nextPageMs` of a truncated list continues that list. */
   pageStartMs?: number;
 }
 

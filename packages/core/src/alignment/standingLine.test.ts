@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createCone, createSite } from '../../test/syntheticTerrain';
+import { courseBetween } from '../geo/geodesy';
+import { separationDeg } from '../sky/direction';
 import { addDays } from '../time/zoned';
 import { runToEnd } from '../work/steps';
 import { searchLowPasses } from './lowPasses';
@@ -9,7 +11,8 @@ import { ANY_MOON } from './query';
 import { searchAlignments } from './search';
 import { getSite, getSubjectSight } from './shot';
 import { createAzimuthRange, createElevationRange } from './skyBox';
-import { createStandingSolver, suggestStandingPoint, traceStandingLine } from './standingLine';
+import { traceStandingLines } from './standingLine';
+import { createStandingSolver, findExactPoint } from './standingPoint';
 
 const TOLERANCE_DEG = 0.005;
 const SUMMIT = { name: null, lat: 46, lon: 8, zone: 'Europe/Zurich', elevationM: 2500, heightM: 0 };
@@ -103,31 +106,38 @@ describe('low passes', () => {
 });
 
 describe('visibility at the equinox sunrise', () => {
-  const search = createSearch({});
-  const [sunrise] = listPasses(search);
-  const traceLine = (terrain) => runToEnd(traceStandingLine(search, sunrise, terrain));
-  const listVisibilities = (segments) => segments.map(({ points }) => points[0].visibility);
+  function traceSunrise(terrain, subject = SUMMIT) {
+    const search = createSearch({ subject });
+    return runToEnd(traceStandingLines(search, listPasses(search), terrain)).lines[0];
+  }
+  const listVisibilities = ({ segments }) => segments.map(({ points }) => points[0].visibility);
 
   test('a ridge in front hides the subject for the stretch behind it', () => {
-    const segments = traceLine(createRidgeTerrain(-12_000, 500));
-    expect(listVisibilities(segments)).toEqual(['clear', 'subjectHidden', 'clear']);
-    expect(segments[1].points[0].distanceM).toBe(12_500);
+    const line = traceSunrise(createRidgeTerrain(-12_000, 500));
+    expect(listVisibilities(line)).toEqual(['clear', 'subjectHidden', 'clear']);
+    expect(line.segments[1].points[0].distanceM).toBe(12_500);
   });
 
   test('a higher ridge beyond the subject hides the sun from far away', () => {
-    const segments = traceLine(createRidgeTerrain(6000, 3000));
-    expect(listVisibilities(segments)).toEqual(['clear', 'bodyHidden']);
+    const line = traceSunrise(createRidgeTerrain(6000, 3000));
+    expect(listVisibilities(line)).toEqual(['clear', 'bodyHidden']);
   });
 
-  test('the suggested point has a clear view', () => {
-    expect(suggestStandingPoint(traceLine(createRidgeTerrain(6000, 3400))).visibility).toBe(
-      'clear',
-    );
+  test('the suggested point has a clear view, even if most of the line is hidden', () => {
+    expect(traceSunrise(createRidgeTerrain(6000, 3400)).suggestedPoint.visibility).toBe('clear');
   });
 
   test('is unknown without terrain', () => {
-    const towerSearch = createSearch({ subject: { ...SUMMIT, heightM: 100 } });
-    const segments = runToEnd(traceStandingLine(towerSearch, sunrise, null));
-    expect(listVisibilities(segments)).toEqual(['unknown']);
+    expect(listVisibilities(traceSunrise(null, { ...SUMMIT, heightM: 300 }))).toEqual(['unknown']);
   });
+});
+
+test('findExactPoint moves the photographer sideways to centre the disc', () => {
+  const photographer = { ...SUMMIT, lat: 37.6729, lon: -105.7275, elevationM: 2309, heightM: 1.7 };
+  const subject = { ...SUMMIT, lat: 37.5775, lon: -105.4856, elevationM: 4372 };
+  const search = { photographer, subject, placement: 'behind', query: { body: 'moon' } };
+  const point = findExactPoint(search, Date.parse('2028-08-05T02:19Z'), null);
+  const sight = getSubjectSight({ photographer: point.photographer, subject });
+  expect(separationDeg(point.position, sight)).toBeLessThan(0.001);
+  expect(courseBetween(photographer, point.photographer).distanceM).toBeLessThan(1000);
 });
