@@ -16,7 +16,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 /** The disc is drawn with this radius, then scaled. */
 const GRID = 100;
-const SMALLEST_RADIUS_WITH_SEAS = 11;
+const MIN_RADIUS_WITH_SEAS = 11;
 /** The larger maria, lunar north up: centre and half-axes. */
 const SEAS = [
   [-27, -52, 33, 27],
@@ -40,7 +40,7 @@ export interface MoonLook extends Pick<MoonPhase, 'litFraction' | 'isWaxing'> {
 }
 
 /** Lit from the right: half the limb, then back along the terminator, which is half an ellipse. */
-function litPath(litFraction: number): string {
+function createLitPath(litFraction: number): string {
   const bulge = GRID * (2 * litFraction - 1);
   const terminator = `A${Math.abs(bulge)} ${GRID} 0 0 ${bulge > 0 ? 1 : 0} 0 ${-GRID}`;
   return `M0 ${-GRID}A${GRID} ${GRID} 0 0 1 0 ${GRID}${terminator}Z`;
@@ -56,7 +56,7 @@ function Seas({ lit, isWaxing }: { lit: string; isWaxing: boolean }) {
           <Path d={lit} />
         </ClipPath>
         <RadialGradient id={`${id}sea`}>
-          <Stop offset={0.45} stopColor={colour} stopOpacity={0.42} />
+          <Stop offset={0.2} stopColor={colour} stopOpacity={0.4} />
           <Stop offset={1} stopColor={colour} stopOpacity={0} />
         </RadialGradient>
       </Defs>
@@ -82,12 +82,12 @@ export function MoonShape({
   darkOpacity = 0.45,
 }: MoonLook & { x: number; y: number; radius: number }) {
   const { paint } = useTheme();
-  const lit = litPath(litFraction);
+  const lit = createLitPath(litFraction);
   return (
     <G transform={`translate(${x} ${y}) rotate(${brightLimbDeg - 90}) scale(${radius / GRID})`}>
       <Circle r={GRID - 1} fill={paint(MOON_COLOURS.dark)} opacity={darkOpacity} />
       <Path d={lit} fill={paint(MOON_COLOURS.lit)} />
-      {radius >= SMALLEST_RADIUS_WITH_SEAS && <Seas lit={lit} isWaxing={isWaxing} />}
+      {radius >= MIN_RADIUS_WITH_SEAS && <Seas lit={lit} isWaxing={isWaxing} />}
     </G>
   );
 }

@@ -1,0 +1,1 @@
+export { StandingRoute as default } from '@/components/alignment/standing/StandingRoute';
