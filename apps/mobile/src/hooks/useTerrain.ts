@@ -27,6 +27,11 @@ export interface LiveTerrain {
   retry(): void;
 }
 
+/** `terrain` includes the detail blocks. The other inherited fields describe the rings alone. */
+export interface DetailedTerrain extends LiveTerrain {
+  detail: LiveTerrain;
+}
+
 function useTerrainBlocks(blocks: TileBlock[]): LiveTerrain {
   const runtime = useRuntime();
   const progressKey = ['terrainProgress', blocks];
@@ -54,20 +59,17 @@ export function useTerrain(place: LatLon): LiveTerrain {
 }
 
 /** The rings plus `blocks` once those have loaded. Offline, the stored rings are used alone. */
-export function useDetailedTerrain(
-  place: LatLon,
-  blocks: TileBlock[],
-): LiveTerrain & { isLoadingDetail: boolean } {
+export function useDetailedTerrain(place: LatLon, blocks: TileBlock[]): DetailedTerrain {
   const rings = useTerrain(place);
   const detail = useTerrainBlocks(blocks);
   const terrain = useMemo(
     () =>
       rings.terrain && detail.terrain
         ? terrainOfLayers([...rings.terrain.layers, ...detail.terrain.layers])
-        : rings.terrain,
+        : (rings.terrain ?? detail.terrain),
     [rings.terrain, detail.terrain],
   );
-  return { ...rings, terrain, isLoadingDetail: detail.isLoading };
+  return { ...rings, terrain, detail };
 }
 
 /** With finer tiles along a sector, for a telephoto frame. */

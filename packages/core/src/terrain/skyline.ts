@@ -17,7 +17,7 @@ export interface Skyline {
   horizonDeg: Float32Array;
   /** How far away the ground on the skyline is. */
   distanceM: Float32Array;
-  /** Each distance band's own skyline, nearest first, whether or not nearer ground hides it. */
+  /** Each distance band's skyline, nearest first. By default it ignores nearer ground. */
   bandsDeg: Float32Array[];
 }
 
@@ -25,6 +25,8 @@ export interface SkylineOptions {
   rayCount?: number;
   /** Where each distance band ends, in rising order. The last is the reach. */
   bandEdgesM?: number[];
+  /** Each band then includes all nearer ground. That is faster, as hidden ground is skipped. */
+  areBandsCumulative?: boolean;
   refraction?: number;
 }
 
@@ -48,7 +50,7 @@ function* traceRays(
   terrain: Terrain,
   eye: PointInAir,
   azimuthsDeg: number[],
-  { bandEdgesM = RIDGE_BAND_ENDS_M, refraction }: SkylineOptions,
+  { bandEdgesM = RIDGE_BAND_ENDS_M, areBandsCumulative, refraction }: SkylineOptions,
 ): Steps<Skyline> {
   const count = azimuthsDeg.length;
   const seaDeg = seaHorizonDeg(eye.altitudeM);
@@ -57,24 +59,22 @@ function* traceRays(
   const bandsDeg = bandEdgesM.map(() => new Float32Array(count).fill(seaDeg));
   const clearGround = raysFrom(terrain, eye);
 
-  function trace(index: number, band: number) {
-    const ray = eyeRay(eye.altitudeM, refraction);
-    clearGround(
-      ray,
-      azimuthsDeg[index],
-      bandEdgesM[band - 1] ?? NEAREST_GROUND_M,
-      bandEdgesM[band],
-    );
-    if (ray.touchM === 0) return;
-    const elevationDeg = slopeToDeg(ray.slope);
-    bandsDeg[band][index] = elevationDeg;
-    if (elevationDeg <= horizonDeg[index]) return;
-    horizonDeg[index] = elevationDeg;
-    distanceM[index] = ray.touchM;
+  function traceRay(index: number) {
+    let ray = eyeRay(eye.altitudeM, refraction);
+    bandEdgesM.forEach((toM, band) => {
+      if (!areBandsCumulative) ray = eyeRay(eye.altitudeM, refraction);
+      clearGround(ray, azimuthsDeg[index], bandEdgesM[band - 1] ?? NEAREST_GROUND_M, toM);
+      if (ray.touchM === 0) return;
+      const elevationDeg = slopeToDeg(ray.slope);
+      bandsDeg[band][index] = elevationDeg;
+      if (elevationDeg <= horizonDeg[index]) return;
+      horizonDeg[index] = elevationDeg;
+      distanceM[index] = ray.touchM;
+    });
   }
 
   for (let index = 0; index < count; index++) {
-    for (let band = 0; band < bandEdgesM.length; band++) trace(index, band);
+    traceRay(index);
     if (index % RAYS_PER_STEP === 0) yield index / count;
   }
   return { horizonDeg, distanceM, bandsDeg };

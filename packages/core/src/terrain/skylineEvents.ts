@@ -1,6 +1,7 @@
 import type { Body, Observer } from '../sky/bodies';
 import { crossingsOf, spansAboveSkyline, type Crossings } from '../sky/crossings';
-import { createTrack } from '../sky/track';
+import { SUNRISE_AIRLESS_DEG } from '../sky/light';
+import { createTrack, type Track } from '../sky/track';
 import type { TimeSpan } from '../time/zoned';
 
 /** `risesMs` and `setsMs` hold every crossing: a body can pass behind several peaks in one day. */
@@ -40,4 +41,14 @@ export function getVisibility({ visibleSpans, risesMs, setsMs }: SkylineEvents, 
   const isVisible = visibleSpans.some(({ startMs, endMs }) => timeMs >= startMs && timeMs < endMs);
   const nextChangeMs = (isVisible ? setsMs : risesMs).find((changeMs) => changeMs > timeMs) ?? null;
   return { isVisible, nextChangeMs };
+}
+
+/** The gaps between visible spans that the skyline alone causes: the body does not set in them. */
+export function listHiddenSpans({ visibleSpans }: SkylineEvents, track: Track): TimeSpan[] {
+  return visibleSpans
+    .slice(1)
+    .map((span, index) => ({ startMs: visibleSpans[index].endMs, endMs: span.startMs }))
+    .filter(
+      ({ startMs, endMs }) => track.at((startMs + endMs) / 2).airlessDeg > SUNRISE_AIRLESS_DEG,
+    );
 }

@@ -12,6 +12,8 @@ const PATH_STEP_MS = 5 * MINUTE_MS;
 
 export interface PathPoint extends SkyPosition {
   timeMs: number;
+  /** Behind the skyline, or exactly on it. */
+  isHidden: boolean;
 }
 
 /** One body's day over a panorama. */
@@ -35,12 +37,16 @@ export function traceBodyPath(
   const { observer, horizonDeg } = panorama;
   const track = createTrack(body, observer);
   const skyline = findSkylineEvents(body, observer, horizonDeg, day);
-  const points = sampleRange(day.startMs, day.endMs, PATH_STEP_MS)
-    .map(Math.round)
-    .map((timeMs) => ({ ...track.at(timeMs), timeMs }));
+  const sampleTimesMs = sampleRange(day.startMs, day.endMs, PATH_STEP_MS).map(Math.round);
+  const points = [...sampleTimesMs, ...skyline.risesMs, ...skyline.setsMs]
+    .sort((a, b) => a - b)
+    .map((timeMs) => ({
+      ...track.at(timeMs),
+      timeMs,
+      isHidden: skyline.risesMs.includes(timeMs) || !getVisibility(skyline, timeMs).isVisible,
+    }));
   const hourMarks = points.filter(
-    ({ timeMs }) =>
-      clockMsOf(timeMs, zone) % HOUR_MS === 0 && getVisibility(skyline, timeMs).isVisible,
+    ({ timeMs, isHidden }) => !isHidden && clockMsOf(timeMs, zone) % HOUR_MS === 0,
   );
   return { body, track, points, hourMarks, skyline, almanac: risesAndSets(track, day) };
 }

@@ -6,11 +6,17 @@ import type { Observer } from '../../sky/bodies';
 import type { Direction } from '../../sky/direction';
 import { portion } from '../../work/portion';
 import type { Steps } from '../../work/steps';
+import { HORIZON_REACH_M } from '../blocks';
 import { profileAt } from '../profile';
 import { eyeAt, HORIZON_RAY_COUNT, traceHorizon, type Skyline, type Standpoint } from '../skyline';
 import { heightAt, type Terrain } from '../terrain';
 import { mergeRooflines, traceRooflines, type Roofline } from './rooflines';
 import { findVisiblePeaks, type VisiblePeak } from './visiblePeaks';
+
+const SKYLINE_OPTIONS = {
+  bandEdgesM: [700, 1700, 3200, 5500, 10_000, 18_000, 32_000, HORIZON_REACH_M],
+  areBandsCumulative: true,
+};
 
 /** The bare terrain as seen from one place. */
 export interface TerrainView extends Skyline {
@@ -27,7 +33,7 @@ export interface Panorama {
   hasTerrain: boolean;
   /** Terrain and buildings together. Read it with `profileAt`. */
   horizonDeg: Float32Array;
-  /** The terrain's skyline in each distance band, nearest first. */
+  /** The terrain's skyline out to each of several distances, nearest first. */
   bandsDeg: Float32Array[];
   rooflines: Roofline[];
   peaks: VisiblePeak[];
@@ -57,7 +63,7 @@ export function* traceTerrainView(terrain: Terrain, place: Standpoint): Steps<Te
   if (!eye) return null;
   const elevationM = place.elevationM ?? heightAt(terrain, place);
   const observer = { lat: place.lat, lon: place.lon, elevationM };
-  return { ...(yield* traceHorizon(terrain, eye)), terrain, eye, observer };
+  return { ...(yield* traceHorizon(terrain, eye, SKYLINE_OPTIONS)), terrain, eye, observer };
 }
 
 /** Separate from `traceTerrainView` because map features arrive later than heights. */

@@ -1,0 +1,92 @@
+import type { Rgba, ShadowColours, ToneRamp } from '@fellglow/core/terrain/shadows/shadowImage';
+import { channelsOf, colourOnScale, mixColours } from './colour';
+import type { Theme } from './ThemeProvider';
+
+/** Each row is a sun elevation in degrees, in rising order, and the colours that apply there. */
+type ColourTable = readonly (readonly [sunElevationDeg: number, ...colours: string[]])[];
+
+function interpolateRow(table: ColourTable, sunElevationDeg: number): string[] {
+  const [, ...firstColours] = table[0];
+  return firstColours.map((_, column) => {
+    const scale = table.map(([rowDeg, ...colours]) => [rowDeg, colours[column]] as const);
+    return colourOnScale(scale, sunElevationDeg);
+  });
+}
+
+/** Zenith, upper sky, lower sky, horizon, far ridge, near ridge. */
+const PANORAMA_TABLE: ColourTable = [
+  [-15, '#0B1030', '#161C46', '#262E62', '#454C86', '#2E3462', '#08091A'],
+  [-6, '#19214F', '#34448A', '#7A62A0', '#DE8E80', '#5A4C84', '#110E26'],
+  [-1, '#27326B', '#5C5FA4', '#E3939A', '#FFCB8A', '#9471A6', '#1A142E'],
+  [7, '#2A3A76', '#626EB2', '#F0B6A6', '#FFE7B2', '#A68CBC', '#1E1836'],
+  [20, '#2B4F94', '#5588C8', '#A5C9E8', '#FAF0D6', '#A3A6CE', '#20213F'],
+];
+
+const PANORAMA_MARKS = {
+  sunPath: '#F7B545',
+  sunCasing: '#8A4E16',
+  sunDisc: '#FFFCF0',
+  sunGlow: '#FFF1C2',
+  moonPath: '#D2E6FF',
+  moonCasing: '#245B8D',
+  building: '#171229',
+  buildingEdge: '#E4D6F2',
+  marker: '#2F8FE0',
+  labelHalo: '#1B1738',
+};
+
+export function getPanoramaMarkColour({ paint }: Theme, name: keyof typeof PANORAMA_MARKS): string {
+  return paint(PANORAMA_MARKS[name]);
+}
+
+export function getPanoramaColours({ paint }: Theme, sunElevationDeg: number) {
+  const colours = interpolateRow(PANORAMA_TABLE, sunElevationDeg).map(paint);
+  const [zenith, upperSky, lowerSky, horizon, farRidge, nearRidge] = colours;
+  const midSky = mixColours(upperSky, lowerSky, 0.4);
+  const midRidge = mixColours(farRidge, nearRidge, 0.35);
+  return { zenith, upperSky, midSky, lowerSky, horizon, farRidge, midRidge, nearRidge };
+}
+
+export type PanoramaColours = ReturnType<typeof getPanoramaColours>;
+
+/** Ground that faces away from the sun, lies level, and faces the sun. */
+const GROUND_TABLES: Record<'light' | 'dark', Record<keyof ShadowColours, ColourTable>> = {
+  light: {
+    sunlit: [
+      [0, '#D9764C', '#F3A468', '#FFDDB0'],
+      [10, '#BE7838', '#F2C57C', '#FFFBE4'],
+      [35, '#94793F', '#F0DCA4', '#FFFDEC'],
+    ],
+    shade: [
+      [-12, '#1E2250', '#33396E', '#4C548C'],
+      [0, '#2E2F62', '#666BA2', '#9CA0D0'],
+    ],
+  },
+  dark: {
+    sunlit: [
+      [0, '#A8502E', '#E08A4E', '#FFCC96'],
+      [10, '#8E5628', '#E0A65E', '#FFF0C8'],
+      [35, '#75602F', '#CDB26E', '#FFF4CC'],
+    ],
+    shade: [
+      [-12, '#080A1E', '#161A3C', '#2A305E'],
+      [0, '#0E1028', '#2E3264', '#5C63A6'],
+    ],
+  },
+};
+const GROUND_OPACITY = { light: { sunlit: 0.64, shade: 0.8 }, dark: { sunlit: 0.8, shade: 0.84 } };
+
+export function getShadowColours({ isDark, paint }: Theme, sunElevationDeg: number): ShadowColours {
+  const scheme = isDark ? 'dark' : 'light';
+  function getRamp(light: keyof ShadowColours): ToneRamp {
+    const table = GROUND_TABLES[scheme][light];
+    const [away, level, toward] = interpolateRow(table, sunElevationDeg).map((colour): Rgba => [
+      ...channelsOf(paint(colour)),
+      255 * GROUND_OPACITY[scheme][light],
+    ]);
+    return [away, level, toward];
+  }
+  return { sunlit: getRamp('sunlit'), shade: getRamp('shade') };
+}
+
+export const SUNLIGHT_BAR_COLOURS = { shade: '#7074A4', sunlit: '#E2A04A' };
