@@ -18,10 +18,10 @@ export function StepCard({ index, count, children }: StepCardProps) {
         <Text aria-live="polite" variant="overline" tone="quiet" className="flex-1">
           {t('step', { number: index + 1, total: count })}
         </Text>
-        {Array.from({ length: count }, (_, dot) => (
+        {Array.from({ length: count }, (_, stepIndex) => (
           <View
-            key={dot}
-            className={`h-2 rounded-full ${dot === index ? 'w-6' : 'w-2'} ${dot <= index ? 'bg-green-fill' : 'bg-inactive'}`}
+            key={stepIndex}
+            className={`h-2 rounded-full ${stepIndex === index ? 'w-6' : 'w-2'} ${stepIndex <= index ? 'bg-green-fill' : 'bg-inactive'}`}
           />
         ))}
       </View>

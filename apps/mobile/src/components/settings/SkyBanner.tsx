@@ -14,9 +14,9 @@ interface SkyBannerProps {
 export function SkyBanner({ scene, title, text }: SkyBannerProps) {
   const [captionSize, onCaptionLayout] = useSize();
   return (
-    <View className="pt-24">
+    <View className="pt-[88px]">
       <PaintedSky scene={scene} captionHeight={captionSize?.height} />
-      <View onLayout={onCaptionLayout} className="min-h-[60px] px-4 pb-3.5">
+      <View onLayout={onCaptionLayout} className="min-h-[72px] px-4 pb-3.5 pt-3">
         <Text variant="title" tone="art">
           {title}
         </Text>

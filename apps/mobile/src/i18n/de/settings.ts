@@ -93,7 +93,7 @@ export const settings: Catalogue<typeof english> = {
   deletion: {
     open: 'Alles löschen',
     title: 'Alles löschen?',
-    text: 'Alle Daten, Einstellungen und das Offline-Gelände werden von diesem Gerät entfernt. Das lässt sich nicht rückgängig machen. Testphase oder Abo laufen weiter.',
+    text: 'Alle Daten, Einstellungen und das Offline-Gelände werden unwiderruflich entfernt. Testphase oder Abo laufen weiter.',
     backupFirst: 'Erst ein Backup speichern',
     confirm: 'Endgültig löschen',
     done: 'Alles ist gelöscht.',

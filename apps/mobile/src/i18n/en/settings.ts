@@ -89,7 +89,7 @@ export const settings = {
   deletion: {
     open: 'Delete everything',
     title: 'Delete everything?',
-    text: 'All your data, settings and offline terrain are removed from this device. This can’t be undone. Your trial or subscription carries on.',
+    text: 'This removes all your data, settings and offline terrain, and can’t be undone. Your trial or subscription carries on.',
     backupFirst: 'Save a backup first',
     confirm: 'Delete for good',
     done: 'Everything is deleted.',

@@ -92,7 +92,7 @@ export const settings: Catalogue<typeof english> = {
   deletion: {
     open: 'Borrarlo todo',
     title: '¿Borrarlo todo?',
-    text: 'Se eliminan de este dispositivo todos tus datos, ajustes y el relieve sin conexión. No se puede deshacer. Tu prueba o suscripción continúa.',
+    text: 'Se eliminan todos tus datos, ajustes y el relieve sin conexión, sin vuelta atrás. Tu prueba o suscripción continúa.',
     backupFirst: 'Guardar antes una copia',
     confirm: 'Borrar para siempre',
     done: 'Se ha borrado todo.',

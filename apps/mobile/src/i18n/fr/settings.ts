@@ -92,7 +92,7 @@ export const settings: Catalogue<typeof english> = {
   deletion: {
     open: 'Tout supprimer',
     title: 'Tout supprimer ?',
-    text: 'Vos données, vos réglages et le relief hors ligne sont effacés de cet appareil. C’est irréversible. Votre essai ou abonnement continue.',
+    text: 'Vos données, vos réglages et le relief hors ligne sont effacés sans retour possible. Votre essai ou abonnement continue.',
     backupFirst: 'Sauvegarder d’abord',
     confirm: 'Supprimer définitivement',
     done: 'Tout est supprimé.',

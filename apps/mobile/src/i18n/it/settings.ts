@@ -92,7 +92,7 @@ export const settings: Catalogue<typeof english> = {
   deletion: {
     open: 'Elimina tutto',
     title: 'Eliminare tutto?',
-    text: 'Dati, impostazioni e terreno offline vengono rimossi da questo dispositivo. Non si può annullare. La prova o l’abbonamento continua.',
+    text: 'Dati, impostazioni e terreno offline vengono rimossi per sempre. La prova o l’abbonamento continua.',
     backupFirst: 'Prima salva un backup',
     confirm: 'Elimina per sempre',
     done: 'È stato eliminato tutto.',
