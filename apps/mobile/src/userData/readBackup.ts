@@ -15,6 +15,7 @@ import { backupSettingsSchema } from './settingsSchema';
 import { USER_TABLES } from './tables';
 import type { Row } from './userData';
 
+const FILE_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 const FIRST_FIELD_PATTERN = new RegExp(`^\\{\\s*"format":\\s*"${BACKUP_FORMAT}"`);
 const LAST_FIELD_PATTERN = /"checksum":\s*-?\d+\s*\}/;
 const MAX_CREATED_AT_MS = Date.UTC(9999, 0);
@@ -31,7 +32,7 @@ const envelopeSchema = z.object({
 });
 
 function classifyInvalidJson(text: string): BackupFailure {
-  if (text === '') return 'truncated';
+  if (FILE_PREFIX.startsWith(text)) return 'truncated';
   if (!FIRST_FIELD_PATTERN.test(text)) return 'notBackup';
   return LAST_FIELD_PATTERN.test(text) ? 'corrupt' : 'truncated';
 }

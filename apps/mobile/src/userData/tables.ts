@@ -1,6 +1,8 @@
 import { entitlement } from '@/db/schema/entitlement';
 import { forecastCache } from '@/db/schema/forecastCache';
 import { plans } from '@/db/schema/plans';
+import { pois } from '@/db/schema/pois';
+import { poiTiles } from '@/db/schema/poiTiles';
 import { settings } from '@/db/schema/settings';
 import { spots } from '@/db/schema/spots';
 import { surroundings } from '@/db/schema/surroundings';
@@ -14,6 +16,6 @@ export const USER_TABLES = [
 ];
 
 /** What can be fetched or computed again, and is therefore in no backup. */
-export const CACHE_TABLES = [entitlement, forecastCache, surroundings, tiles];
+export const CACHE_TABLES = [entitlement, forecastCache, pois, poiTiles, surroundings, tiles];
 
 export const ALL_TABLES = [settings, ...USER_TABLES.map(({ table }) => table), ...CACHE_TABLES];
