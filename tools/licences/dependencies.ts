@@ -9,7 +9,7 @@ export interface Manifest {
   dependencies?: Record<string, string>;
 }
 
-/** Build tools that Expo and React Native list as dependencies. None of them is in a bundle. */
+/** Build tools of Expo and React Native. They and their dependencies are skipped. */
 const BUILD_TOOL_PATTERNS = [
   /^@babel\/(?!runtime$)/,
   /^@expo\/(cli|config|env|fingerprint|image-utils|json-file|local-build|metro-config|metro$|plist)/,
