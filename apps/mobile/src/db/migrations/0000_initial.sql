@@ -12,6 +12,16 @@ CREATE TABLE `ForecastCache` (
 	`payload` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `Judgement` (
+	`id` text PRIMARY KEY NOT NULL,
+	`predictionId` text NOT NULL,
+	`outcome` text NOT NULL,
+	`note` text,
+	`judgedAt` integer NOT NULL,
+	FOREIGN KEY (`predictionId`) REFERENCES `Prediction`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `Judgement_predictionId_unique` ON `Judgement` (`predictionId`);--> statement-breakpoint
 CREATE TABLE `Plan` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -55,6 +65,34 @@ CREATE TABLE `Poi` (
 );
 --> statement-breakpoint
 CREATE INDEX `Poi_tileKey` ON `Poi` (`tileKey`);--> statement-breakpoint
+CREATE TABLE `Prediction` (
+	`id` text PRIMARY KEY NOT NULL,
+	`eventKey` text NOT NULL,
+	`spotId` text,
+	`placeName` text,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`elevationM` real,
+	`zone` text NOT NULL,
+	`condition` text NOT NULL,
+	`date` text NOT NULL,
+	`part` text,
+	`suggestedTime` integer NOT NULL,
+	`windowStart` integer NOT NULL,
+	`windowEnd` integer NOT NULL,
+	`confLow` integer NOT NULL,
+	`confHigh` integer NOT NULL,
+	`pRaw` real NOT NULL,
+	`detectorVersion` integer NOT NULL,
+	`inputsHash` text NOT NULL,
+	`details` text NOT NULL,
+	`evidence` text,
+	`forecastFetchedAt` integer NOT NULL,
+	`computedAt` integer NOT NULL,
+	`alertedAt` integer
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `Prediction_eventKey_unique` ON `Prediction` (`eventKey`);--> statement-breakpoint
 CREATE TABLE `Settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`aiProvider` text DEFAULT 'builtin' NOT NULL,
