@@ -3,6 +3,7 @@ import type { Place } from '@fellglow/core/geo/place';
 import type { Surroundings } from '@fellglow/core/terrain/surroundings';
 import { useMemo } from 'react';
 import { getPredictions, PREDICTION_STEP_MS } from '@/forecast/predictionCache';
+import { useCalibration } from '@/history/useCalibration';
 import { useForecast, type LiveForecast } from './useForecast';
 import { useNowMs } from './useNow';
 import { useSurroundings } from './useSurroundings';
@@ -18,12 +19,13 @@ export interface LiveConditions extends LiveForecast {
 export function useConditions(place: Place): LiveConditions {
   const liveForecast = useForecast(place);
   const { surroundings, isLoading: isLoadingSurroundings } = useSurroundings(place);
+  const calibration = useCalibration();
   const nowMs = useNowMs(PREDICTION_STEP_MS);
 
   const { forecast } = liveForecast;
   const inputs = useMemo(
-    () => forecast && { place, forecast, surroundings, calibration: {}, nowMs },
-    [place, forecast, surroundings, nowMs],
+    () => forecast && { place, forecast, surroundings, calibration, nowMs },
+    [place, forecast, surroundings, calibration, nowMs],
   );
   return {
     ...liveForecast,

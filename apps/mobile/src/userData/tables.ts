@@ -1,18 +1,23 @@
 import { entitlement } from '@/db/schema/entitlement';
 import { forecastCache } from '@/db/schema/forecastCache';
+import { judgements } from '@/db/schema/judgements';
 import { plans } from '@/db/schema/plans';
 import { pois } from '@/db/schema/pois';
 import { poiTiles } from '@/db/schema/poiTiles';
+import { predictions } from '@/db/schema/predictions';
 import { settings } from '@/db/schema/settings';
 import { spots } from '@/db/schema/spots';
 import { surroundings } from '@/db/schema/surroundings';
 import { tiles } from '@/db/schema/tiles';
+import { PREDICTION_COLUMN_SCHEMAS } from '@/history/predictionColumnSchemas';
 import { defineUserTable } from './userTable';
 
 /** What the user made. A backup holds these tables and the settings row. */
 export const USER_TABLES = [
   defineUserTable(spots, { labelKey: 'spots' }),
   defineUserTable(plans, { labelKey: 'plans' }),
+  defineUserTable(predictions, { columnSchemas: PREDICTION_COLUMN_SCHEMAS }),
+  defineUserTable(judgements, { labelKey: 'judgements' }),
 ];
 
 /** What can be fetched or computed again, and is therefore in no backup. */

@@ -27,6 +27,7 @@ export const settings: Catalogue<typeof english> = {
   tables: {
     spots: 'Spots',
     plans: 'Pläne',
+    judgements: 'Bewertete Prognosen',
   },
   backup: {
     title: 'Backup',

@@ -24,6 +24,7 @@ export const settings = {
   tables: {
     spots: 'Spots',
     plans: 'Plans',
+    judgements: 'Judged predictions',
   },
   backup: {
     title: 'Backup',

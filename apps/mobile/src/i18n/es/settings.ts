@@ -27,6 +27,7 @@ export const settings: Catalogue<typeof english> = {
   tables: {
     spots: 'Lugares',
     plans: 'Planes',
+    judgements: 'Predicciones valoradas',
   },
   backup: {
     title: 'Copia de seguridad',

@@ -27,6 +27,7 @@ export const settings: Catalogue<typeof english> = {
   tables: {
     spots: 'Spots',
     plans: 'Plans',
+    judgements: 'Prévisions évaluées',
   },
   backup: {
     title: 'Sauvegarde',

@@ -27,6 +27,7 @@ export const settings: Catalogue<typeof english> = {
   tables: {
     spots: 'Spot',
     plans: 'Piani',
+    judgements: 'Previsioni valutate',
   },
   backup: {
     title: 'Backup',
