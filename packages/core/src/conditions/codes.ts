@@ -45,8 +45,8 @@ export const FACTOR_QUANTITIES = {
   skyAbove: 'percent', // cloud above the spot
   valleyFog: 'percent', // chance of fog on the valley floor
   saturation: 'temperatureChange', // dew-point spread around sunrise
-  nightCooling: 'temperatureChange', // fall in temperature since the afternoon
-  dryHours: 'percent', // share of dry hours around sunrise
+  lastingSaturation: 'temperatureChange', // dew-point spread 1 to 3 h after sunrise
+  dryHours: 'percent', // share of dry hours in the night and morning
   hollow: 'height', // ground against its surroundings; negative in a hollow
   moistGround: 'rain', // over 48 h
   warmWater: 'temperatureChange', // water minus air

@@ -15,14 +15,14 @@ import {
   type CloudDeck,
   type DeckTop,
 } from './deck';
-import { getFogSpan, MAX_FOG_CHANCE, scoreFog, type FogSite } from './fog';
+import { getFogSpan, scoreFog, type FogSite } from './fog';
 
 const VALLEY_FLOOR: FogSite = {
   terrain: { code: 'hollow', value: null, score: 1 },
   isNearWater: false,
 };
-/** Less likely fog is not drawn as a cloud top, and the valley air is reported as too dry. */
-const MIN_FOG_CHANCE = 0.02;
+/** Fog chances up to this stand for thin mist, which does not look like a sea from above. */
+const THIN_MIST_CHANCE = 0.1;
 
 /** Cloud in the valley: a deck on the pressure levels, or fog, which models miss in narrow valleys. */
 export interface ValleyCloud {
@@ -47,7 +47,7 @@ export function requireValley({ relief, spotM }: Context): Relief | Exclusion {
 
 function describeDeck(deck: CloudDeck): ValleyCloud {
   const value = deck.maxHumidityPct;
-  return { top: deck, deck, presence: { code: 'moistLayer', value, score: rampUp(value, 88, 97) } };
+  return { top: deck, deck, presence: { code: 'moistLayer', value, score: rampUp(value, 88, 99) } };
 }
 
 /** Returns a scorer that applies `scoreCloud` to the deck and to the fog, and keeps the better. */
@@ -65,12 +65,16 @@ export function createValleyScorer(
     const fog = getFogScore(model);
     if (isExclusion(fog)) return fog;
     const chance = timeMs <= fogSpan.endMs ? fog.chance : 0;
-    const score = Math.min(1, chance / MAX_FOG_CHANCE);
     const missing = model.valley.getProfile(timeMs).length > 0 ? undefined : markMajor('upperAir');
     return {
       top: fogTop,
       deck: null,
-      presence: { code: 'valleyFog', value: 100 * chance, score, missing },
+      presence: {
+        code: 'valleyFog',
+        value: 100 * chance,
+        score: rampUp(chance, THIN_MIST_CHANCE, 0.9),
+        missing,
+      },
     };
   }
 
@@ -91,8 +95,7 @@ export function createValleyScorer(
     if (deck && model.isCoarse) return reportUnavailable('upperAir');
     const clouds = deck ? [describeDeck(deck)] : [];
     const fog = describeFog(model, timeMs);
-    if (!isExclusion(fog) && fog.presence.score * MAX_FOG_CHANCE >= MIN_FOG_CHANCE)
-      clouds.push(fog);
+    if (!isExclusion(fog) && fog.presence.score > 0) clouds.push(fog);
     if (clouds.length === 0) return scoreDryValley(model, timeMs);
     const scores = clouds.map((cloud) => ({ ...scoreCloud(cloud, model, timeMs), top: cloud.top }));
     return findMaxBy(scores, ({ chance }) => chance);

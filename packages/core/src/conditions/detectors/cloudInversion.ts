@@ -2,7 +2,6 @@ import { findMaxBy, sumBy } from '../../math/arrays';
 import { profileAt } from '../../terrain/profile';
 import type { Relief } from '../../terrain/surroundings';
 import { getAboveChance, type CloudDeck } from '../cloudSea/deck';
-import { MAX_FOG_CHANCE } from '../cloudSea/fog';
 import { createValleyScorer, requireValley, type ValleyCloud } from '../cloudSea/valleyCloud';
 import type { Detector } from '../engine/detector';
 import { faceTarget } from '../engine/directions';
@@ -55,7 +54,7 @@ function scoreCloudSea(
     ? [presence, above, scoreLid(deck), scoreWindAtTop(deck), scoreSkyAbove(midPct)]
     : [presence, above];
   if (!isInSight) factors.push({ code: 'valleyView', value: view.lowestVisibleM, score: 0 });
-  return multiplyFactors(deck ? MAX_CHANCE : MAX_FOG_CHANCE, factors);
+  return multiplyFactors(MAX_CHANCE, factors);
 }
 
 /** The middle of the 60° sector in which the visible ground lies deepest under `topM`. */

@@ -1,6 +1,8 @@
 import type { Series } from '../../api/forecast';
+import { sumBy } from '../../math/arrays';
 import { HOUR_MS } from '../../time/durations';
 import { getNearestValue, interpolateSeries, listTimes } from '../../weather/series';
+import { getSpreadK } from '../../weather/surfaceWeather';
 import { getStandardPressureHpa } from '../../weather/thermo';
 import { memoize } from '../../work/memoize';
 import type { Context } from '../engine/context';
@@ -25,33 +27,43 @@ import {
 import { getSnowShare } from '../scoring/snowShare';
 
 const MAX_CHANCE = 0.9;
-/** Older snow has settled and lost its look, even where it still lies on the trees. */
-const MAX_AGE_MS = 36 * HOUR_MS;
-const MIN_HISTORY_MS = 24 * HOUR_MS;
-/** Canopy unloading rates of the Community Land Model, converted from per second to per hour. */
-const UNLOADING_PER_K = 3600 / 1.87e5;
-const UNLOADING_PER_MPS = (3600 * 0.5) / 1.56e5;
-const UNLOADING_ABOVE_C = -3;
-const UNLOADING_PER_RAIN_MM = 0.5;
+/** Between these ages snow settles and stops counting as fresh, even where it stays on the trees. */
+const FRESH_AGE_MS = 18 * HOUR_MS;
+const MAX_AGE_MS = 30 * HOUR_MS;
 
-/** The hourly depth in cm of the snow on the trees, at 1 cm for each mm of water. */
+/** The share of the snow that is still on the branches after an hour of warmth, wind and rain. */
+function getRemainingShare(temperatureC: number, windMps: number, rainMm: number): number {
+  const warmthRate = 0.019 * Math.max(0, temperatureC + 3);
+  const windRate = 0.023 * Math.max(0, windMps - 5);
+  return Math.exp(-warmthRate - windRate - 0.5 * rainMm);
+}
+
+/** Flakes that fall through dry air partly sublimate. */
+function getArrivingShare(spreadK: number | null): number {
+  return softenScore(rampDown(spreadK ?? 0, 1, 5), 0.5);
+}
+
+/** The hourly depth in cm of the fresh snow on the trees, at 1 cm for each mm of water. */
 function accumulateSnowCm({ spotM }: Context, model: ModelWeather, day: SolarDay): Series {
   const timesMs = listTimes(day.findHorizonMs('morning') - MAX_AGE_MS, day.span.endMs + HOUR_MS);
   const pressureHpa = getStandardPressureHpa(spotM);
-  let loadCm = 0;
+  const layers: { fallenAtMs: number; depthCm: number }[] = [];
   const values = timesMs.map((timeMs) => {
-    const { temperatureC, dewPointC, windMps, precipitationMm } = model.getWeather(timeMs);
+    const weather = model.getWeather(timeMs);
+    const { temperatureC, dewPointC, windMps, precipitationMm } = weather;
     if (temperatureC === null || windMps === null || precipitationMm === null) return null;
-    const snowMm =
-      precipitationMm > 0
-        ? precipitationMm * getSnowShare(temperatureC, dewPointC, pressureHpa)
-        : 0;
-    const unloading =
-      UNLOADING_PER_K * Math.max(0, temperatureC - UNLOADING_ABOVE_C) +
-      UNLOADING_PER_MPS * windMps +
-      UNLOADING_PER_RAIN_MM * (precipitationMm - snowMm);
-    loadCm = loadCm * Math.exp(-unloading) + snowMm;
-    return loadCm;
+    const snowShare = precipitationMm > 0 ? getSnowShare(temperatureC, dewPointC, pressureHpa) : 0;
+    const snowMm = precipitationMm * snowShare;
+    const remainingShare = getRemainingShare(temperatureC, windMps, precipitationMm - snowMm);
+    for (const layer of layers) layer.depthCm *= remainingShare;
+    if (snowMm > 0) {
+      layers.push({ fallenAtMs: timeMs, depthCm: snowMm * getArrivingShare(getSpreadK(weather)) });
+    }
+    return sumBy(
+      layers,
+      ({ fallenAtMs, depthCm }) =>
+        depthCm * rampDown(timeMs - fallenAtMs, FRESH_AGE_MS, MAX_AGE_MS),
+    );
   });
   return { startMs: timesMs[0], values };
 }
@@ -61,7 +73,7 @@ function scoreClearing(totalPct: number | null): ScoredFactor {
   return {
     code: 'clearSky',
     value: totalPct,
-    score: softenScore(rampDown(totalPct, 40, 100), 0.35),
+    score: softenScore(rampDown(totalPct, 40, 100), 0.15),
   };
 }
 
@@ -70,7 +82,7 @@ function findMissingInput(
   dewPointC: number | null,
   timeMs: number,
 ): MissingInput | undefined {
-  if (getNearestValue(snowCm, timeMs - MIN_HISTORY_MS) === null) return markMajor('pastWeather');
+  if (getNearestValue(snowCm, timeMs - FRESH_AGE_MS) === null) return markMajor('pastWeather');
   return dewPointC === null ? markMinor('humidity') : undefined;
 }
 

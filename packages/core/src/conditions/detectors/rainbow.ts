@@ -1,6 +1,5 @@
 import type { Surface } from '../../api/forecast';
 import { azimuthGapDeg } from '../../math/angles';
-import { findMinBy } from '../../math/arrays';
 import { HOUR_MS } from '../../time/durations';
 import { interpolateProfile } from '../../weather/profile';
 import { getHourValue, interpolateSeries } from '../../weather/series';
@@ -73,14 +72,16 @@ function scoreRainbow(context: Context, model: ModelWeather, timeMs: number): Sc
   return multiplyFactors(MAX_CHANCE, factors);
 }
 
-/** The low sun of the morning or the evening: whichever the wind carries showers away from. */
-function findPreferredMs(context: Context, day: SolarDay): number {
-  const timesMs = DAY_PARTS.map((part) => day.findClosestMs(part, BEST_SUN_DEG));
-  return findMinBy(timesMs, (timeMs) => {
+/** The low sun of the morning and the evening. First is the one that the wind blows away from. */
+function listPreferredTimes(context: Context, day: SolarDay): number[] {
+  function getWindOffsetDeg(timeMs: number): number {
     const profile = context.models[0]?.getProfile(timeMs) ?? [];
     const wind = interpolateProfile(profile, STEERING_HEIGHT_M)?.wind;
     return wind ? azimuthGapDeg(wind.fromDeg, context.getSun(timeMs).azimuthDeg) : 180;
-  });
+  }
+  return DAY_PARTS.map((part) => day.findClosestMs(part, BEST_SUN_DEG)).sort(
+    (a, b) => getWindOffsetDeg(a) - getWindOffsetDeg(b),
+  );
 }
 
 /** Direct sun on liquid rain opposite it. Rain and sun come from the same model and hour. */
@@ -97,7 +98,7 @@ export const rainbow: Detector = {
         );
       },
       gate: 'noLowSun',
-      preferredMs: [findPreferredMs(context, day)],
+      preferredMs: listPreferredTimes(context, day),
       scoreModel: (model, timeMs) => scoreRainbow(context, model, timeMs),
       minWindowMs: HOUR_MS,
     });

@@ -25,7 +25,7 @@ export interface ScanOptions<Result extends Score> {
   isPossible(timeMs: number): boolean;
   /** Reported when no time is possible. */
   gate: GateCode;
-  /** Among equally good times, the one nearest to any of these is suggested. At least one. */
+  /** At least one, best first. Among equally good times, the one nearest to any is suggested. */
   preferredMs: number[];
   scoreModel: ScoreModel<Result>;
   minWindowMs?: number;
@@ -64,10 +64,9 @@ function dropPastSamples<Item extends Sample>(samples: Item[], fetchedAtMs: numb
 
 function selectSample<Item extends Sample>(samples: Item[], preferredMs: number[]): Item {
   const minChance = NEAR_PEAK_SHARE * findPeakChance(samples);
-  return findMinBy(
-    samples.filter(({ meanChance }) => meanChance >= minChance),
-    (sample) => Math.min(...preferredMs.map((timeMs) => Math.abs(sample.timeMs - timeMs))),
-  );
+  const nearPeak = samples.filter(({ meanChance }) => meanChance >= minChance);
+  const pairs = preferredMs.flatMap((timeMs) => nearPeak.map((sample) => ({ sample, timeMs })));
+  return findMinBy(pairs, ({ sample, timeMs }) => Math.abs(sample.timeMs - timeMs)).sample;
 }
 
 /** The unbroken run of samples around `selected` that keep `WINDOW_SHARE` of its chance. */

@@ -1,6 +1,6 @@
 import type { Forecast } from '../../api/forecast';
 import { azimuthGapDeg } from '../../math/angles';
-import { clamp } from '../../math/scalar';
+import { clamp, mix } from '../../math/scalar';
 import type { SkyPosition } from '../../sky/track';
 import { HOUR_MS } from '../../time/durations';
 import type { Context } from '../engine/context';
@@ -56,8 +56,9 @@ export function findKp({ kp }: Forecast, timeMs: number): number | null {
   );
 }
 
-export function scoreAuroraDarkness({ airlessDeg }: SkyPosition): number {
-  return rampUp(-airlessDeg, 8, 14);
+/** `faintness` runs from 0 under the oval to 1 for a distant glow, which needs full night. */
+export function scoreAuroraDarkness({ airlessDeg }: SkyPosition, faintness = 0): number {
+  return rampUp(-airlessDeg, 8, mix(14, 18, faintness));
 }
 
 export function getHoursFromSubstorms(magneticHours: number): number {
@@ -82,6 +83,7 @@ export function describeAuroraSky(
   const forecastKp = findKp(context.forecast, timeMs);
   if (forecastKp === null && absLatDeg < QUIET_OVAL.minLatDeg) return null;
   const expectedKp = forecastKp ?? QUIET_OVAL.kp;
+  const sun = context.getSun(timeMs);
   const magneticHours = location.getLocalHours(timeMs);
   const direction = faceAurora(location, getOvalEdgeDeg(expectedKp, magneticHours) - absLatDeg);
   const skylineDeg = context.getSkylineDeg(direction.azimuthDeg);
@@ -95,6 +97,7 @@ export function describeAuroraSky(
 
   function scoreActivity(kp: number): ScoredFactor[] {
     const gapDeg = getOvalEdgeDeg(kp, magneticHours) - absLatDeg;
+    const faintness = rampUp(gapDeg, 0, 5);
     const isHidden = getRayTopElevationDeg(gapDeg) <= skylineDeg;
     return [
       {
@@ -103,26 +106,25 @@ export function describeAuroraSky(
         score: isHidden ? 0 : rampDown(gapDeg, FULL_REACH_GAP_DEG, MAX_REACH_GAP_DEG),
         missing: forecastKp === null ? markMajor('kp') : undefined,
       },
+      { code: 'darkness', value: sun.airlessDeg, score: scoreAuroraDarkness(sun, faintness) },
       { code: 'activity', value: forecastKp, score: rampUp(kp, -1.5, 3) },
       {
         code: 'darkSky',
         value: sqm,
         // Moon and towns matter little under the oval, and greatly for a faint glow outside it.
-        score: softenScore(rampUp(sqm, 17.5, 20.5), 0.3 + 0.6 * rampUp(gapDeg, 0, 5)),
+        score: softenScore(rampUp(sqm, 17.5, 20.5), mix(0.3, 0.9, faintness)),
         missing:
           !skyBrightness || skyBrightness.isEstimate ? markMinor('skyBrightness') : undefined,
       },
     ];
   }
 
-  const sun = context.getSun(timeMs);
   const substormHours = getHoursFromSubstorms(magneticHours);
   const timing = multiplyFactors(1, [
-    { code: 'darkness', value: sun.airlessDeg, score: scoreAuroraDarkness(sun) },
     {
       code: 'substormHours',
       value: substormHours,
-      score: softenScore(rampDown(substormHours, 2, 7), 0.5),
+      score: softenScore(rampDown(substormHours, 2, 7), 0.25),
     },
     { code: 'polarCap', value: absLatDeg, score: softenScore(rampDown(absLatDeg, 73, 80), 0.8) },
   ]);

@@ -4,18 +4,20 @@ import { DEG_PER_RAD, RAD_PER_DEG } from '../../math/angles';
 export const MAX_KP = 9;
 const STORM_KP = 7;
 const DEG_PER_KP = 2;
+const LOWEST_EDGE_MAGNETIC_HOURS = 23;
 const RAY_TOP_HEIGHT_M = 250_000;
 
 /**
  * The magnetic latitude of the oval's equatorward edge: NOAA's rule of 66° less 2° for each step of
- * Kp, twice as fast in great storms, and lowest at 01:00 magnetic local time.
+ * Kp, twice as fast in great storms, and lowest shortly before magnetic midnight.
  */
 export function getOvalEdgeDeg(kp: number, magneticHours: number): number {
-  const daysideDeg = 4.5 * (1 - Math.cos(15 * (magneticHours - 1) * RAD_PER_DEG));
+  const daysideDeg =
+    2 * (1 - Math.cos(15 * (magneticHours - LOWEST_EDGE_MAGNETIC_HOURS) * RAD_PER_DEG));
   return 66 - DEG_PER_KP * (kp + Math.max(0, kp - STORM_KP)) + daysideDeg;
 }
 
-export const LOWEST_OVAL_EDGE_DEG = getOvalEdgeDeg(MAX_KP, 1);
+export const LOWEST_OVAL_EDGE_DEG = getOvalEdgeDeg(MAX_KP, LOWEST_EDGE_MAGNETIC_HOURS);
 
 /** The lowest Kp that brings the oval's edge down to `edgeDeg`. Null when even Kp 9 does not. */
 export function findKpForEdge(edgeDeg: number, magneticHours: number): number | null {
