@@ -12,14 +12,15 @@ export interface SharedTime {
   setTime(timeMs: number | null): void;
 }
 
-function timeParam(text: unknown): number | null {
+function parseTimeParam(text: unknown): number | null {
   const timeMs = numberParam(text) ?? NaN;
   return timeMs >= Date.parse(FIRST_DATE) && timeMs <= Date.parse(LAST_DATE) ? timeMs : null;
 }
 
-/** Call it once in a screen: on opening, the route's `time` parameter becomes the shared time. */
-export function useSharedTime(): SharedTime {
-  const linkedMs = timeParam(useLocalSearchParams().time);
+/** Call once per screen: on opening, `initialMs` or the route's `time` becomes the shared time. */
+export function useSharedTime(initialMs?: number): SharedTime {
+  const routeMs = parseTimeParam(useLocalSearchParams().time);
+  const linkedMs = initialMs ?? routeMs;
   const nowMs = useNowMs();
   const [chosenMs, setChosenMs] = useState(linkedMs ?? sharedTime.getState().chosenMs);
 

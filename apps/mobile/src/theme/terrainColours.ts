@@ -3,9 +3,9 @@ import { channelsOf, colourOnScale, mixColours } from './colour';
 import type { Theme } from './ThemeProvider';
 
 /** Each row is a sun elevation in degrees, in rising order, and the colours that apply there. */
-type ColourTable = readonly (readonly [sunElevationDeg: number, ...colours: string[]])[];
+export type ColourTable = readonly (readonly [sunElevationDeg: number, ...colours: string[]])[];
 
-function interpolateRow(table: ColourTable, sunElevationDeg: number): string[] {
+export function interpolateRow(table: ColourTable, sunElevationDeg: number): string[] {
   const [, ...firstColours] = table[0];
   return firstColours.map((_, column) => {
     const scale = table.map(([rowDeg, ...colours]) => [rowDeg, colours[column]] as const);
@@ -15,7 +15,7 @@ function interpolateRow(table: ColourTable, sunElevationDeg: number): string[] {
 
 /** Zenith, upper sky, lower sky, horizon, far ridge, near ridge. */
 const PANORAMA_TABLE: ColourTable = [
-  [-15, '#0B1030', '#161C46', '#262E62', '#454C86', '#2E3462', '#08091A'],
+  [-15, '#0B1030', '#161C46', '#2A336C', '#565E9C', '#2A2F5A', '#08091A'],
   [-6, '#19214F', '#34448A', '#7A62A0', '#DE8E80', '#5A4C84', '#110E26'],
   [-1, '#27326B', '#5C5FA4', '#E3939A', '#FFCB8A', '#9471A6', '#1A142E'],
   [7, '#2A3A76', '#626EB2', '#F0B6A6', '#FFE7B2', '#A68CBC', '#1E1836'],

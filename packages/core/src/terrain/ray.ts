@@ -86,7 +86,7 @@ function clearCrossings(
 }
 
 /** World units per metre toward the east and the north, and how they grow per metre north. */
-function getMercatorScale({ lat }: LatLon) {
+export function getMercatorScale({ lat }: LatLon) {
   const latRad = lat * RAD_PER_DEG;
   const radiusFactor = 1 - WGS84_ECCENTRICITY_SQUARED * Math.sin(latRad) ** 2;
   const east = Math.sqrt(radiusFactor) / (2 * Math.PI * WGS84_RADIUS_M * Math.cos(latRad));

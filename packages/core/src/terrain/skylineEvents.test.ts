@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createTrack } from '../sky/track';
 import { DAY_MS } from '../time/durations';
 import { localDaySpan } from '../time/zoned';
-import { findSkylineEvents, getVisibility } from './skylineEvents';
+import { findSkylineEvents, getVisibility, listHiddenSpans } from './skylineEvents';
 
 const MUNICH = { lat: 48.14, lon: 11.58 };
 const LOFOTEN = { lat: 67.93, lon: 13.09 };
@@ -55,4 +55,14 @@ test('visibility names the next crossing of the day, if there is one', () => {
   expect(getVisibility(events, clearsMs - 1)).toEqual({ isVisible: false, nextChangeMs: clearsMs });
   expect(getVisibility(events, clearsMs)).toEqual({ isVisible: true, nextChangeMs: leavesMs });
   expect(getVisibility(events, leavesMs)).toEqual({ isVisible: false, nextChangeMs: null });
+});
+
+test('a short summer night is not listed as time behind the skyline', () => {
+  const reykjavik = { lat: 64.15, lon: -21.94 };
+  const profile = createProfile((azimuthDeg) => (Math.abs(azimuthDeg - 180) < 10 ? 60 : 0));
+  const events = findSkylineEvents('sun', reykjavik, profile, localDaySpan('2027-06-21', 'UTC'));
+  expect(events.visibleSpans).toHaveLength(3);
+  expect(listHiddenSpans(events, createTrack('sun', reykjavik))).toEqual([
+    { startMs: events.setsMs[1], endMs: events.risesMs[1] },
+  ]);
 });

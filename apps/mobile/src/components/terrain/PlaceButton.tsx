@@ -8,10 +8,12 @@ import { useChangeRoutePlace } from '@/hooks/usePlace';
 
 interface PlaceButtonProps extends Pick<ComponentProps<typeof IconButton>, 'kind' | 'className'> {
   place: Place;
+  /** Called after the route has changed. */
+  onPick?(place: Place): void;
 }
 
 /** Opens the place picker and moves the screen to the chosen place. */
-export function PlaceButton({ place, ...buttonProps }: PlaceButtonProps) {
+export function PlaceButton({ place, onPick, ...buttonProps }: PlaceButtonProps) {
   const { t } = useTranslation();
   const changePlace = useChangeRoutePlace();
   const [isPicking, setPicking] = useState(false);
@@ -19,6 +21,7 @@ export function PlaceButton({ place, ...buttonProps }: PlaceButtonProps) {
   function handlePick(pickedPlace: Place) {
     setPicking(false);
     changePlace(pickedPlace);
+    onPick?.(pickedPlace);
   }
 
   return (

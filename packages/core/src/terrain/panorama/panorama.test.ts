@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createCone, createSite } from '../../../test/syntheticTerrain';
-import { localDaySpan } from '../../time/zoned';
+import { localDateOf, localDaySpan } from '../../time/zoned';
 import { runToEnd } from '../../work/steps';
 import { profileAt } from '../profile';
 import { traceBodyPath } from './bodyPath';
@@ -79,4 +79,13 @@ test('hour marks follow the clock in a zone with a 45-minute offset', () => {
   const { hourMarks } = traceBodyPath('sun', panorama, localDaySpan('2027-03-20', zone), zone);
   expect(hourMarks).toHaveLength(12);
   expect(hourMarks[0].timeMs).toBe(Date.parse('2027-03-20T07:00+05:45'));
+});
+
+test('a moon that clears a ridge after midnight is paired with the previous day’s moonrise', () => {
+  const zone = 'Europe/Berlin';
+  const panorama = { ...createLevelPanorama({ lat: 48.14, lon: 11.58 }), horizonDeg: [10] };
+  const day = localDaySpan('2027-01-28', zone);
+  const { skyline, almanac } = traceBodyPath('moon', panorama, day, zone);
+  expect(localDateOf(skyline.clearsMs, zone)).toBe('2027-01-28');
+  expect(localDateOf(almanac.riseMs, zone)).toBe('2027-01-27');
 });

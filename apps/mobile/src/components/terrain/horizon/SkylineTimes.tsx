@@ -35,10 +35,10 @@ function EventCell({ path, event, zone, onSelect }: EventCellProps) {
   const format = useFormat(zone);
   const { body, skyline, almanac, track } = path;
   const timeMs = skyline[`${event}Ms`];
-  const almanacMs = event === 'clears' ? almanac.risesMs.at(0) : almanac.setsMs.at(-1);
+  const almanacMs = event === 'clears' ? almanac.riseMs : almanac.setMs;
   const time = timeMs === null ? UNKNOWN_FIGURE : format.time(timeMs);
   const almanacText = t('times.almanac', {
-    time: almanacMs === undefined ? UNKNOWN_FIGURE : format.time(almanacMs),
+    time: almanacMs === null ? UNKNOWN_FIGURE : format.time(almanacMs),
   });
   return (
     <Touchable

@@ -10,8 +10,8 @@ const MIN_DELAY_MINUTES = 2;
 export function SunDelayNote({ path: { skyline, almanac } }: { path: BodyPath }) {
   const { t } = useTranslation('terrain');
   const format = useFormat();
-  const sunriseMs = almanac.risesMs.at(0);
-  if (skyline.clearsMs === null || sunriseMs === undefined) return null;
+  const sunriseMs = almanac.riseMs;
+  if (skyline.clearsMs === null || sunriseMs === null) return null;
   // Counted in clock minutes, so that it equals the difference of the two times shown.
   const delayMinutes = Math.floor(skyline.clearsMs / MINUTE_MS) - Math.floor(sunriseMs / MINUTE_MS);
   if (Math.abs(delayMinutes) < MIN_DELAY_MINUTES) return null;

@@ -14,6 +14,7 @@ import { useSharedTime } from '@/hooks/useSharedTime';
 import { useSize } from '@/hooks/useSize';
 import { useDetailedTerrain } from '@/hooks/useTerrain';
 import type { MapViewport } from '@/map/camera';
+import { PlaceButton } from '../PlaceButton';
 import { ShadowCard } from './ShadowCard';
 import { ShadowDataNote } from './ShadowDataNote';
 import { ShadowHeader } from './ShadowHeader';
@@ -57,6 +58,11 @@ export function ShadowMapScreen({ place }: { place: Place }) {
     headerSize &&
     footerSize && { ...screenSize, top: headerSize.height, bottom: footerSize.height };
 
+  function showPlace(centre: LatLon) {
+    setPoint(null);
+    mapRef.current?.moveTo({ centre });
+  }
+
   function handleViewportChange(viewport: MapViewport) {
     setMetresPerPoint(viewport.metresPerPoint);
     if (layout) updateFrame(viewport, layout);
@@ -86,12 +92,15 @@ export function ShadowMapScreen({ place }: { place: Place }) {
             onPress={setPoint}
             onViewportChange={handleViewportChange}
             controls={
-              <IconButton
-                kind="floating"
-                glyph={LocateFixed}
-                label={t('recentre')}
-                onPress={() => mapRef.current?.moveTo({ centre: place })}
-              />
+              <>
+                <PlaceButton place={place} kind="floating" onPick={showPlace} />
+                <IconButton
+                  kind="floating"
+                  glyph={LocateFixed}
+                  label={t('recentre')}
+                  onPress={() => showPlace(place)}
+                />
+              </>
             }
           />
         )}
