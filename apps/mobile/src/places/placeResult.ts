@@ -1,3 +1,4 @@
+import type { Peak } from '@fellglow/core/api/features';
 import type { SpotType } from '@fellglow/core/api/pois';
 import { positionKey, type LatLon, type Place } from '@fellglow/core/geo/place';
 import { placeAt } from '@fellglow/core/geo/zone';
@@ -17,7 +18,10 @@ export type PinResult = ResultBase & { type: SpotType; elevationM: number | null
   );
 
 export type PlaceResult =
-  PinResult | (ResultBase & { kind: 'town'; town: Town }) | (ResultBase & { kind: 'coordinates' });
+  | PinResult
+  | (Peak & { kind: 'peak' })
+  | (ResultBase & { kind: 'town'; town: Town })
+  | (ResultBase & { kind: 'coordinates' });
 
 export function createSpotResult(spot: Spot): PinResult {
   const { id, name, lat, lon, type, elevationM } = spot;
@@ -27,6 +31,10 @@ export function createSpotResult(spot: Spot): PinResult {
 export function createPoiResult(poi: StoredPoi): PinResult {
   const { osmId, name, lat, lon, type, elevationM } = poi;
   return { kind: 'point', id: osmId, name, lat, lon, type, elevationM, poi };
+}
+
+export function createPeakResult(peak: Peak): PlaceResult {
+  return { ...peak, kind: 'peak' };
 }
 
 export function createTownResult(town: Town): PlaceResult {
@@ -46,6 +54,8 @@ export function getResultPlace(result: PlaceResult): Place {
       const { name, elevationM, viewAzimuthDeg } = result.poi;
       return placeAt(result, { name, elevationM, viewAzimuthDeg: viewAzimuthDeg ?? undefined });
     }
+    case 'peak':
+      return placeAt(result, { name: result.name, elevationM: result.elevationM });
     case 'town':
       return placeAt(result, { name: result.name, zone: result.town.zone });
     case 'coordinates':
@@ -53,11 +63,8 @@ export function getResultPlace(result: PlaceResult): Place {
   }
 }
 
-/** A saved photo point is shown once, as its spot. */
-export function excludeSavedPois(
-  points: readonly StoredPoi[],
-  spots: readonly Spot[],
-): StoredPoi[] {
-  const savedIds = new Set(spots.map(({ osmId }) => osmId));
-  return points.filter(({ osmId }) => !savedIds.has(osmId));
+/** Returns a predicate that rejects the photo points saved as one of `spots`, by id or position. */
+export function createUnsavedPoiPredicate(spots: readonly Spot[]): (poi: StoredPoi) => boolean {
+  const savedKeys = new Set(spots.map((spot) => spot.osmId ?? positionKey(spot)));
+  return (poi) => !savedKeys.has(poi.osmId) && !savedKeys.has(positionKey(poi));
 }

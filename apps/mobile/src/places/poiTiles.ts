@@ -11,11 +11,14 @@ import { queryOptions } from '@tanstack/react-query';
 import { readPoiTile, toStoredPoi, writePoiTile } from '@/db/pois';
 import type { StoredPoi } from '@/db/schema/pois';
 import type { Runtime } from '@/runtime/runtime';
+import { BackendError } from '@/services/backend';
 import { createDownloadQueue } from '@/terrain/downloadQueue';
 
 const REFRESH_AFTER_MS = 30 * DAY_MS;
 /** Enough for the largest filter radius at 80° latitude, where tiles are 14 km wide. */
 const MAX_TILE_COUNT = 81;
+
+const MAX_PENDING_RETRY_COUNT = 4;
 
 const enqueueDownload = createDownloadQueue(3);
 
@@ -23,6 +26,11 @@ const enqueueDownload = createDownloadQueue(3);
 export function listPoiTiles(bounds: Bounds): TileId[] | null {
   const tiles = tilesCovering(bounds, POI_TILE_ZOOM);
   return tiles.length <= MAX_TILE_COUNT ? tiles : null;
+}
+
+/** The server is still waiting for Overpass, and caches the reply when it arrives. */
+function isSourcePending(error: unknown): boolean {
+  return error instanceof BackendError && error.code === 'source_pending';
 }
 
 async function downloadPoiTile({ db, services }: Runtime, tile: TileId): Promise<StoredPoi[]> {
@@ -45,6 +53,7 @@ export function getPoiTileQuery(runtime: Runtime, tile: TileId) {
       client.setQueryData(queryKey, stored.points);
       return downloadPoiTile(runtime, tile).catch(() => stored.points);
     },
+    retry: (retryCount, error) => isSourcePending(error) && retryCount < MAX_PENDING_RETRY_COUNT,
     refetchOnReconnect: true,
     structuralSharing: false,
   });

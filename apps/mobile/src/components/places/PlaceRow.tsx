@@ -2,6 +2,7 @@ import { courseBetween } from '@fellglow/core/geo/geodesy';
 import type { LatLon } from '@fellglow/core/geo/place';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import House from 'lucide-react-native/icons/house';
+import Mountain from 'lucide-react-native/icons/mountain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SPOT_GLYPHS } from '@/components/spots/spotGlyphs';
@@ -81,6 +82,10 @@ export function PlaceRow({ result, origin, onPress }: PlaceRowProps) {
       const { name, region, country } = result.town;
       return { glyph: House, accent: 'earth', title: name, detail: joinFacts(region, country) };
     }
+    const height = result.elevationM === null ? undefined : format.height(result.elevationM);
+    if (result.kind === 'peak') {
+      return { glyph: Mountain, accent: 'earth', title: result.name, detail: height };
+    }
     const typeLabel = t(`spots:type.${result.type}`);
     const isSpot = result.kind === 'spot';
     return {
@@ -90,7 +95,7 @@ export function PlaceRow({ result, origin, onPress }: PlaceRowProps) {
       detail: joinFacts(
         isSpot && t('saved'),
         result.name !== null && result.type !== 'other' && typeLabel,
-        result.elevationM !== null && format.height(result.elevationM),
+        height,
       ),
     };
   }

@@ -42,7 +42,7 @@ export function SearchResults({ text, origin, filter, onSelect }: SearchResultsP
         contentContainerClassName="pb-1.5"
       >
         {results.map((result, index) => (
-          <Fragment key={result.id}>
+          <Fragment key={`${result.kind} ${result.id}`}>
             {result.kind !== results[index - 1]?.kind && (
               <SectionHeader
                 title={t(`search.groups.${result.kind}`)}

@@ -1,15 +1,16 @@
+import { roughDistanceM } from '@fellglow/core/geo/geodesy';
 import type { LatLon } from '@fellglow/core/geo/place';
-import { getBoundsAround, sortByDistance } from '@fellglow/core/search/proximity';
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { getBoundsAround } from '@fellglow/core/search/proximity';
+import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { StoredPoi } from '@/db/schema/pois';
 import { useSetting } from '@/hooks/useSettings';
 import { useSpots } from '@/hooks/useSpots';
+import { useStableArray } from '@/hooks/useStableArray';
 import type { MapViewport } from '@/map/camera';
 import {
   createPoiResult,
   createSpotResult,
-  excludeSavedPois,
+  createUnsavedPoiPredicate,
   type PinResult,
 } from '@/places/placeResult';
 import { getRadiusM, isTypeAllowed, NO_POI_FILTER, type PoiFilter } from '@/places/poiFilter';
@@ -26,14 +27,6 @@ export interface Pins {
   retry(): void;
 }
 
-function combineTiles(results: UseQueryResult<StoredPoi[]>[]) {
-  return {
-    tiles: results.flatMap(({ data }) => (data ? [data] : [])),
-    isLoading: results.some(({ isLoading }) => isLoading),
-    failedRefetches: results.filter(({ isError }) => isError).map(({ refetch }) => refetch),
-  };
-}
-
 /** Loads the photo points in `viewport`, or around `origin` if `filter` has a radius. */
 export function usePins(
   viewport: MapViewport | null,
@@ -47,28 +40,33 @@ export function usePins(
   const visibleBounds = viewport && viewport.zoom >= MIN_POI_ZOOM ? viewport.bounds : null;
   const bounds = circleCentre ? getBoundsAround(circleCentre, radiusM) : visibleBounds;
   const tileIds = bounds && listPoiTiles(bounds);
-  const { tiles, isLoading, failedRefetches } = useQueries({
+  const results = useQueries({
     queries: (tileIds ?? []).map((tile) => getPoiTileQuery(runtime, tile)),
-    combine: combineTiles,
   });
+  const tiles = useStableArray(results.flatMap(({ data }) => (data ? [data] : [])));
+  const failedResults = results.filter(({ isError }) => isError);
 
-  const pins = useMemo(() => {
-    const allowed = excludeSavedPois(tiles.flat(), spots ?? []).filter(({ type }) =>
-      isTypeAllowed(filter, type),
-    );
-    const points = circleCentre ? sortByDistance(allowed, circleCentre, radiusM) : allowed;
-    return [...(spots ?? []).map(createSpotResult), ...points.map(createPoiResult)];
-  }, [tiles, spots, filter, circleCentre, radiusM]);
+  const spotPins = useMemo(() => spots?.map(createSpotResult) ?? [], [spots]);
+  const isUnsaved = useMemo(() => createUnsavedPoiPredicate(spots ?? []), [spots]);
+  const filteredPoints = useMemo(() => {
+    const allowed = tiles.flat().filter((poi) => isTypeAllowed(filter, poi.type) && isUnsaved(poi));
+    return circleCentre
+      ? allowed.filter((poi) => roughDistanceM(circleCentre, poi) <= radiusM)
+      : allowed;
+  }, [tiles, isUnsaved, filter, circleCentre, radiusM]);
+  // A new `pins` array makes MapLibre cluster every pin again.
+  const points = useStableArray(filteredPoints);
+  const pins = useMemo(() => [...spotPins, ...points.map(createPoiResult)], [spotPins, points]);
 
   function getStatus(): Pins['status'] {
-    if (!viewport || isLoading) return 'loading';
+    if (!viewport || results.some(({ isLoading }) => isLoading)) return 'loading';
     if (!tileIds) return 'zoomedOut';
-    return failedRefetches.length > 0 ? 'failed' : 'complete';
+    return failedResults.length > 0 ? 'failed' : 'complete';
   }
 
-  return {
-    pins,
-    status: getStatus(),
-    retry: () => failedRefetches.forEach((refetch) => void refetch()),
-  };
+  function retry() {
+    for (const result of failedResults) void result.refetch();
+  }
+
+  return { pins, status: getStatus(), retry };
 }

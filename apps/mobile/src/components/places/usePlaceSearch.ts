@@ -9,15 +9,17 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { searchPois } from '@/db/pois';
+import { usePeaks } from '@/hooks/useFeatures';
 import { useSetting } from '@/hooks/useSettings';
 import { useSpots } from '@/hooks/useSpots';
 import { GAZETTEER_QUERY } from '@/places/gazetteer';
 import {
   createCoordinatesResult,
+  createPeakResult,
   createPoiResult,
   createSpotResult,
   createTownResult,
-  excludeSavedPois,
+  createUnsavedPoiPredicate,
   type PlaceResult,
 } from '@/places/placeResult';
 import { getRadiusM, isTypeAllowed, type PoiFilter } from '@/places/poiFilter';
@@ -25,6 +27,10 @@ import { useRuntime } from '@/runtime/context';
 
 const MAX_RESULTS_PER_KIND = 6;
 const MIN_TYPE_PREFIX_LENGTH = 4;
+
+function takeNearest<Item extends LatLon>(items: Item[], origin: LatLon): Item[] {
+  return sortByDistance(items, origin).slice(0, MAX_RESULTS_PER_KIND);
+}
 
 function usePoiSearch(text: string, origin: LatLon, filter: PoiFilter) {
   const { t } = useTranslation(['map', 'spots']);
@@ -50,11 +56,14 @@ function usePoiSearch(text: string, origin: LatLon, filter: PoiFilter) {
   });
 }
 
-/** Searches offline: coordinates, saved spots, stored photo points and the gazetteer, in that order. */
+/** Searches coordinates, saved spots, stored photo points, the peaks near `origin`, and towns. */
 export function usePlaceSearch(text: string, origin: LatLon, filter: PoiFilter) {
   const language = useSetting('language');
   const { data: spots } = useSpots();
   const findSpots = useMemo(() => createNameIndex(spots ?? []), [spots]);
+  const peaks = usePeaks(origin);
+  const findPeaks = useMemo(() => createNameIndex(peaks), [peaks]);
+  const isUnsaved = useMemo(() => createUnsavedPoiPredicate(spots ?? []), [spots]);
   const { data: points, isFetching: isSearchingPois } = usePoiSearch(text, origin, filter);
   const { data: gazetteer, isLoading, isError } = useQuery(GAZETTEER_QUERY);
 
@@ -63,13 +72,12 @@ export function usePlaceSearch(text: string, origin: LatLon, filter: PoiFilter) 
     const query = { text, language, near: origin, limit: MAX_RESULTS_PER_KIND };
     return [
       ...(position ? [createCoordinatesResult(position)] : []),
-      ...sortByDistance(findSpots(text), origin)
-        .slice(0, MAX_RESULTS_PER_KIND)
-        .map(createSpotResult),
-      ...excludeSavedPois(points ?? [], spots ?? []).map(createPoiResult),
+      ...takeNearest(findSpots(text), origin).map(createSpotResult),
+      ...(points ?? []).filter(isUnsaved).map(createPoiResult),
+      ...takeNearest(findPeaks(text), origin).map(createPeakResult),
       ...(gazetteer ? findTowns(gazetteer, query).map(createTownResult) : []),
     ];
-  }, [text, language, origin, findSpots, points, spots, gazetteer]);
+  }, [text, language, origin, findSpots, findPeaks, points, isUnsaved, gazetteer]);
 
   return { results, isSearching: isLoading || isSearchingPois, hasGazetteerFailed: isError };
 }

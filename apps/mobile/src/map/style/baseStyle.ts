@@ -1,5 +1,6 @@
 import type { Language } from '@fellglow/core/api/ai';
 import type {
+  FillLayerSpecification,
   LayerSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
@@ -19,7 +20,7 @@ export interface BaseMapUrls {
   glyphs: string;
 }
 
-function createWaterLayers(colours: MapColours): LayerSpecification[] {
+function createIceAndRiverLayers(colours: MapColours): LayerSpecification[] {
   return [
     {
       id: 'ice',
@@ -44,13 +45,6 @@ function createWaterLayers(colours: MapColours): LayerSpecification[] {
         'line-width': ['interpolate', ['linear'], ['zoom'], 2, 0.4, 8, 1.3],
         'line-opacity': ['interpolate', ['linear'], ['zoom'], 8, 0.9, MAX_RIVER_ZOOM, 0],
       },
-    },
-    {
-      id: 'sea',
-      type: 'fill',
-      source: 'water',
-      'source-layer': 'sea',
-      paint: { 'fill-color': colours.water },
     },
   ];
 }
@@ -144,12 +138,12 @@ export function createBaseStyle(
       createSlotLayer('bundled-relief-slot'),
       createSlotLayer('secondary-relief-slot'),
       createSlotLayer('primary-relief-slot'),
-      ...createWaterLayers(colours),
+      ...createIceAndRiverLayers(colours),
       createSlotLayer('water-slot'),
       ...createBorderLayers(colours),
+      createSlotLayer('building-slot'),
       createSlotLayer('image-slot'),
       createSlotLayer('path-slot'),
-      createSlotLayer('building-slot'),
       createSlotLayer('line-slot'),
       createSlotLayer('feature-label-slot'),
       ...createLabelLayers(colours, language),
@@ -159,12 +153,10 @@ export function createBaseStyle(
   };
 }
 
-export function createBundledLakeLayer(colours: MapColours): LayerSpecification {
-  return {
-    id: 'lakes',
-    type: 'fill',
-    source: 'water',
-    'source-layer': 'lakes',
-    paint: { 'fill-color': colours.water },
-  };
+export function createWaterFillLayer(
+  id: string,
+  source: string,
+  colours: MapColours,
+): FillLayerSpecification {
+  return { id, type: 'fill', source, paint: { 'fill-color': colours.water } };
 }

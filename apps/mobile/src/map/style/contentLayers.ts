@@ -24,7 +24,7 @@ export const PRESSABLE_LAYER_IDS = [
 
 export const PIN_CLUSTERING: Partial<GeoJSONSourceSpecification> = {
   cluster: true,
-  clusterRadius: 30,
+  clusterRadius: 26,
   clusterMaxZoom: 14,
   clusterProperties: {
     spotCount: [
@@ -99,7 +99,7 @@ function createPinPaint(colours: MapColours): CircleLayerSpecification['paint'] 
   };
 }
 
-export function createPinLayers(colours: MapColours, selectedPinId = ''): LayerSpecification[] {
+export function createPinLayers(colours: MapColours): LayerSpecification[] {
   const source = CONTENT_SOURCES.pins;
   const clusters: Pick<CircleLayerSpecification, 'source' | 'filter'> = {
     source,
@@ -107,7 +107,7 @@ export function createPinLayers(colours: MapColours, selectedPinId = ''): LayerS
   };
   const pins: typeof clusters = {
     source,
-    filter: ['all', ['has', 'pinId'], ['!=', ['get', 'pinId'], selectedPinId]],
+    filter: ['has', 'pinId'],
   };
   return [
     {
@@ -177,6 +177,19 @@ export function createSelectionLayers(colours: MapColours): LayerSpecification[]
       type: 'circle',
       source,
       paint: { ...createPinPaint(colours), 'circle-radius': 8.5, 'circle-stroke-width': 3 },
+    },
+    {
+      // Circles take no part in label collision, so an invisible glyph keeps labels off the pin.
+      id: 'selected-pin-clearance',
+      type: 'symbol',
+      source,
+      layout: {
+        'text-field': 'O',
+        'text-font': [FONT_STACK],
+        'text-size': 26,
+        'text-allow-overlap': true,
+      },
+      paint: { 'text-opacity': 0 },
     },
     {
       id: 'selected-pin-label',

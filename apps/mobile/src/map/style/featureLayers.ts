@@ -1,5 +1,6 @@
 import type { FilterSpecification, LayerSpecification } from '@maplibre/maplibre-react-native';
 import type { MapColours } from '@/theme/mapColours';
+import { createWaterFillLayer } from './baseStyle';
 import { createTextPaint, FONT_STACK } from './text';
 
 function filterByKind(kind: string): FilterSpecification {
@@ -8,13 +9,7 @@ function filterByKind(kind: string): FilterSpecification {
 
 export function createWaterLayers(source: string, colours: MapColours): LayerSpecification[] {
   return [
-    {
-      id: `${source}-water`,
-      type: 'fill',
-      source,
-      filter: filterByKind('water'),
-      paint: { 'fill-color': colours.water },
-    },
+    { ...createWaterFillLayer(`${source}-water`, source, colours), filter: filterByKind('water') },
     {
       id: `${source}-coastline`,
       type: 'line',
@@ -62,15 +57,26 @@ export function createPathLayers(source: string, colours: MapColours): LayerSpec
   ];
 }
 
-export function createBuildingLayers(source: string, colours: MapColours): LayerSpecification[] {
-  return [
-    {
-      id: `${source}-building`,
-      type: 'fill',
-      source,
-      paint: { 'fill-color': colours.building, 'fill-outline-color': colours.border },
-    },
-  ];
+export function createBuildingFillLayer(source: string, colours: MapColours): LayerSpecification {
+  return {
+    id: `${source}-building`,
+    type: 'fill',
+    source,
+    paint: { 'fill-color': colours.building },
+  };
+}
+
+export function createBuildingOutlineLayer(
+  source: string,
+  colours: MapColours,
+): LayerSpecification {
+  return {
+    id: `${source}-building-outline`,
+    type: 'line',
+    source,
+    minzoom: 15,
+    paint: { 'line-color': colours.border },
+  };
 }
 
 export function createPeakLayers(source: string, colours: MapColours): LayerSpecification[] {

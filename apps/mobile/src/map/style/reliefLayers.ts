@@ -1,6 +1,7 @@
 import { TERRAIN_MAX_ZOOM, TERRAIN_TILE_SIZE } from '@fellglow/core/api/terrain';
 import { clamp } from '@fellglow/core/math/scalar';
 import type {
+  HillshadeLayerSpecification,
   LayerSpecification,
   RasterDEMSourceSpecification,
 } from '@maplibre/maplibre-react-native';
@@ -10,7 +11,7 @@ import type { Camera } from '../camera';
 /** Coarser terrain tiles add nothing to the bundled relief. */
 export const MIN_TERRAIN_TILE_ZOOM = 6;
 /** Below this zoom, one view spans too many latitudes for a local tree line. */
-export const MIN_REGIONAL_ZOOM = 5;
+const MIN_REGIONAL_ZOOM = 5;
 
 /** A rough fit for tinting only: level in the tropics, then halving every 14° of latitude. */
 const TREE_LINE = { maxM: 3800, minM: 500, declineFromLatDeg: 36, halvingDeg: 14 };
@@ -25,15 +26,15 @@ export function estimateTreeLineM({ centre, zoom }: Pick<Camera, 'centre' | 'zoo
 
 export type ElevationSource = RasterDEMSourceSpecification & { encoding?: 'terrarium' };
 
-/** In MapLibre's default encoding, because the native sources ignore `encoding` beside `url`. */
-export function createBundledReliefSource(url: string): ElevationSource {
-  return { type: 'raster-dem', url, tileSize: 512 };
-}
+/** The world archive in the app, or Terrarium tiles from the server or from files. */
+export type ReliefKind = 'bundled' | 'terrain';
 
-export function createTerrainSource(urlTemplate: string): ElevationSource {
+export function createReliefSource(kind: ReliefKind, url: string): ElevationSource {
+  // The archive has MapLibre's default encoding, because native sources ignore `encoding` beside `url`.
+  if (kind === 'bundled') return { type: 'raster-dem', url, tileSize: 512 };
   return {
     type: 'raster-dem',
-    tiles: [urlTemplate],
+    tiles: [url],
     encoding: 'terrarium',
     tileSize: TERRAIN_TILE_SIZE,
     minzoom: MIN_TERRAIN_TILE_ZOOM,
@@ -41,9 +42,18 @@ export function createTerrainSource(urlTemplate: string): ElevationSource {
   };
 }
 
+type Exaggeration = NonNullable<HillshadeLayerSpecification['paint']>['hillshade-exaggeration'];
+
+/** The bundled relief is only a blur at high zooms, so its shading fades out. */
+const EXAGGERATIONS: Record<ReliefKind, Exaggeration> = {
+  bundled: ['interpolate', ['linear'], ['zoom'], 6.5, 0.42, 9, 0.16, 12, 0.05],
+  terrain: ['interpolate', ['linear'], ['zoom'], 7, 0.42, 10, 0.55, 14, 0.7],
+};
+
 /** The tint is opaque, so wherever `source` has a tile it hides the coarser relief beneath it. */
 export function createReliefLayers(
   source: string,
+  kind: ReliefKind,
   colours: MapColours,
   treeLineM: number,
 ): LayerSpecification[] {
@@ -69,7 +79,7 @@ export function createReliefLayers(
       source,
       paint: {
         'hillshade-illumination-direction': 315,
-        'hillshade-exaggeration': ['interpolate', ['linear'], ['zoom'], 7, 0.42, 10, 0.55, 14, 0.7],
+        'hillshade-exaggeration': EXAGGERATIONS[kind],
         'hillshade-shadow-color': colours.shade,
         'hillshade-highlight-color': colours.highlight,
         'hillshade-accent-color': colours.shade,

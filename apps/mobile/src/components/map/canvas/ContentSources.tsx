@@ -52,14 +52,11 @@ export function LineSource({ lines }: { lines?: readonly MapLine[] }) {
 
 export function PinSource({ pins, selectedId }: { pins?: readonly MapPin[]; selectedId?: string }) {
   const colours = useMapColours();
-  const source = useMemo<SourceSpecification>(
-    () => ({ ...PIN_CLUSTERING, type: 'geojson', data: createPinCollection(pins ?? []) }),
-    [pins],
-  );
-  const layers = useMemo(
-    () => assignSlot('pin-slot', createPinLayers(colours, selectedId)),
-    [colours, selectedId],
-  );
+  const source = useMemo<SourceSpecification>(() => {
+    const unselectedPins = pins?.filter(({ id }) => id !== selectedId) ?? [];
+    return { ...PIN_CLUSTERING, type: 'geojson', data: createPinCollection(unselectedPins) };
+  }, [pins, selectedId]);
+  const layers = useMemo(() => assignSlot('pin-slot', createPinLayers(colours)), [colours]);
   return <EngineSource id={CONTENT_SOURCES.pins} source={source} layers={layers} />;
 }
 

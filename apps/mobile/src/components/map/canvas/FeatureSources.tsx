@@ -4,11 +4,12 @@ import { MINUTE_MS } from '@fellglow/core/time/durations';
 import { queryOptions, useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useFormat } from '@/hooks/useFormat';
+import { useStableArray } from '@/hooks/useStableArray';
 import type { MapViewport } from '@/map/camera';
 import { createTileCollection } from '@/map/geoJson';
-import { createBundledLakeLayer } from '@/map/style/baseStyle';
 import {
-  createBuildingLayers,
+  createBuildingFillLayer,
+  createBuildingOutlineLayer,
   createPathLayers,
   createPeakLayers,
   createWaterLayers,
@@ -18,13 +19,16 @@ import type { Runtime } from '@/runtime/runtime';
 import { loadFeatureTile } from '@/terrain/tileStore';
 import type { MapColours } from '@/theme/mapColours';
 import { useMapColours } from '../useMapColours';
-import { EngineLayer, EngineSource } from './engine';
+import { EngineSource } from './engine';
 import { assignSlot, type SlottedLayer } from './engineTypes';
+import { WaterLayers } from './WaterLayers';
 
 type TileKind = keyof typeof FEATURE_ZOOMS;
 
 /** From these map zooms, a phone's screen overlaps at most about a dozen tiles of each kind. */
 const MIN_MAP_ZOOMS: Record<TileKind, number> = { peaks: 9, land: 11.4, buildings: 13.9 };
+
+const RETRY_INTERVAL_MS = 20_000;
 
 function createTileLayers(kind: TileKind, id: string, colours: MapColours): SlottedLayer[] {
   switch (kind) {
@@ -36,32 +40,24 @@ function createTileLayers(kind: TileKind, id: string, colours: MapColours): Slot
         ...assignSlot('path-slot', createPathLayers(id, colours)),
       ];
     case 'buildings':
-      return assignSlot('building-slot', createBuildingLayers(id, colours));
+      return [
+        ...assignSlot('building-slot', [createBuildingFillLayer(id, colours)]),
+        ...assignSlot('path-slot', [createBuildingOutlineLayer(id, colours)]),
+      ];
   }
 }
 
-/** A tile that could not be loaded is null, and is retried on reconnect and once a minute. */
+/** A tile that could not be loaded is null, and is retried on reconnect and at intervals. */
 function getTileQuery(runtime: Runtime, tileId: TileId) {
   return queryOptions({
     queryKey: ['mapFeatureTile', tileKey(tileId)],
     queryFn: () => loadFeatureTile(runtime, tileId),
     staleTime: ({ state }) => (state.data ? Infinity : 0),
-    refetchInterval: ({ state }) => (state.data ? false : MINUTE_MS),
+    refetchInterval: ({ state }) => (state.data ? false : RETRY_INTERVAL_MS),
     refetchOnReconnect: true,
     gcTime: MINUTE_MS,
     structuralSharing: false,
   });
-}
-
-function useVisibleTiles(kind: TileKind, { bounds, zoom }: MapViewport) {
-  const runtime = useRuntime();
-  const tileIds = zoom >= MIN_MAP_ZOOMS[kind] ? tilesCovering(bounds, FEATURE_ZOOMS[kind]) : [];
-  const results = useQueries({ queries: tileIds.map((tileId) => getTileQuery(runtime, tileId)) });
-  return results.map(({ data }, index) => ({
-    id: `features-${tileKey(tileIds[index])}`,
-    kind,
-    tile: data,
-  }));
 }
 
 function TileSource({ id, kind, tile }: { id: string; kind: TileKind; tile: FeatureTile }) {
@@ -77,26 +73,25 @@ function TileSource({ id, kind, tile }: { id: string; kind: TileKind; tile: Feat
   );
 }
 
-/** Peaks, water, paths and buildings from the device's tile store, which reads through to the server. */
-export function FeatureSources({ viewport }: { viewport: MapViewport }) {
-  const colours = useMapColours();
-  const peaks = useVisibleTiles('peaks', viewport);
-  const land = useVisibleTiles('land', viewport);
-  const buildings = useVisibleTiles('buildings', viewport);
-  const [bundledLakes] = useMemo(
-    () => assignSlot('water-slot', [createBundledLakeLayer(colours)]),
-    [colours],
-  );
-  // An empty tile may lie inside a large lake, whose outline Overpass then does not return.
-  const hasDetailedLakes =
-    land.length > 0 && land.every(({ tile }) => tile && tile.water.length + tile.paths.length > 0);
+interface FeatureSourcesProps {
+  kind: TileKind;
+  viewport: MapViewport;
+}
+
+/** The visible features of one `kind`, from the tile store, which reads through to the server. */
+export function FeatureSources({ kind, viewport: { bounds, zoom } }: FeatureSourcesProps) {
+  const runtime = useRuntime();
+  const tileIds = zoom >= MIN_MAP_ZOOMS[kind] ? tilesCovering(bounds, FEATURE_ZOOMS[kind]) : [];
+  const results = useQueries({ queries: tileIds.map((tileId) => getTileQuery(runtime, tileId)) });
+  const tiles = useStableArray(results.map(({ data }) => data ?? null));
 
   return (
     <>
-      {!hasDetailedLakes && <EngineLayer layer={bundledLakes} />}
-      {[...peaks, ...land, ...buildings].map(
-        ({ id, kind, tile }) => tile && <TileSource key={id} id={id} kind={kind} tile={tile} />,
-      )}
+      {kind === 'land' && <WaterLayers tileIds={tileIds} tiles={tiles} />}
+      {tiles.map((tile, index) => {
+        const id = `features-${tileKey(tileIds[index])}`;
+        return tile && <TileSource key={id} id={id} kind={kind} tile={tile} />;
+      })}
     </>
   );
 }

@@ -79,7 +79,9 @@ export default function MapCanvas({
       onLongPress={handleLongPress}
     >
       <ReliefSources bundledUrl={urls.relief} viewport={viewport} />
-      <FeatureSources viewport={viewport} />
+      <FeatureSources kind="land" viewport={viewport} />
+      <FeatureSources kind="buildings" viewport={viewport} />
+      <FeatureSources kind="peaks" viewport={viewport} />
       {groundImage && <GroundImageSource png={groundImage.png} bounds={groundImage.bounds} />}
       <LineSource lines={lines} />
       <PinSource pins={pins} selectedId={selectedPin?.id} />

@@ -5,10 +5,10 @@ import { useOnline } from '@/hooks/useOnline';
 import type { MapViewport } from '@/map/camera';
 import { exportStoredTerrain, TERRAIN_FILE_TEMPLATE } from '@/map/exportTerrain';
 import {
-  createBundledReliefSource,
   createReliefLayers,
-  createTerrainSource,
+  createReliefSource,
   estimateTreeLineM,
+  type ReliefKind,
 } from '@/map/style/reliefLayers';
 import type { Slot } from '@/map/style/slots';
 import { terrainFiles } from '@/map/terrainFiles';
@@ -33,17 +33,17 @@ function useTerrainFileCount({ bounds, zoom }: MapViewport, isOnline: boolean): 
 interface ReliefSourceProps {
   id: string;
   url: string;
-  createSource: typeof createTerrainSource;
+  kind: ReliefKind;
   slot: Slot;
   treeLineM: number;
 }
 
-function ReliefSource({ id, url, createSource, slot, treeLineM }: ReliefSourceProps) {
+function ReliefSource({ id, url, kind, slot, treeLineM }: ReliefSourceProps) {
   const colours = useMapColours();
-  const source = useMemo(() => createSource(url), [createSource, url]);
+  const source = useMemo(() => createReliefSource(kind, url), [kind, url]);
   const layers = useMemo(
-    () => assignSlot(slot, createReliefLayers(id, colours, treeLineM)),
-    [slot, id, colours, treeLineM],
+    () => assignSlot(slot, createReliefLayers(id, kind, colours, treeLineM)),
+    [slot, id, kind, colours, treeLineM],
   );
   return <EngineSource id={id} source={source} layers={layers} />;
 }
@@ -69,7 +69,7 @@ export function ReliefSources({ bundledUrl, viewport }: ReliefSourcesProps) {
       <ReliefSource
         id="bundled-relief"
         url={bundledUrl}
-        createSource={createBundledReliefSource}
+        kind="bundled"
         slot="bundled-relief-slot"
         treeLineM={treeLineM}
       />
@@ -78,7 +78,7 @@ export function ReliefSources({ bundledUrl, viewport }: ReliefSourcesProps) {
           key={storedId}
           id={storedId}
           url={terrainFiles.baseUrl + TERRAIN_FILE_TEMPLATE}
-          createSource={createTerrainSource}
+          kind="terrain"
           slot={isOnline ? 'secondary-relief-slot' : 'primary-relief-slot'}
           treeLineM={treeLineM}
         />
@@ -87,7 +87,7 @@ export function ReliefSources({ bundledUrl, viewport }: ReliefSourcesProps) {
         key={serverId}
         id={serverId}
         url={`${backend.address()}/terrain/{z}/{x}/{y}.png`}
-        createSource={createTerrainSource}
+        kind="terrain"
         slot={isOnline ? 'primary-relief-slot' : 'secondary-relief-slot'}
         treeLineM={treeLineM}
       />

@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { shadowStyle } from '@/theme/shadows';
@@ -60,9 +60,13 @@ interface MapSheetProps {
 
 /** The sheet over the map. It never closes. */
 export function MapSheet({ heights, stop, onStopChange, children }: MapSheetProps) {
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => sheetRef.current?.snapToIndex(stop), [stop]);
+
   return (
     <BottomSheet
-      index={stop}
+      ref={sheetRef}
+      index={SHEET_STOPS.middle}
       snapPoints={heights}
       onChange={onStopChange}
       enableDynamicSizing={false}

@@ -88,7 +88,7 @@ export function NearbyList() {
             </>
           }
           ListFooterComponent={
-            <Text variant="meta" tone="quiet" className="px-8 pb-5 pt-3 text-center">
+            <Text variant="meta" tone="quiet" className="px-14 pb-5 pt-3 text-center">
               {t('nearby.hint')}
             </Text>
           }

@@ -15,7 +15,7 @@ export function NearbyStatus({ isEmpty }: { isEmpty: boolean }) {
   const { status, retry, filter, setFilter } = useMapTab();
 
   if (status === 'zoomedOut')
-    return <Notice accent="earth" glyph={ZoomIn} text={t('nearby.zoomedOut')} />;
+    return <Notice accent="blue" glyph={ZoomIn} text={t('nearby.zoomedOut')} />;
   if (status === 'failed') {
     return isOnline ? (
       <Notice
@@ -37,12 +37,12 @@ export function NearbyStatus({ isEmpty }: { isEmpty: boolean }) {
   }
   return isFilterActive(filter) ? (
     <Notice
-      accent="earth"
+      accent="blue"
       glyph={SearchX}
       text={t('nearby.noMatch')}
       action={{ label: t('filter.reset'), onPress: () => setFilter(NO_POI_FILTER) }}
     />
   ) : (
-    <Notice accent="earth" glyph={SearchX} text={t('nearby.empty')} />
+    <Notice accent="blue" glyph={SearchX} text={t('nearby.empty')} />
   );
 }

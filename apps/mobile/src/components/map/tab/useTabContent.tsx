@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { usePins } from '@/components/places/usePins';
 import { useSetting } from '@/hooks/useSettings';
 import type { MapViewport } from '@/map/camera';
-import { createPlacePin, type MapLine } from '@/map/content';
+import { createPlacePin, type MapLine, type MapMarker } from '@/map/content';
 import { getRadiusM, type PoiFilter } from '@/places/poiFilter';
 import { withAlpha } from '@/theme/colour';
 import { useMapColours } from '../useMapColours';
@@ -32,6 +32,16 @@ function UserPositionDot() {
         style={{ backgroundColor: label, borderColor: pinRim }}
       />
     </View>
+  );
+}
+
+function SubjectMark() {
+  const { point, pinRim } = useMapColours();
+  return (
+    <View
+      className="h-3 w-3 rounded-full border-[3px]"
+      style={{ backgroundColor: pinRim, borderColor: point }}
+    />
   );
 }
 
@@ -68,9 +78,11 @@ export function useTabContent({ place, date, viewport, filter, userPosition }: T
         : sky.lines,
     [sky.lines, origin, radiusM, colours],
   );
-  const markers = userPosition
-    ? [{ id: 'user', position: userPosition, view: <UserPositionDot /> }, ...sky.markers]
-    : sky.markers;
+  const markers: MapMarker[] = [];
+  if (place?.subject)
+    markers.push({ id: 'subject', position: place.subject, view: <SubjectMark /> });
+  if (userPosition) markers.push({ id: 'user', position: userPosition, view: <UserPositionDot /> });
+  markers.push(...sky.markers);
 
   return { content: { pins, selectedPin, lines, markers }, origin, isOriginUser, status, retry };
 }
