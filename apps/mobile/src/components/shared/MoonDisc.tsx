@@ -18,7 +18,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 const GRID = 100;
 const MIN_RADIUS_WITH_SEAS = 11;
 /** The larger maria, lunar north up: centre and half-axes. */
-const SEAS = [
+export const MOON_SEAS = [
   [-27, -52, 33, 27],
   [-68, -20, 27, 46],
   [-42, -4, 27, 28],
@@ -62,7 +62,7 @@ function Seas({ lit, isWaxing }: { lit: string; isWaxing: boolean }) {
       </Defs>
       <G clipPath={`url(#${id}lit)`}>
         <G transform={`rotate(${isWaxing ? 0 : 180})`}>
-          {SEAS.map(([cx, cy, rx, ry]) => (
+          {MOON_SEAS.map(([cx, cy, rx, ry]) => (
             <Ellipse key={cx} {...{ cx, cy, rx, ry }} fill={`url(#${id}sea)`} />
           ))}
         </G>

@@ -85,6 +85,7 @@ export const alignment: Catalogue<typeof english> = {
     phaseMinPct: 'Mindestens beleuchtet',
     phaseMaxPct: 'Höchstens beleuchtet',
     light: 'Licht',
+    noGround: 'Höhe unbekannt',
   },
   error: {
     summary: 'Prüf die rot markierten Felder.',
@@ -139,7 +140,7 @@ export const alignment: Catalogue<typeof english> = {
     subjectHidden: 'Von deinem Standort aus verdeckt Gelände das Motiv.',
     bodyHidden: 'Die Scheibe steht in diesem Moment hinter dem Gelände.',
     unknown:
-      'Hier fehlt das Gelände: Der Horizont ist flach gezeichnet und kann mehr verdecken. Die Zeiten stimmen.',
+      'Hier fehlt das Gelände: Das Land ist nur skizziert und kann mehr verdecken. Die Zeiten stimmen.',
   },
   frame: {
     scale: 'Maßstabsgetreu · {{width}}',

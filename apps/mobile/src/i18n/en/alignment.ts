@@ -82,6 +82,7 @@ export const alignment = {
     phaseMinPct: 'Least lit',
     phaseMaxPct: 'Most lit',
     light: 'Light',
+    noGround: 'Height unknown',
   },
   error: {
     summary: 'Check the fields marked in red.',
@@ -134,7 +135,7 @@ export const alignment = {
   visibility: {
     subjectHidden: 'Terrain hides the subject from where you stand.',
     bodyHidden: 'The disc is behind the skyline at this moment.',
-    unknown: 'No terrain here yet, so the skyline is drawn flat and may hide more. The times hold.',
+    unknown: 'No terrain here yet, so the land is only sketched and may hide more. The times hold.',
   },
   frame: {
     scale: 'True scale · {{width}} wide',

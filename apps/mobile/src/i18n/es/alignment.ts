@@ -86,6 +86,7 @@ export const alignment: Catalogue<typeof english> = {
     phaseMinPct: 'Iluminación mínima',
     phaseMaxPct: 'Iluminación máxima',
     light: 'Luz',
+    noGround: 'Altitud desconocida',
   },
   error: {
     summary: 'Revisa los campos marcados en rojo.',
@@ -139,7 +140,7 @@ export const alignment: Catalogue<typeof english> = {
     subjectHidden: 'El relieve oculta el motivo desde tu posición.',
     bodyHidden: 'En este momento el disco está tras el relieve.',
     unknown:
-      'Aún no hay relieve aquí: el horizonte se dibuja plano y puede ocultar más. Las horas son válidas.',
+      'Aún no hay relieve aquí: el paisaje es solo un esbozo y puede ocultar más. Las horas son válidas.',
   },
   frame: {
     scale: 'A escala · {{width}}',

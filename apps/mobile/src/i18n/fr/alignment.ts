@@ -85,6 +85,7 @@ export const alignment: Catalogue<typeof english> = {
     phaseMinPct: 'Éclairement minimal',
     phaseMaxPct: 'Éclairement maximal',
     light: 'Lumière',
+    noGround: 'Altitude inconnue',
   },
   error: {
     summary: 'Vérifiez les champs en rouge.',
@@ -138,7 +139,7 @@ export const alignment: Catalogue<typeof english> = {
     subjectHidden: 'Le relief masque le sujet depuis votre position.',
     bodyHidden: 'Le disque est derrière le relief à cet instant.',
     unknown:
-      'Pas encore de relief ici : l’horizon est dessiné plat et peut masquer davantage. Les heures restent justes.',
+      'Pas encore de relief ici : le paysage n’est qu’esquissé et peut masquer davantage. Les heures restent justes.',
   },
   frame: {
     scale: 'À l’échelle · {{width}}',

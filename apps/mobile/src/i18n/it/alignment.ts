@@ -85,6 +85,7 @@ export const alignment: Catalogue<typeof english> = {
     phaseMinPct: 'Illuminazione minima',
     phaseMaxPct: 'Illuminazione massima',
     light: 'Luce',
+    noGround: 'Quota ignota',
   },
   error: {
     summary: 'Controlla i campi segnati in rosso.',
@@ -138,7 +139,7 @@ export const alignment: Catalogue<typeof english> = {
     subjectHidden: 'Dalla tua posizione il rilievo nasconde il soggetto.',
     bodyHidden: 'In questo momento il disco è dietro il rilievo.',
     unknown:
-      'Qui manca il terreno: l’orizzonte è disegnato piatto e può nascondere di più. Gli orari restano validi.',
+      'Qui manca il terreno: il paesaggio è solo abbozzato e può nascondere di più. Gli orari restano validi.',
   },
   frame: {
     scale: 'In scala · {{width}}',

@@ -42,11 +42,11 @@ export function ChosenEndpointButton({
   endpoint,
   ...button
 }: Pick<EndpointButtonProps, 'endpointRole' | 'onPress'> & { endpoint: Endpoint }) {
+  const { t } = useTranslation('alignment');
   const format = useFormat();
   const { elevationM, heightM } = endpoint;
-  const ground = elevationM === null ? '?' : format.height(elevationM);
   const height = format.height(heightM, heightM > 0 && heightM < 10 ? 1 : 0);
-  return (
-    <EndpointButton {...button} name={usePlaceName(endpoint)} detail={`${ground} + ${height}`} />
-  );
+  const detail =
+    elevationM === null ? t('form.noGround') : `${format.height(elevationM)} + ${height}`;
+  return <EndpointButton {...button} name={usePlaceName(endpoint)} detail={detail} />;
 }

@@ -2,7 +2,7 @@ import { getSubjectSight, type Shot } from '@fellglow/core/alignment/shot';
 import type { Projection } from '@fellglow/core/camera/projection';
 import { DEG_PER_RAD } from '@fellglow/core/math/angles';
 import { Circle, Path } from 'react-native-svg';
-import { polygon, polyline } from '@/components/art/paint/shapes';
+import { polygon } from '@/components/art/paint/shapes';
 import { colourOnScale, mixColours, type ColourScale } from '@/theme/colour';
 import { SUBJECT_COLOUR, type FrameColours } from '@/theme/frameColours';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -25,16 +25,17 @@ interface FrameLandProps {
   shot: Shot;
   projection: Projection;
   colours: FrameColours;
-  /** Null draws a level horizon. */
-  ridges: Ridge[] | null;
+  ridges: Ridge[];
+  hasTerrain: boolean;
 }
 
-function createLevelHorizon({ aim }: Shot): Ridge {
-  const crest = [-80, 0, 80].map((offsetDeg) => ({
-    azimuthDeg: aim.azimuthDeg + offsetDeg,
-    elevationDeg: 0,
-  }));
-  return { crest, maxDistanceM: Infinity };
+/** A schematic hill under the subject's base, for when its real shape is unknown. */
+function createHillPath(x: number, y: number, hillHeight: number): string {
+  return polygon([
+    [x, y],
+    [x + 3 * hillHeight, y + hillHeight],
+    [x - 3 * hillHeight, y + hillHeight],
+  ]);
 }
 
 /** The ridges, with the subject drawn at its distance among them. */
@@ -43,6 +44,7 @@ export function FrameLand({
   projection,
   colours: { sky, far, near },
   ridges,
+  hasTerrain,
 }: FrameLandProps) {
   const { colours, paint } = useTheme();
   const { width, height, unitsPerDeg } = projection;
@@ -51,8 +53,7 @@ export function FrameLand({
   const subjectHeight = sight
     ? ((shot.subject?.heightM ?? 0) / sight.distanceM) * DEG_PER_RAD * unitsPerDeg
     : 0;
-  const layers = ridges ?? [createLevelHorizon(shot)];
-  const behindCount = layers.filter(
+  const behindCount = ridges.filter(
     ({ maxDistanceM }) => maxDistanceM > (sight?.distanceM ?? 0),
   ).length;
 
@@ -62,11 +63,11 @@ export function FrameLand({
     [0.9, near],
   ];
 
-  const ridgeShapes = layers.map(({ crest }, index) => {
+  const ridgeShapes = ridges.map(({ crest }, index) => {
     const points = projectPoints(projection, crest);
     const topY = Math.min(...points.map(([, y]) => y));
     if (topY >= height) return null;
-    const crestColour = colourOnScale(hazeScale, (index + 0.5) / layers.length);
+    const crestColour = colourOnScale(hazeScale, (index + 0.5) / ridges.length);
     return (
       <GradientPath
         key={index}
@@ -80,18 +81,10 @@ export function FrameLand({
 
   return (
     <>
-      {ridgeShapes.slice(0, behindCount)}
-      {top && !ridges && (
-        <Path
-          d={polyline([
-            [top.x, top.y],
-            [top.x, height],
-          ])}
-          stroke={paint(near)}
-          strokeWidth={1.5}
-          strokeDasharray="2 4"
-        />
+      {top && !hasTerrain && (
+        <Path d={createHillPath(top.x, top.y + subjectHeight, height)} fill={paint(far)} />
       )}
+      {ridgeShapes.slice(0, behindCount)}
       {top && subjectHeight > 0 && (
         <Path
           d={polygon(

@@ -6,7 +6,7 @@ import { clamp } from '@fellglow/core/math/scalar';
 import { brightLimbDegAt } from '@fellglow/core/sky/moonPhase';
 import { apparentElevationDeg } from '@fellglow/core/sky/refraction';
 import type { SkyPosition } from '@fellglow/core/sky/track';
-import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { box, merged, polyline, speck } from '@/components/art/paint/shapes';
 import { useSvgId } from '@/components/ui/Chart';
 import type { Size } from '@/hooks/useSize';
@@ -17,11 +17,13 @@ import { BodyShape } from '../BodyShape';
 import { GradientPath } from '../GradientPath';
 import { FrameLand } from './FrameLand';
 import { FrameTrack } from './FrameTrack';
-import type { Ridge } from './useFrameSkyline';
+import { createLevelHorizon, type Ridge } from './useFrameSkyline';
 
 const STAR_COUNT = 46;
 const CORNER_INSET = 10;
 const CORNER_LENGTH = 12;
+/** A ring marks a disc that is too small to find at a wide angle. */
+const LOCATOR_RADIUS = 9;
 const SCRIM_HEIGHT = 70;
 
 function getDiscAspect({ airlessDeg, diameterDeg }: SkyPosition, airDensity: number): number {
@@ -90,6 +92,7 @@ export function FrameScene({ shot, sky, ridges, projection, format }: FrameScene
   const darkness = clamp(-sunElevationDeg / 18, 0, 1);
   const centre = projection.project(position);
   const disc = centre && { ...centre, radius: (position.diameterDeg / 2) * unitsPerDeg };
+  const skyline = ridges ?? [createLevelHorizon(shot)];
   const moonLook = moon && {
     ...moon,
     brightLimbDeg: brightLimbDegAt(shot.timeMs, shot.photographer),
@@ -114,7 +117,11 @@ export function FrameScene({ shot, sky, ridges, projection, format }: FrameScene
       )}
       {disc && (
         <>
-          <FrameTrack track={sky.track} timeMs={shot.timeMs} {...{ projection, disc, format }} />
+          <FrameTrack
+            track={sky.track}
+            timeMs={shot.timeMs}
+            {...{ projection, disc, skyline, format }}
+          />
           <BodyShape
             {...disc}
             moon={moonLook}
@@ -123,7 +130,17 @@ export function FrameScene({ shot, sky, ridges, projection, format }: FrameScene
           />
         </>
       )}
-      <FrameLand {...{ shot, projection, colours, ridges }} />
+      <FrameLand {...{ shot, projection, colours }} ridges={skyline} hasTerrain={ridges !== null} />
+      {disc && disc.radius < LOCATOR_RADIUS / 3 && (
+        <Circle
+          cx={disc.x}
+          cy={disc.y}
+          r={LOCATOR_RADIUS}
+          fill="none"
+          stroke={art}
+          strokeOpacity={0.7}
+        />
+      )}
       <Viewfinder width={width} height={height} scrimColour={colours.near} />
     </>
   );

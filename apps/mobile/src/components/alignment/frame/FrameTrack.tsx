@@ -8,6 +8,7 @@ import { ChartText } from '@/components/ui/Chart';
 import type { Formatter } from '@/i18n/formatter';
 import { useTheme } from '@/theme/ThemeProvider';
 import { projectPoints } from './projectPoints';
+import type { Ridge } from './useFrameSkyline';
 
 const TICK_STEPS_MIN = [2, 5, 10, 15, 30, 60];
 const MAX_TICK_STEP_MIN = 120;
@@ -16,19 +17,21 @@ const MIN_TICK_SPACING = 44;
 /** On each side of the disc: enough to cross the frame's diagonal. */
 const TICK_COUNT = 9;
 const MAX_HALF_DURATION_MS = 360 * MINUTE_MS;
-/** Keeps labels clear of the frame's captions. */
-const LABEL_INSET = 54;
+const LABEL_WIDTH = 46;
+const LABEL_HEIGHT = 7;
+const CAPTION_HEIGHT = 44;
 
 interface FrameTrackProps {
   track: Track;
   timeMs: number;
   projection: Projection;
   disc: { x: number; y: number; radius: number };
+  skyline: Ridge[];
   format: Formatter;
 }
 
 /** The disc's path through the frame, with ticks at round clock times. */
-export function FrameTrack({ track, timeMs, projection, disc, format }: FrameTrackProps) {
+export function FrameTrack({ track, timeMs, projection, disc, skyline, format }: FrameTrackProps) {
   const { art } = useTheme().colours;
   const { width, height, unitsPerDeg } = projection;
   const stepMin = TICK_STEPS_MIN.find(
@@ -47,12 +50,19 @@ export function FrameTrack({ track, timeMs, projection, disc, format }: FrameTra
     const point = projection.project(track.at(tickMs));
     return point ? { ...point, tickMs } : [];
   });
-  const hasRoomForLabel = (x: number, y: number) =>
-    x > 0 &&
-    x < width - LABEL_INSET &&
-    y > LABEL_INSET &&
-    y < height - LABEL_INSET &&
-    (Math.abs(y - disc.y) > disc.radius + 8 || Math.abs(x - disc.x) > disc.radius + LABEL_INSET);
+  const crestPoints = skyline.flatMap(({ crest }) => projectPoints(projection, crest));
+
+  function hasRoomForLabel(x: number, y: number): boolean {
+    const isInFrame =
+      x > 0 && x < width - LABEL_WIDTH && y > CAPTION_HEIGHT && y < height - CAPTION_HEIGHT;
+    const overlapsDisc =
+      Math.abs(y - disc.y) < disc.radius + LABEL_HEIGHT &&
+      Math.abs(x - disc.x) < disc.radius + LABEL_WIDTH;
+    const overlapsLand = crestPoints.some(
+      ([crestX, crestY]) => crestX > x && crestX < x + LABEL_WIDTH && crestY < y + LABEL_HEIGHT,
+    );
+    return isInFrame && !overlapsDisc && !overlapsLand;
+  }
 
   return (
     <>

@@ -34,6 +34,19 @@ function listBandEdgesM({ photographer, subject }: Shot): number[] {
     .sort((a, b) => a - b);
 }
 
+function listRayAzimuthsDeg({ aim, camera }: Shot): number[] {
+  const widthDeg = fieldOfView(camera).widthDeg * SECTOR_MARGIN;
+  return Array.from(
+    { length: RAY_COUNT },
+    (_, ray) => aim.azimuthDeg + widthDeg * (ray / (RAY_COUNT - 1) - 0.5),
+  );
+}
+
+export function createLevelHorizon(shot: Shot): Ridge {
+  const crest = listRayAzimuthsDeg(shot).map((azimuthDeg) => ({ azimuthDeg, elevationDeg: 0 }));
+  return { crest, maxDistanceM: Infinity };
+}
+
 function* traceRidges(terrain: Terrain, shot: Shot): Steps<Ridge[] | null> {
   const eye = eyeAt(terrain, shot.photographer, shot.photographer.heightM);
   if (!eye) return null;
@@ -54,9 +67,9 @@ function* traceRidges(terrain: Terrain, shot: Shot): Steps<Ridge[] | null> {
   return bandsDeg
     .map((bandDeg, bandIndex) => ({
       maxDistanceM: bandEdgesM[bandIndex],
-      crest: Array.from(bandDeg, (elevationDeg, ray) => ({
-        azimuthDeg: azimuthDeg + widthDeg * (ray / (RAY_COUNT - 1) - 0.5),
-        elevationDeg,
+      crest: listRayAzimuthsDeg(shot).map((rayDeg, ray) => ({
+        azimuthDeg: rayDeg,
+        elevationDeg: bandDeg[ray],
       })),
     }))
     .filter((_, bandIndex) => isBandVisible(bandIndex))

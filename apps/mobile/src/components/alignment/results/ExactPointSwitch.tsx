@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { useFormat } from '@/hooks/useFormat';
 
+const MIN_MOVE_M = 1;
+
 interface ExactPointSwitchProps {
   photographer: Endpoint;
   exactPoint: StandingPoint;
@@ -17,6 +19,7 @@ export function ExactPointSwitch({ photographer, exactPoint, ...control }: Exact
   const { t } = useTranslation('alignment');
   const format = useFormat();
   const { distanceM, azimuthDeg } = courseBetween(photographer, exactPoint.photographer);
+  if (distanceM < MIN_MOVE_M && !control.isOn) return null;
   const move = {
     distance: format.distance(distanceM / 1000),
     direction: format.compassPoint(azimuthDeg),

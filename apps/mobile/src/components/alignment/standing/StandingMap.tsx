@@ -1,21 +1,31 @@
 import type { Endpoint } from '@fellglow/core/alignment/shot';
-import { LINE_POINT_COUNT, type StandingLine } from '@fellglow/core/alignment/standingLine';
+import {
+  findLinePoint,
+  LINE_POINT_COUNT,
+  type StandingLine,
+} from '@fellglow/core/alignment/standingLine';
 import type { StandingSearch } from '@fellglow/core/alignment/standingPoint';
-import { courseBetween } from '@fellglow/core/geo/geodesy';
-import { useEffect, useMemo, useRef } from 'react';
+import { courseBetween, destination, roughDistanceM } from '@fellglow/core/geo/geodesy';
+import type { LatLon } from '@fellglow/core/geo/place';
+import type { Terrain } from '@fellglow/core/terrain/terrain';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapView, type MapViewHandle } from '@/components/map/MapView';
 import { useMapColours } from '@/components/map/useMapColours';
 import { useFormat } from '@/hooks/useFormat';
+import type { CameraTarget } from '@/map/camera';
 import type { MapLine, MapPin } from '@/map/content';
 import { mixColours } from '@/theme/colour';
 
 /** The map also draws this many lines before and after the selected one. */
 const NEIGHBOUR_COUNT = 6;
+const TOUCH_RADIUS_PT = 12;
+const FIT_MARGIN = 0.18;
 
 interface StandingMapProps {
   search: StandingSearch;
   lines: StandingLine[];
+  terrain: Terrain | null;
   selectedIndex: number;
   photographer: Endpoint;
   onPick(lineIndex: number, distanceM: number): void;
@@ -36,9 +46,20 @@ function listPolylines({ segments }: StandingLine, spacingM: number) {
     .filter(({ positions }) => positions.length > 1);
 }
 
+/** Extends beyond both ends of the line, so that the zoom buttons cover neither. */
+function getCameraTarget(subject: LatLon, { segments }: StandingLine): CameraTarget {
+  const positions = segments.flatMap(({ points }) => points.map((point) => point.photographer));
+  const { azimuthDeg, distanceM } = courseBetween(subject, positions[positions.length - 1]);
+  const extensions = [-FIT_MARGIN, 1 + FIT_MARGIN].map((fraction) =>
+    destination(subject, azimuthDeg, fraction * distanceM),
+  );
+  return { points: [...positions, ...extensions] };
+}
+
 export function StandingMap({
   search,
   lines,
+  terrain,
   selectedIndex,
   photographer,
   onPick,
@@ -48,12 +69,10 @@ export function StandingMap({
   const format = useFormat(subject.zone);
   const { lowland, [search.query.body]: colour } = useMapColours();
   const mapRef = useRef<MapViewHandle>(null);
+  const [metresPerPoint, setMetresPerPoint] = useState(Infinity);
   const selectedLine = lines[selectedIndex];
 
-  const target = useMemo(() => {
-    const points = selectedLine.segments.flatMap((segment) => segment.points);
-    return { points: [subject, ...points.map((point) => point.photographer)] };
-  }, [subject, selectedLine]);
+  const target = useMemo(() => getCameraTarget(subject, selectedLine), [subject, selectedLine]);
   useEffect(() => mapRef.current?.moveTo(target), [target]);
 
   const mapLines = useMemo(
@@ -77,6 +96,18 @@ export function StandingMap({
   );
   const pins = useMemo((): MapPin[] => [{ ...subject, id: 'subject', kind: 'point' }], [subject]);
 
+  /** The lines of consecutive days can all lie under one fingertip, so the selected line has priority. */
+  function pickPoint({ id }: MapLine, position: LatLon): void {
+    const { distanceM } = courseBetween(subject, position);
+    const selectedLinePoint = findLinePoint(search, selectedLine, terrain, distanceM);
+    const gapPt = roughDistanceM(selectedLinePoint.photographer, position) / metresPerPoint;
+    const pressedLine = mapLines.find((line) => line.id === id);
+    onPick(
+      pressedLine && gapPt > TOUCH_RADIUS_PT ? pressedLine.lineIndex : selectedIndex,
+      distanceM,
+    );
+  }
+
   return (
     <MapView
       ref={mapRef}
@@ -85,10 +116,8 @@ export function StandingMap({
       lines={mapLines}
       pins={pins}
       selectedPin={{ ...photographer, id: 'photographer', kind: 'spot' }}
-      onLinePress={({ id }, position) => {
-        const lineIndex = mapLines.find((line) => line.id === id)?.lineIndex ?? selectedIndex;
-        onPick(lineIndex, courseBetween(subject, position).distanceM);
-      }}
+      onViewportChange={(viewport) => setMetresPerPoint(viewport.metresPerPoint)}
+      onLinePress={pickPoint}
     />
   );
 }

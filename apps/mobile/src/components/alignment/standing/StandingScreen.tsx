@@ -53,6 +53,7 @@ export function StandingScreen({
         <StandingMap
           search={search}
           lines={lines}
+          terrain={terrain}
           selectedIndex={lineIndex}
           photographer={point.photographer}
           onPick={(index, pickedM) => setSelection({ lineIndex: index, distanceM: pickedM })}
