@@ -1,6 +1,7 @@
-import type { FactorCode } from '@fellglow/core/conditions/codes';
+import type { FactorCode, WarningCode } from '@fellglow/core/conditions/codes';
 import type { ConditionId } from '@fellglow/core/conditions/ids';
-import type { Absence, Prediction } from '@fellglow/core/conditions/prediction';
+import { isBadge, type Absence, type Prediction } from '@fellglow/core/conditions/prediction';
+import { findMinBy } from '@fellglow/core/math/arrays';
 import { localDateOf } from '@fellglow/core/time/zoned';
 import { createFormatter, joinFacts, type FormatterOptions } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
@@ -54,6 +55,10 @@ export function createPredictionTexts(options: FormatterOptions) {
   /** One full sentence. */
   function getSummary(prediction: Prediction): string {
     const { condition, factors } = prediction;
+    if (!isBadge(prediction)) {
+      const { code } = findMinBy(factors, ({ score }) => score);
+      return t('summaryUnlikely', { reason: t(`limit.${code}`) });
+    }
     const reason = getReason(prediction);
     if (findUnfavourableFactor(prediction)) return t('summaryLimited', { reason });
 
@@ -92,6 +97,12 @@ export function createPredictionTexts(options: FormatterOptions) {
     );
   }
 
+  /** Null without a safety warning. Lens dew is only an inconvenience, so it is not one. */
+  function getSafetyLabel(warnings: WarningCode[]): string | null {
+    const safetyWarnings = warnings.filter((warning) => warning !== 'lensDew');
+    return joinFacts(...safetyWarnings.map((warning) => t(`warningName.${warning}`))) || null;
+  }
+
   /** "as of 15:20", with the date if the forecast was fetched on another day. */
   function getAsOfLabel(fetchedAtMs: number, nowMs: number): string {
     const time = format.time(fetchedAtMs);
@@ -107,6 +118,7 @@ export function createPredictionTexts(options: FormatterOptions) {
     getAbsenceReason,
     getDayLabel,
     getBadgeLabel,
+    getSafetyLabel,
     getAsOfLabel,
   };
 }

@@ -30,7 +30,7 @@ export const links = {
   /** Without a date, the condition's best event. `part` tells a morning from an evening one. */
   conditionDetail: (place: Place, condition: ConditionId, date?: LocalDate, part?: string) =>
     linkAt(`/condition/${condition}`, place, { date, part }),
-  rawWeather: (place?: Place) => linkAt('/weather', place),
+  rawWeather: (place?: Place, timeMs?: number) => linkAt('/weather', place, { time: timeMs }),
   history: '/history',
   alignment: (place?: Place) => linkAt('/alignment', place),
   shadows: (place?: Place, timeMs?: number) => linkAt('/shadows', place, { time: timeMs }),

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { useNowMs } from '@/hooks/useNow';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
-import { openPrediction } from './openPrediction';
+import { useBadgeProps } from './useBadgeProps';
 import { WarningLine } from './WarningLine';
 
 interface BadgeRowProps {
@@ -16,23 +16,17 @@ interface BadgeRowProps {
   prediction: Prediction;
   /** For a list that has no day headings. */
   showsDay?: boolean;
-  onLongPress?(): void;
 }
 
 /** One prediction in a list. A press opens its detail. */
-export function BadgeRow({ place, prediction, showsDay, onLongPress }: BadgeRowProps) {
+export function BadgeRow({ place, prediction, showsDay }: BadgeRowProps) {
   const format = useFormat(place.zone);
   const texts = usePredictionTexts(place.zone);
   const nowMs = useNowMs();
+  const badgeProps = useBadgeProps(place, prediction);
   const { condition, suggestedTime, confLow, confHigh } = prediction;
   return (
-    <Touchable
-      testID="badge"
-      label={texts.getBadgeLabel(prediction, nowMs)}
-      onPress={() => openPrediction(place, prediction)}
-      onLongPress={onLongPress}
-      className="flex-row items-center gap-3 px-3 py-1.5"
-    >
+    <Touchable testID="badge" {...badgeProps} className="flex-row items-center gap-3 px-3 py-1.5">
       <ConditionIcon condition={condition} />
       <View className="flex-1">
         <View className="flex-row items-center justify-between gap-2">

@@ -51,10 +51,9 @@ interface BadgesByDayProps {
   place: Place;
   /** Sorted by suggested time. */
   badges: Prediction[];
-  onLongPress?(badge: Prediction): void;
 }
 
-export function BadgesByDay({ place, badges, onLongPress }: BadgesByDayProps) {
+export function BadgesByDay({ place, badges }: BadgesByDayProps) {
   const dates = [...new Set(badges.map(({ date }) => date))].sort();
   return dates.map((date) => (
     <View key={date} className="gap-1.5">
@@ -63,12 +62,7 @@ export function BadgesByDay({ place, badges, onLongPress }: BadgesByDayProps) {
         {badges
           .filter((badge) => badge.date === date)
           .map((badge) => (
-            <BadgeRow
-              key={eventRefKey(badge)}
-              place={place}
-              prediction={badge}
-              onLongPress={() => onLongPress?.(badge)}
-            />
+            <BadgeRow key={eventRefKey(badge)} place={place} prediction={badge} />
           ))}
       </Card>
     </View>

@@ -18,23 +18,23 @@ import { useSize } from '@/hooks/useSize';
 import { SUN } from '@/theme/motifColours';
 import { SCENE_PALETTES } from '@/theme/scenePalettes';
 import { useTheme } from '@/theme/ThemeProvider';
-import { openPrediction } from './openPrediction';
+import { useBadgeProps } from './useBadgeProps';
 import { WarningLine } from './WarningLine';
 
 interface LeadCardProps {
   place: Place;
   prediction: Prediction;
   relief: Relief | null;
-  onLongPress?(): void;
 }
 
 /** The best-ranked prediction, under its sky painted behind the place's skyline. */
-export function LeadCard({ place, prediction, relief, onLongPress }: LeadCardProps) {
+export function LeadCard({ place, prediction, relief }: LeadCardProps) {
   const { t } = useTranslation('conditions');
   const { paint } = useTheme();
   const format = useFormat(place.zone);
   const texts = usePredictionTexts(place.zone);
   const nowMs = useNowMs();
+  const badgeProps = useBadgeProps(place, prediction);
   const [captionSize, onCaptionLayout] = useSize();
   const { condition, date, suggestedTime, confLow, confHigh } = prediction;
   const { azimuthDeg } = prediction.direction;
@@ -42,10 +42,8 @@ export function LeadCard({ place, prediction, relief, onLongPress }: LeadCardPro
   return (
     <Touchable
       testID="badge"
-      label={texts.getBadgeLabel(prediction, nowMs)}
+      {...badgeProps}
       accessibilityHint={t('face', { bearing: format.compassWord(azimuthDeg) })}
-      onPress={() => openPrediction(place, prediction)}
-      onLongPress={onLongPress}
     >
       <Card
         rank="lead"

@@ -17,10 +17,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { PREDICTION_STEP_MS } from '@/forecast/predictionCache';
 import { useFormat } from '@/hooks/useFormat';
 import { useNowMs } from '@/hooks/useNow';
-import { usePredictionTexts } from '@/hooks/usePredictionTexts';
 import { useSize } from '@/hooks/useSize';
-import { openPrediction } from './openPrediction';
 import { selectMarkers } from './selectMarkers';
+import { useBadgeProps } from './useBadgeProps';
 
 const SPAN_MS = PREDICTED_HOURS * HOUR_MS;
 const GRADIENT_STOP_COUNT = PREDICTED_HOURS * 2 + 1;
@@ -29,6 +28,17 @@ const MARKER_WIDTH = 44;
 const TRACK_INSET = MARKER_WIDTH / 2;
 const DAY_LABEL_WIDTH = 50;
 const TITLE_WIDTH = 124;
+
+function Marker({ place, badge }: { place: Place; badge: Prediction }) {
+  const badgeProps = useBadgeProps(place, badge);
+  return (
+    <Touchable {...badgeProps} className="items-center pt-1">
+      <ConditionIcon condition={badge.condition} size={26} round />
+      <View className="h-3 w-[1.5px] bg-quiet" />
+      <View className="h-2 w-2 rounded-full border border-glass bg-art" />
+    </Touchable>
+  );
+}
 
 interface TimelineProps {
   place: Place;
@@ -40,7 +50,6 @@ interface TimelineProps {
 export function Timeline({ place, rankedBadges }: TimelineProps) {
   const { t } = useTranslation(['conditions', 'common']);
   const format = useFormat(place.zone);
-  const texts = usePredictionTexts(place.zone);
   const nowMs = useNowMs(PREDICTION_STEP_MS);
   const [size, onLayout] = useSize();
 
@@ -107,15 +116,7 @@ export function Timeline({ place, rankedBadges }: TimelineProps) {
             className="absolute"
             style={{ left: getBadgeX(badge) - MARKER_WIDTH / 2 }}
           >
-            <Touchable
-              label={texts.getBadgeLabel(badge, nowMs)}
-              onPress={() => openPrediction(place, badge)}
-              className="items-center pt-1"
-            >
-              <ConditionIcon condition={badge.condition} size={26} round />
-              <View className="h-3 w-[1.5px] bg-quiet" />
-              <View className="h-2 w-2 rounded-full border border-glass bg-art" />
-            </Touchable>
+            <Marker place={place} badge={badge} />
           </View>
         ))}
       </View>

@@ -1,6 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider as NavigationTheme } from 'expo-router';
 import { useMemo } from 'react';
 import { AccessGate } from '@/components/paywall/AccessGate';
+import { ShareCardHost } from '@/components/share/ShareCardHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useSetting } from '@/hooks/useSettings';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -35,6 +36,7 @@ export function RootLayout() {
   return (
     <Stage theme={useSetting('theme')}>
       <Screens />
+      <ShareCardHost />
       <ToastHost />
     </Stage>
   );

@@ -10,6 +10,7 @@ import { Text } from './Text';
 interface FormSheetProps {
   title: string;
   subtitle?: string;
+  onShow?(): void;
   onClose(): void;
   footer?: ReactNode;
   /** Turn off when the content brings its own list or map; the sheet then takes its full height. */
@@ -21,6 +22,7 @@ interface FormSheetProps {
 export function FormSheet({
   title,
   subtitle,
+  onShow,
   onClose,
   footer,
   scrolls = true,
@@ -29,7 +31,7 @@ export function FormSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onClose} className="justify-end">
+    <Overlay label={title} onShow={onShow} onClose={onClose} className="justify-end">
       <View
         className={`overflow-hidden rounded-t-3xl border border-b-0 border-outline bg-page ${scrolls ? 'max-h-[90%]' : 'h-[90%]'}`}
         style={{ paddingBottom: insets.bottom }}

@@ -7,6 +7,8 @@ import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
   label: string;
+  /** Called once the opening animation has ended. */
+  onShow?(): void;
   onClose(): void;
   /** Places the children on the scrim. */
   className: string;
@@ -14,7 +16,7 @@ interface OverlayProps {
 }
 
 /** A modal is a window of its own, so it needs the theme, a gesture root and toasts again. */
-export function Overlay({ label, onClose, className, children }: OverlayProps) {
+export function Overlay({ label, onShow, onClose, className, children }: OverlayProps) {
   const theme = useTheme();
   const reducedMotion = useReducedMotion();
   return (
@@ -24,6 +26,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType={reducedMotion ? 'none' : 'fade'}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>

@@ -25,7 +25,6 @@ export const forecast: Catalogue<typeof english> = {
     skyAbove: 'Wolken über dir',
     valleyFog: 'Nebel im Tal',
     saturation: 'Taupunktdifferenz',
-    nightCooling: 'Nächtliche Abkühlung',
     dryHours: 'Trockene Stunden',
     hollow: 'Lage in einer Senke',
     moistGround: 'Feuchter Boden',
@@ -63,6 +62,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'Geomagnetische Breite',
     substormHours: 'Abstand zum Nachtmaximum',
     valleyView: 'Tiefster sichtbarer Punkt',
+    lastingSaturation: 'Differenz nach Sonnenaufgang',
   },
   limit: {
     lightPath: 'Wolken im Lichtweg',
@@ -87,7 +87,6 @@ export const forecast: Catalogue<typeof english> = {
     skyAbove: 'weitere Wolken über dir',
     valleyFog: 'wenig Nebel im Tal',
     saturation: 'trockene Luft',
-    nightCooling: 'wenig Abkühlung in der Nacht',
     dryHours: 'Regen am Morgen',
     hollow: 'Kaltluft fließt hier ab',
     moistGround: 'trockener Boden',
@@ -125,6 +124,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'innerhalb des Ovals',
     substormHours: 'außerhalb der aktivsten Stunden',
     valleyView: 'der Nebel liegt außer Sicht',
+    lastingSaturation: 'die Luft trocknet schnell ab',
   },
   gate: {
     noTwilight: 'keine Dämmerung an diesen Tagen',
@@ -235,4 +235,5 @@ export const forecast: Catalogue<typeof english> = {
       text: 'Die gespeicherte Vorhersage deckt die kommenden Stunden nicht mehr ab. Geh online, um eine neue zu laden.',
     },
   },
+  summaryUnlikely: 'Unwahrscheinlich, vor allem aus einem Grund: {{reason}}.',
 };

@@ -22,7 +22,6 @@ export const forecast = {
     skyAbove: 'Cloud above you',
     valleyFog: 'Fog in the valley',
     saturation: 'Dew-point spread',
-    nightCooling: 'Night cooling',
     dryHours: 'Dry hours',
     hollow: 'Lies in a hollow',
     moistGround: 'Moist ground',
@@ -60,6 +59,7 @@ export const forecast = {
     polarCap: 'Geomagnetic latitude',
     substormHours: 'Time from the nightly peak',
     valleyView: 'Lowest ground in sight',
+    lastingSaturation: 'Spread after sunrise',
   },
   limit: {
     lightPath: 'cloud toward the sun',
@@ -84,7 +84,6 @@ export const forecast = {
     skyAbove: 'more cloud above you',
     valleyFog: 'little fog in the valley',
     saturation: 'dry air',
-    nightCooling: 'little cooling overnight',
     dryHours: 'rain around sunrise',
     hollow: 'cold air drains away here',
     moistGround: 'dry ground',
@@ -122,6 +121,7 @@ export const forecast = {
     polarCap: 'inside the oval’s ring',
     substormHours: 'off the most active hours',
     valleyView: 'the cloud lies out of sight',
+    lastingSaturation: 'the air dries quickly',
   },
   gate: {
     noTwilight: 'no twilight on these days',
@@ -232,4 +232,5 @@ export const forecast = {
       text: 'The stored forecast no longer covers the coming hours. Connect to get a new one.',
     },
   },
+  summaryUnlikely: 'Unlikely, mainly for one reason: {{reason}}.',
 } as const;

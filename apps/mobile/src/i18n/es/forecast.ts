@@ -25,7 +25,6 @@ export const forecast: Catalogue<typeof english> = {
     skyAbove: 'Nubes sobre ti',
     valleyFog: 'Niebla en el valle',
     saturation: 'Diferencia con el punto de rocío',
-    nightCooling: 'Enfriamiento nocturno',
     dryHours: 'Horas secas',
     hollow: 'Situado en una hondonada',
     moistGround: 'Suelo húmedo',
@@ -63,6 +62,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'Latitud geomagnética',
     substormHours: 'Tiempo hasta el pico nocturno',
     valleyView: 'Punto visible más bajo',
+    lastingSaturation: 'Diferencia tras el amanecer',
   },
   limit: {
     lightPath: 'nubes hacia el sol',
@@ -87,7 +87,6 @@ export const forecast: Catalogue<typeof english> = {
     skyAbove: 'más nubes por encima',
     valleyFog: 'poca niebla en el valle',
     saturation: 'aire seco',
-    nightCooling: 'poco enfriamiento nocturno',
     dryHours: 'lluvia al amanecer',
     hollow: 'el aire frío no se acumula aquí',
     moistGround: 'suelo seco',
@@ -125,6 +124,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'dentro del anillo del óvalo',
     substormHours: 'fuera de las horas más activas',
     valleyView: 'las nubes quedan fuera de vista',
+    lastingSaturation: 'el aire se seca pronto',
   },
   gate: {
     noTwilight: 'sin crepúsculo estos días',
@@ -235,4 +235,5 @@ export const forecast: Catalogue<typeof english> = {
       text: 'La previsión guardada ya no cubre las próximas horas. Conéctate para obtener una nueva.',
     },
   },
+  summaryUnlikely: 'Poco probable, sobre todo por un motivo: {{reason}}.',
 };

@@ -25,7 +25,6 @@ export const forecast: Catalogue<typeof english> = {
     skyAbove: 'Nuages au-dessus de vous',
     valleyFog: 'Brouillard en vallée',
     saturation: 'Écart au point de rosée',
-    nightCooling: 'Refroidissement nocturne',
     dryHours: 'Heures sèches',
     hollow: 'Situation en cuvette',
     moistGround: 'Sol humide',
@@ -63,6 +62,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'Latitude géomagnétique',
     substormHours: 'Écart au pic de la nuit',
     valleyView: 'Point visible le plus bas',
+    lastingSaturation: 'Écart après le lever',
   },
   limit: {
     lightPath: 'nuages côté soleil',
@@ -87,7 +87,6 @@ export const forecast: Catalogue<typeof english> = {
     skyAbove: 'd’autres nuages au-dessus',
     valleyFog: 'peu de brouillard en vallée',
     saturation: 'air sec',
-    nightCooling: 'faible refroidissement nocturne',
     dryHours: 'pluie au lever du jour',
     hollow: 'l’air froid s’écoule d’ici',
     moistGround: 'sol sec',
@@ -125,6 +124,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'à l’intérieur de l’ovale',
     substormHours: 'hors des heures les plus actives',
     valleyView: 'les nuages sont hors de vue',
+    lastingSaturation: 'l’air s’assèche vite',
   },
   gate: {
     noTwilight: 'pas de crépuscule ces jours-ci',
@@ -235,4 +235,5 @@ export const forecast: Catalogue<typeof english> = {
       text: 'La prévision enregistrée ne couvre plus les heures à venir. Connectez-vous pour en obtenir une nouvelle.',
     },
   },
+  summaryUnlikely: 'Peu probable, surtout pour une raison : {{reason}}.',
 };

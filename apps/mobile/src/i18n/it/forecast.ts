@@ -25,7 +25,6 @@ export const forecast: Catalogue<typeof english> = {
     skyAbove: 'Nubi sopra di te',
     valleyFog: 'Nebbia in valle',
     saturation: 'Scarto dal punto di rugiada',
-    nightCooling: 'Raffreddamento notturno',
     dryHours: 'Ore asciutte',
     hollow: 'Posizione in conca',
     moistGround: 'Suolo umido',
@@ -63,6 +62,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'Latitudine geomagnetica',
     substormHours: 'Distanza dal picco notturno',
     valleyView: 'Punto visibile più basso',
+    lastingSaturation: 'Scarto dopo l’alba',
   },
   limit: {
     lightPath: 'nubi verso il sole',
@@ -87,7 +87,6 @@ export const forecast: Catalogue<typeof english> = {
     skyAbove: 'altre nubi sopra di te',
     valleyFog: 'poca nebbia in valle',
     saturation: 'aria secca',
-    nightCooling: 'poco raffreddamento notturno',
     dryHours: 'pioggia all’alba',
     hollow: 'qui l’aria fredda defluisce',
     moistGround: 'suolo secco',
@@ -125,6 +124,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'all’interno dell’ovale',
     substormHours: 'fuori dalle ore più attive',
     valleyView: 'le nubi sono fuori vista',
+    lastingSaturation: 'l’aria si asciuga in fretta',
   },
   gate: {
     noTwilight: 'nessun crepuscolo in questi giorni',
@@ -235,4 +235,5 @@ export const forecast: Catalogue<typeof english> = {
       text: 'La previsione salvata non copre più le prossime ore. Collegati per averne una nuova.',
     },
   },
+  summaryUnlikely: 'Improbabile, soprattutto per un motivo: {{reason}}.',
 };

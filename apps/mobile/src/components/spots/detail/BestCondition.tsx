@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openPrediction } from '@/components/conditions/openPrediction';
+import { useBadgeProps } from '@/components/conditions/useBadgeProps';
 import { WarningLine } from '@/components/conditions/WarningLine';
 import { BandBar } from '@/components/shared/BandBar';
 import { Icon } from '@/components/ui/Icon';
@@ -23,13 +23,10 @@ function PredictionRow({ place, prediction }: { place: Place; prediction: Predic
   const format = useFormat(place.zone);
   const texts = usePredictionTexts(place.zone);
   const nowMs = useNowMs();
+  const badgeProps = useBadgeProps(place, prediction);
   const { condition, suggestedTime, confLow, confHigh, warnings } = prediction;
   return (
-    <Touchable
-      label={texts.getBadgeLabel(prediction, nowMs)}
-      onPress={() => openPrediction(place, prediction)}
-      className={ROW_CLASS}
-    >
+    <Touchable {...badgeProps} className={ROW_CLASS}>
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text weight="semibold">{texts.getName(condition)}</Text>
