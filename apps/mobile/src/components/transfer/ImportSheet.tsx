@@ -58,6 +58,11 @@ export function ImportSheet({ file, onPickFile, onClose }: ImportSheetProps) {
   const { mutation, progress: savingProgress } = useImportSpots();
   const count = preview?.added.length ?? 0;
 
+  // Staying open prevents a second import from being previewed against incomplete data.
+  function closeUnlessSaving() {
+    if (!mutation.isPending) onClose();
+  }
+
   const footer =
     preview && count > 0 ? (
       <>
@@ -79,7 +84,7 @@ export function ImportSheet({ file, onPickFile, onClose }: ImportSheetProps) {
       subtitle={file.name}
       scrolls={!preview}
       footer={footer}
-      onClose={onClose}
+      onClose={closeUnlessSaving}
     >
       {preview && (
         <PreviewList preview={preview} axisOrder={axisOrder} onAxisOrderChange={setAxisOrder} />

@@ -6,7 +6,6 @@ import { SPOT_GLYPHS } from '@/components/spots/spotGlyphs';
 import { IconTile, type Glyph } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { usePlaceName } from '@/hooks/usePlaceName';
 import { joinFacts } from '@/i18n/formatter';
 import type { AccentName } from '@/theme/tokens';
 
@@ -34,13 +33,14 @@ function PreviewRow({ glyph, accent, title, detail }: PreviewRowProps) {
 }
 
 export function WaypointRow({ waypoint, accent }: { waypoint: Waypoint; accent: AccentName }) {
+  const { t } = useTranslation('transfer');
   const format = useFormat();
-  const { type, elevationM } = waypoint;
+  const { name, type, elevationM } = waypoint;
   return (
     <PreviewRow
       glyph={SPOT_GLYPHS[type]}
       accent={accent}
-      title={usePlaceName(waypoint)}
+      title={name ?? t('preview.unnamed')}
       detail={joinFacts(
         format.position(waypoint),
         elevationM !== null && format.height(elevationM),

@@ -1,3 +1,4 @@
+import { mix } from '@fellglow/core/math/scalar';
 import type { ImportPreview } from '@fellglow/core/waypoints/previewImport';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -10,6 +11,10 @@ import { useWrite } from '@/hooks/useWrite';
 import { showToast } from '@/store/toast';
 import { runInSlices } from '@/utils/runInSlices';
 import { createSpotRows } from './createSpotRows';
+import { createDefaultNamer } from './defaultName';
+
+/** The part of the progress that creating the rows takes. */
+const PREPARATION_PROGRESS = 0.2;
 
 /** Saves a preview's new spots in one transaction. It requests no forecast and no terrain. */
 export function useImportSpots() {
@@ -19,15 +24,18 @@ export function useImportSpots() {
   const undo = useWrite(({ db }, ids: string[]) => deleteSpots(db, ids), SPOT_DELETION_KEYS);
 
   const mutation = useWrite(
-    async ({ db, services }, { added, existing, skipped }: ImportPreview) => {
+    async (runtime, { added, existing, skipped }: ImportPreview) => {
       const rows = await runInSlices(
         createSpotRows(added, {
-          nowMs: services.clock.nowMs(),
+          nowMs: runtime.services.clock.nowMs(),
           createId: randomUUID,
-          getDefaultName: format.position,
+          getDefaultName: await createDefaultNamer(runtime, added, format),
         }),
+        { onProgress: (fraction) => setProgress(fraction * PREPARATION_PROGRESS) },
       );
-      await insertSpots(db, rows, setProgress);
+      await insertSpots(runtime.db, rows, (fraction) =>
+        setProgress(mix(PREPARATION_PROGRESS, 1, fraction)),
+      );
       showToast({
         kind: 'success',
         message: t('import.result', {

@@ -18,7 +18,7 @@ export const transfer: Catalogue<typeof english> = {
     confirm_one: '{{total}} Spot hinzufügen',
     confirm_other: '{{total}} Spots hinzufügen',
     otherFile: 'Andere Datei wählen',
-    result: '{{added}} hinzugefügt, {{existing}} schon da, {{skipped}} ausgelassen',
+    result: 'Hinzugefügt: {{added}}, schon da: {{existing}}, ausgelassen: {{skipped}}',
   },
   preview: {
     label: 'Einträge in der Datei',

@@ -14,7 +14,7 @@ export const transfer = {
     confirm_one: 'Add {{total}} spot',
     confirm_other: 'Add {{total}} spots',
     otherFile: 'Choose another file',
-    result: '{{added}} added, {{existing}} already there, {{skipped}} skipped',
+    result: '{{added}} added, {{existing}} already there, {{skipped}} skipped',
   },
   preview: {
     label: 'Entries in the file',
