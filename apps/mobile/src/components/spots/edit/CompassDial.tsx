@@ -38,8 +38,8 @@ export interface DialMarker {
 function getSquareStyle(azimuthDeg: number, radius: number, size: number) {
   'worklet';
   const { x, y } = getDialPoint(azimuthDeg, radius);
-  const [left, top] = [x - size / 2, y - size / 2];
-  return { position: 'absolute', left, top, width: size, height: size } as const;
+  const transform = [{ translateX: x - size / 2 }, { translateY: y - size / 2 }];
+  return { position: 'absolute', left: 0, top: 0, width: size, height: size, transform } as const;
 }
 
 /** Points north. Its parent rotates it. */
@@ -155,7 +155,7 @@ export function CompassDial({ azimuthDeg, markers, horizonDeg, onChange }: Compa
       </GestureDetector>
       <GestureDetector gesture={drag}>
         <Animated.View style={thumbStyle}>
-          <View className="m-2 flex-1 items-center justify-center rounded-full border-2 border-blue-fill bg-card">
+          <View className="m-2 flex-1 items-center justify-center rounded-full border-2 border-blue-fill bg-blue-tint">
             {hasValue && (
               <View className="h-5 w-5 rounded-full border-[2.5px] border-art bg-blue-fill" />
             )}

@@ -10,6 +10,7 @@ import { useGroundHeight } from '@/hooks/useGroundHeight';
 import { usePlaceName } from '@/hooks/usePlaceName';
 import { useDeleteSpot, useSaveSpot } from '@/hooks/useSpotMutations';
 import { useSpot } from '@/hooks/useSpots';
+import { useSurroundings } from '@/hooks/useSurroundings';
 import { showToast } from '@/store/toast';
 import { EditorScreen } from '../EditorScreen';
 import { parsePoiParams } from '../poiParams';
@@ -29,6 +30,8 @@ function SpotEditor({ place, spot }: { place: Place; spot: Spot | null }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });
   const position = useWatch({ control: form.control, name: 'position' });
   const terrainHeightM = useGroundHeight(position);
+  const isMoved = position.lat !== place.lat || position.lon !== place.lon;
+  const { relief } = useSurroundings(isMoved ? position : place).surroundings;
   const placeName = usePlaceName({ ...position, name: null });
   const saveSpot = useSaveSpot();
   const deleteSpot = useDeleteSpot();
@@ -51,7 +54,7 @@ function SpotEditor({ place, spot }: { place: Place; spot: Spot | null }) {
     >
       <FormProvider {...form}>
         <NameFields />
-        <ViewAzimuthField />
+        <ViewAzimuthField horizonDeg={relief?.horizonDeg} />
         <SubjectFields />
         <LocationFields terrainHeightM={terrainHeightM} />
       </FormProvider>

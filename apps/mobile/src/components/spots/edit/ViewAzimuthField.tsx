@@ -2,6 +2,7 @@ import { courseBetween } from '@fellglow/core/geo/geodesy';
 import type { LatLon } from '@fellglow/core/geo/place';
 import { risesAndSets } from '@fellglow/core/sky/dayEvents';
 import { createTrack } from '@fellglow/core/sky/track';
+import type { HorizonProfile } from '@fellglow/core/terrain/surroundings';
 import Minus from 'lucide-react-native/icons/minus';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,7 +19,6 @@ import { FormTextField } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocalDay } from '@/hooks/useLocalDay';
 import { useNowMs } from '@/hooks/useNow';
-import { useSurroundings } from '@/hooks/useSurroundings';
 import { readTypedNumber } from '@/i18n/typedNumber';
 import { CompassDial, type DialMarker } from './CompassDial';
 import { roundAzimuthDeg } from './dialGeometry';
@@ -53,7 +53,7 @@ function parseAzimuthDeg(text: string): number | null {
   return value !== null && value >= 0 && value < 360 ? value : null;
 }
 
-export function ViewAzimuthField() {
+export function ViewAzimuthField({ horizonDeg }: { horizonDeg?: HorizonProfile }) {
   const { t } = useTranslation('spots');
   const { control, setValue } = useFormContext<SpotFormValues>();
   const [text, position, zone, subject] = useWatch({
@@ -61,7 +61,6 @@ export function ViewAzimuthField() {
     name: ['viewAzimuth', 'position', 'zone', 'subject'],
   });
   const markers = useDialMarkers(position, zone, subject);
-  const { relief } = useSurroundings(position).surroundings;
   const azimuthDeg = parseAzimuthDeg(text);
   const changeAzimuth = (newAzimuthDeg: number) =>
     setValue('viewAzimuth', String(roundAzimuthDeg(newAzimuthDeg)), USER_EDIT);
@@ -69,12 +68,6 @@ export function ViewAzimuthField() {
   return (
     <Card className="gap-2 p-3.5 pb-2.5">
       <SectionHeader title={t('viewAzimuth')} aside={t('dial.trueNorth')} />
-      <CompassDial
-        azimuthDeg={azimuthDeg}
-        markers={markers}
-        horizonDeg={relief?.horizonDeg}
-        onChange={changeAzimuth}
-      />
       <View className="flex-row gap-2">
         <IconButton
           glyph={Minus}
@@ -105,6 +98,12 @@ export function ViewAzimuthField() {
           onPress={() => setValue('viewAzimuth', '', USER_EDIT)}
         />
       </View>
+      <CompassDial
+        azimuthDeg={azimuthDeg}
+        markers={markers}
+        horizonDeg={horizonDeg}
+        onChange={changeAzimuth}
+      />
       <View className="flex-row flex-wrap justify-center gap-x-2">
         {markers.map((marker) => (
           <Chip

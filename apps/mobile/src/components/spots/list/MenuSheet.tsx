@@ -3,10 +3,12 @@ import type { Glyph } from '@/components/ui/Icon';
 import { Row, RowGroup } from '@/components/ui/Rows';
 import type { Tone } from '@/components/ui/Text';
 
-interface MenuItem {
+export interface MenuItem {
   label: string;
   glyph: Glyph;
   tone?: Tone;
+  /** For an item that opens a system sheet, which iOS cannot present from a closing modal. */
+  keepsOpen?: boolean;
   onPress(): void;
 }
 
@@ -21,12 +23,12 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
   return (
     <FormSheet title={title} onClose={onClose}>
       <RowGroup>
-        {items.map(({ onPress, ...item }) => (
+        {items.map(({ onPress, keepsOpen, ...item }) => (
           <Row
             key={item.label}
             {...item}
             onPress={() => {
-              onClose();
+              if (!keepsOpen) onClose();
               onPress();
             }}
           />

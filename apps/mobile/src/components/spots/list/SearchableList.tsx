@@ -11,7 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { SectionHeader } from '@/components/ui/Card';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { TextField } from '@/components/ui/Field';
@@ -82,7 +82,7 @@ export function SearchableList<Item extends { id: string }>({
 
   return (
     <>
-      <View className="flex-row gap-2 px-4">
+      <View className="flex-row gap-2 px-4 pb-1">
         <TextField
           role="searchbox"
           label={searchLabel}
@@ -106,7 +106,7 @@ export function SearchableList<Item extends { id: string }>({
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderRow(item)}
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <SectionHeader

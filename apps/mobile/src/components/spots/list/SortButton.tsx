@@ -1,16 +1,16 @@
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '@/components/ui/Choices';
-import { FormSheet } from '@/components/ui/FormSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SortOrder } from './listQuery';
+import { MenuSheet, type MenuItem } from './MenuSheet';
 
 const SORT_GLYPHS = {
   newest: Clock,
@@ -28,11 +28,12 @@ interface SortButtonProps {
 export function SortButton({ orders, value, onChange }: SortButtonProps) {
   const { t } = useTranslation('spots');
   const [isOpen, setOpen] = useState(false);
-
-  function selectOrder(order: SortOrder) {
-    setOpen(false);
-    onChange(order);
-  }
+  const items = orders.map((order): MenuItem => ({
+    label: t(`sort.${order}`),
+    glyph: order === value ? Check : SORT_GLYPHS[order],
+    tone: order === value ? 'green' : undefined,
+    onPress: () => onChange(order),
+  }));
 
   return (
     <>
@@ -46,20 +47,7 @@ export function SortButton({ orders, value, onChange }: SortButtonProps) {
         </Text>
         <Icon glyph={ChevronDown} size={14} />
       </Touchable>
-      {isOpen && (
-        <FormSheet title={t('sort.title')} onClose={() => setOpen(false)}>
-          <ChoiceChips
-            label={t('sort.title')}
-            choices={orders.map((order) => ({
-              value: order,
-              label: t(`sort.${order}`),
-              glyph: SORT_GLYPHS[order],
-            }))}
-            value={value}
-            onChange={selectOrder}
-          />
-        </FormSheet>
-      )}
+      {isOpen && <MenuSheet title={t('sort.title')} items={items} onClose={() => setOpen(false)} />}
     </>
   );
 }

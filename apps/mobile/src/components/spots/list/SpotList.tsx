@@ -124,7 +124,7 @@ export function SpotList() {
           renderRow={(spot) => <SpotRow spot={spot} onOpenMenu={setMenuSpot} />}
         />
       ) : (
-        <ListPlaceholder isLoading={isPending}>
+        <ListPlaceholder isLoading={isPending} scene="cloudInversion">
           <EmptyCard
             glyph={MapPinned}
             accent="blue"

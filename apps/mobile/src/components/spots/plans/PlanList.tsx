@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Box from 'lucide-react-native/icons/box';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Camera from 'lucide-react-native/icons/camera';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,11 +8,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCalendarExport } from '@/components/alignment/useCalendarExport';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { placeOfPlan } from '@/db/plans';
+import { getPlanShot } from '@/db/planShot';
 import type { Plan } from '@/db/schema/plans';
 import { useNowMs } from '@/hooks/useNow';
+import { usePlaceName } from '@/hooks/usePlaceName';
 import { useDeletePlan, usePlans } from '@/hooks/usePlans';
 import { links } from '@/utils/links';
 import { ListPlaceholder } from '../list/ListPlaceholder';
@@ -34,7 +38,9 @@ function createPlanEntries(plans: Plan[], nowMs: number) {
 }
 
 function PlanMenu({ plan, onClose }: { plan: Plan; onClose(): void }) {
-  const { t } = useTranslation('spots');
+  const { t } = useTranslation(['spots', 'alignment']);
+  const location = usePlaceName(placeOfPlan(plan));
+  const exportCalendar = useCalendarExport();
   const deletePlan = useDeletePlan();
   return (
     <MenuSheet
@@ -46,6 +52,16 @@ function PlanMenu({ plan, onClose }: { plan: Plan; onClose(): void }) {
           label: t('plans.renameOrEdit'),
           glyph: Pencil,
           onPress: () => router.push(links.planEdit(plan.id)),
+        },
+        {
+          label: t('alignment:calendar.title'),
+          glyph: CalendarPlus,
+          keepsOpen: true,
+          onPress: () =>
+            exportCalendar.mutate(
+              { title: plan.name, location, shots: [getPlanShot(plan)] },
+              { onSuccess: onClose },
+            ),
         },
         {
           label: t('plans.delete'),
@@ -69,7 +85,7 @@ export function PlanList() {
   const findAction = { label: t('plans.find'), onPress: () => router.push(links.alignment()) };
   if (entries.length === 0) {
     return (
-      <ListPlaceholder isLoading={isPending}>
+      <ListPlaceholder isLoading={isPending} scene="milkyWay">
         <EmptyCard
           glyph={Camera}
           accent="blue"
