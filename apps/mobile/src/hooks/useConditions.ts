@@ -3,7 +3,9 @@ import type { Place } from '@fellglow/core/geo/place';
 import type { Surroundings } from '@fellglow/core/terrain/surroundings';
 import { useMemo } from 'react';
 import { getPredictions, PREDICTION_STEP_MS } from '@/forecast/predictionCache';
+import { applyFrozenBadges } from '@/history/frozenBadges';
 import { useCalibration } from '@/history/useCalibration';
+import { useFrozenPredictions } from '@/history/useHistory';
 import { useForecast, type LiveForecast } from './useForecast';
 import { useNowMs } from './useNow';
 import { useSurroundings } from './useSurroundings';
@@ -20,6 +22,7 @@ export function useConditions(place: Place): LiveConditions {
   const liveForecast = useForecast(place);
   const { surroundings, isLoading: isLoadingSurroundings } = useSurroundings(place);
   const calibration = useCalibration();
+  const frozenPredictions = useFrozenPredictions(place);
   const nowMs = useNowMs(PREDICTION_STEP_MS);
 
   const { forecast } = liveForecast;
@@ -27,11 +30,15 @@ export function useConditions(place: Place): LiveConditions {
     () => forecast && { place, forecast, surroundings, calibration, nowMs },
     [place, forecast, surroundings, calibration, nowMs],
   );
+  const predictions = useMemo(
+    () => inputs && applyFrozenBadges(getPredictions(inputs), frozenPredictions ?? []),
+    [inputs, frozenPredictions],
+  );
   return {
     ...liveForecast,
     isRefreshing: liveForecast.isRefreshing || isLoadingSurroundings,
     surroundings,
     inputs,
-    predictions: inputs && getPredictions(inputs),
+    predictions,
   };
 }

@@ -1,6 +1,7 @@
 import type { Quantity } from '@fellglow/core/conditions/codes';
 import type { Formatter } from './formatter';
 import { NO_BREAK_SPACE } from './numberFormats';
+import type { Unit } from './units';
 
 const QUANTITY_FORMATS: Record<Quantity, (format: Formatter, value: number) => string> = {
   percent: (format, value) => format.percent(value),
@@ -25,4 +26,10 @@ const QUANTITY_FORMATS: Record<Quantity, (format: Formatter, value: number) => s
 /** Formats a metric `value` from core in the user's language and units. */
 export function formatQuantity(format: Formatter, quantity: Quantity, value: number): string {
   return QUANTITY_FORMATS[quantity](format, value);
+}
+
+/** A metric `value` from core as a bare number in the user's units, for chart axes. */
+export function convertQuantity({ units }: Formatter, quantity: Quantity, value: number): number {
+  const quantityUnits: Partial<Record<Quantity, Unit>> = { ...units, waveHeight: units.height };
+  return quantityUnits[quantity]?.fromMetric(value) ?? value;
 }

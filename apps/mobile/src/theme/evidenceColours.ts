@@ -1,6 +1,6 @@
 /** The colours of the pictures that explain a prediction, and of the share card. */
 
-export const VIEWER_COLOURS = { fill: '#5B9BD5', rim: '#FFFFFF' };
+export const VIEWER_COLOUR = '#5B9BD5';
 
 export const RAY_PATH_COLOURS = {
   twilight: { zenith: '#221D4D', horizon: '#43305F', halo: '#B8485F', sun: '#FFBC62' },
@@ -51,6 +51,7 @@ export const NIGHT_COLOURS = {
 
 export const TIME_CHART_COLOURS = {
   shade: '#11142B',
+  legend: '#2A2D52',
   line: '#FFF8EC',
   favourable: '#7FE3B4',
 };

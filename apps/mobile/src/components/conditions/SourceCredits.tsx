@@ -4,17 +4,20 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { joinFacts } from '@/i18n/formatter';
 
-export function SourceCredits({ forecast }: { forecast: Forecast }) {
+export function SourceCredits({ forecast }: { forecast: Forecast | null }) {
   const { t } = useTranslation('conditions');
-  const names = new Set(forecast.sources.flatMap(({ credits }) => credits.map(({ name }) => name)));
+  const credits = forecast?.sources.flatMap((source) => source.credits) ?? [];
+  const names = new Set(credits.map(({ name }) => name));
   return (
     <View className="gap-0.5 px-4">
       <Text variant="caption" tone="quiet" className="text-center">
         {t('estimate')}
       </Text>
-      <Text variant="caption" tone="quiet" className="text-center">
-        {t('credits', { names: joinFacts(...names) })}
-      </Text>
+      {names.size > 0 && (
+        <Text variant="caption" tone="quiet" className="text-center">
+          {t('credits', { names: joinFacts(...names) })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,1 +1,36 @@
-export const history = {} as const;
+export const history = {
+  title: 'History',
+  subtitle: 'How the forecasts turned out for you',
+  question: 'Did it happen?',
+  outcome: {
+    yes: 'Yes',
+    partly: 'Partly',
+    no: 'No',
+  },
+  note: 'Note',
+  notePlaceholder: 'What did you see?',
+  quotedNote: '“{{note}}”',
+  openPrediction: 'See the prediction',
+  editHint: 'Tap to edit or delete',
+  deleted: 'Removed from History',
+  toJudge: 'To judge',
+  retention: 'Kept for a week',
+  upcoming: 'Upcoming',
+  alerted: 'You were alerted',
+  dismiss: 'I wasn’t there',
+  total: {
+    hitRate: 'Hit rate',
+    judged: 'Judged',
+    happened: 'Happened',
+  },
+  byCondition: 'Hit rate by condition',
+  partlyCountsHalf: 'Partly counts half',
+  ofTotal: 'of {{total}}',
+  calibrationNote:
+    'Your answers tune later chances, on this device only. They count once the event has begun.',
+  empty: {
+    title: 'Nothing judged yet',
+    text: 'Open a prediction and say whether it happened. Fellglow keeps your hit rate and learns from it.',
+    action: 'See the conditions',
+  },
+} as const;

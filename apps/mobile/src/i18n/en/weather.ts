@@ -1,1 +1,46 @@
-export const weather = {} as const;
+export const weather = {
+  day: 'Day',
+  hourly: 'Hour by hour',
+  earlier: 'Earlier hours',
+  later: 'Later hours',
+  field: {
+    agreement: 'Model agreement',
+    aerosols: 'Aerosols',
+    opticalDepth: 'optical depth',
+    spread: 'Dew-point spread',
+    wind: 'Wind {{height}}',
+    windsAloft: 'Winds aloft',
+  },
+  clockChange: 'The clocks change: this day has {{hours}} hours.',
+  tableNote:
+    'Means of the weather models. Agreement compares their cloud. Arrows fly with the wind, and a dash means unavailable.',
+  twilight: {
+    title: 'Twilight ray path',
+    model: 'Weather model',
+    morning: 'Dawn',
+    evening: 'Dusk',
+    none: 'No twilight on this day',
+  },
+  airports: {
+    dewPoint: 'Dew point',
+    cloudBase: 'Cloud base',
+    none: 'No airport nearby has reported.',
+  },
+  sources: 'Sources',
+  source: {
+    weather: 'Weather models',
+    sunPaths: 'Cloud toward the sun',
+    valley: 'Valley floor',
+    recentWeather: 'Last three weeks',
+    aerosols: 'Aerosols',
+    sea: 'Sea state',
+    metar: 'Airport reports',
+    kp: 'Kp forecast',
+    skyBrightness: 'Sky brightness',
+  },
+  sourceState: {
+    ok: 'available',
+    stale: 'not refreshed',
+    none: 'none for this place',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { ConditionDetailScreen as default } from '@/components/detail/ConditionDetailScreen';

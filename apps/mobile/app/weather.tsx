@@ -1,0 +1,1 @@
+export { RawWeatherScreen as default } from '@/components/weather/RawWeatherScreen';
