@@ -14,6 +14,7 @@ const fromSanLuisLakes = {
   cameraElevation: 4.8,
   sensor: 'fullFrame',
   orientation: 'landscape',
+  orbit: null,
   note: null,
 } as const;
 

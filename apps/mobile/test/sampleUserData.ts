@@ -34,6 +34,7 @@ export const SAMPLE_PLAN = {
   subjectHeightM: null,
   dateTime: 1_824_200_000_000.25,
   zone: 'Europe/Berlin',
+  orbit: { azimuthDeg: 120, pitchDeg: 30, diameterM: 12_000 },
   cameraAzimuth: 121.4,
   cameraElevation: 3.2,
   focalMm: 400,

@@ -2,10 +2,13 @@ import { createEndpoint, type Endpoint, type Shot } from '@fellglow/core/alignme
 import { placeOfPlan } from './plans';
 import type { PlanDraft } from './schema/plans';
 
-export function createPlanDraft(shot: Shot, text: Pick<PlanDraft, 'name' | 'note'>): PlanDraft {
+export function createPlanDraft(
+  shot: Shot,
+  details: Pick<PlanDraft, 'name' | 'note' | 'orbit'>,
+): PlanDraft {
   const { photographer, subject, aim } = shot;
   return {
-    ...text,
+    ...details,
     ...shot.camera,
     photographerLat: photographer.lat,
     photographerLon: photographer.lon,

@@ -1,3 +1,4 @@
+import { orbitSchema } from '@fellglow/core/diorama/orbit';
 import { entitlement } from '@/db/schema/entitlement';
 import { forecastCache } from '@/db/schema/forecastCache';
 import { judgements } from '@/db/schema/judgements';
@@ -15,7 +16,7 @@ import { defineUserTable } from './userTable';
 /** What the user made. A backup holds these tables and the settings row. */
 export const USER_TABLES = [
   defineUserTable(spots, { labelKey: 'spots' }),
-  defineUserTable(plans, { labelKey: 'plans' }),
+  defineUserTable(plans, { labelKey: 'plans', columnSchemas: { orbit: orbitSchema } }),
   defineUserTable(predictions, { columnSchemas: PREDICTION_COLUMN_SCHEMAS }),
   defineUserTable(judgements, { labelKey: 'judgements' }),
 ];

@@ -1,4 +1,5 @@
 import type { Shot } from '@fellglow/core/alignment/shot';
+import type { Orbit } from '@fellglow/core/diorama/orbit';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -20,11 +21,13 @@ import { links } from '@/utils/links';
 
 interface SavePlanSheetProps {
   shot: Shot;
+  /** With it, the plan reopens in this orbit view instead of through the lens. */
+  orbit?: Orbit | null;
   defaultName: string;
   onClose(): void;
 }
 
-export function SavePlanSheet({ shot, defaultName, onClose }: SavePlanSheetProps) {
+export function SavePlanSheet({ shot, orbit = null, defaultName, onClose }: SavePlanSheetProps) {
   const { t } = useTranslation(['alignment', 'common']);
   const format = useFormat(shot.photographer.zone);
   const savePlan = useSavePlan();
@@ -41,7 +44,7 @@ export function SavePlanSheet({ shot, defaultName, onClose }: SavePlanSheetProps
   }
 
   const submit = handleSubmit((text) =>
-    savePlan.mutate(createPlanDraft(shot, text), { onSuccess: confirmSaved }),
+    savePlan.mutate(createPlanDraft(shot, { ...text, orbit }), { onSuccess: confirmSaved }),
   );
 
   return (

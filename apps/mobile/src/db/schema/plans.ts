@@ -1,4 +1,5 @@
 import { ORIENTATIONS, SENSORS } from '@fellglow/core/camera/lens';
+import type { Orbit } from '@fellglow/core/diorama/orbit';
 import { BODIES } from '@fellglow/core/sky/bodies';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -25,6 +26,8 @@ export const plans = sqliteTable('Plan', {
   body: text({ enum: BODIES }),
   sensor: text({ enum: SENSORS }).notNull(),
   orientation: text({ enum: ORIENTATIONS }).notNull(),
+  /** Null unless the plan was saved from the Diorama's orbit view. */
+  orbit: text({ mode: 'json' }).$type<Orbit>(),
   note: text(),
   createdAt: integer().notNull(),
 });
