@@ -43,6 +43,7 @@ CREATE TABLE `Plan` (
 	`body` text,
 	`sensor` text NOT NULL,
 	`orientation` text NOT NULL,
+	`orbit` text,
 	`note` text,
 	`createdAt` integer NOT NULL
 );
