@@ -31,7 +31,8 @@ export interface MapMarker {
 
 /** A north-up ground overlay whose rows are evenly spaced in Web Mercator. */
 export interface MapImage {
-  png: Uint8Array;
+  /** Not a typed array, whose elements React’s development build would enumerate in changed props. */
+  png: ArrayBuffer;
   bounds: Bounds;
 }
 

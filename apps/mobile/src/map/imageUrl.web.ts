@@ -1,5 +1,5 @@
-export function createImageUrl(png: Uint8Array): string {
-  return URL.createObjectURL(new Blob([png.slice()], { type: 'image/png' }));
+export function createImageUrl(png: ArrayBuffer): string {
+  return URL.createObjectURL(new Blob([png], { type: 'image/png' }));
 }
 
 export function revokeImageUrl(url: string): void {
