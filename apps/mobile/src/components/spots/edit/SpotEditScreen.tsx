@@ -4,6 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Bone, Skeleton } from '@/components/ui/Loading';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import type { Spot, SpotDraft } from '@/db/schema/spots';
 import { useFormat } from '@/hooks/useFormat';
 import { useGroundHeight } from '@/hooks/useGroundHeight';
@@ -64,9 +66,19 @@ function SpotEditor({ place, spot }: { place: Place; spot: Spot | null }) {
 
 /** Edits the spot saved at `place`, or creates one there. */
 export function SpotEditScreen({ place }: { place: Place }) {
+  const { t } = useTranslation('spots');
   // Saving or deleting changes `place`, which must not remount the editor before it has closed.
   const [initialPlace] = useState(place);
   const { data: spot, error } = useSpot(initialPlace);
   if (error) throw error;
-  return spot === undefined ? null : <SpotEditor place={initialPlace} spot={spot} />;
+  if (spot !== undefined) return <SpotEditor place={initialPlace} spot={spot} />;
+  return (
+    <Screen header={<ScreenHeader title={t(place.spotId ? 'edit.title' : 'edit.newTitle')} />}>
+      <Skeleton>
+        <Bone className="h-16" />
+        <Bone className="h-24" />
+        <Bone className="h-96" />
+      </Skeleton>
+    </Screen>
+  );
 }
