@@ -35,19 +35,6 @@ export function findLastValueMs(series: MaybeSeries): number | null {
   return index < 0 ? null : series.startMs + index * HOUR_MS;
 }
 
-/** Transforms every known value. Missing hours stay missing. */
-export function mapSeries(
-  series: MaybeSeries,
-  transform: (value: number, timeMs: number) => number | null,
-): Series | undefined {
-  if (!series) return undefined;
-  const { startMs } = series;
-  const values = series.values.map((value, index) =>
-    value === null ? null : transform(value, startMs + index * HOUR_MS),
-  );
-  return { startMs, values };
-}
-
 /** The multiples of `stepMs` from `startMs` to `endMs`, both inclusive. */
 export function listTimes(startMs: number, endMs: number, stepMs = HOUR_MS): number[] {
   const timesMs = [];

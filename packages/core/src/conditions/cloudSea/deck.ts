@@ -2,7 +2,7 @@ import type { Profile, ProfileLevel } from '../../weather/profile';
 import { fromLogOdds } from '../scoring/ramps';
 
 export const MIN_VALLEY_DEPTH_M = 150;
-export const MIN_DECK_HUMIDITY_PCT = 90;
+const MIN_DECK_HUMIDITY_PCT = 90;
 /** Cloud whose base is higher over the floor, and above the spot, is no valley cloud. */
 const MAX_BASE_ABOVE_FLOOR_M = 2000;
 const BASE_SIGMA_M = 100;
@@ -19,6 +19,8 @@ export interface DeckTop {
   sigmaM: number;
   /** The cloud is certain to reach this height. */
   minTopM: number;
+  /** True when the heights come from another model with more levels. */
+  isBorrowed?: boolean;
 }
 
 /** The lowest run of moist pressure levels over a valley. */
@@ -57,6 +59,14 @@ export function findCloudDeck(profile: Profile, floorM: number, spotM: number): 
     moistLevel,
     dryLevel,
   };
+}
+
+/** A coarse model only brackets the top. Where a finer model's top lies in that bracket, it is used. */
+export function refineDeck(coarse: CloudDeck | null, fine: CloudDeck | null): CloudDeck | null {
+  if (!coarse || !fine) return coarse ?? fine;
+  const { topM, sigmaM, minTopM } = fine;
+  const isInBracket = topM > coarse.minTopM && topM < (coarse.dryLevel?.heightM ?? Infinity);
+  return isInBracket ? { ...coarse, topM, sigmaM, minTopM, isBorrowed: true } : coarse;
 }
 
 /** The top of fog that is too shallow for the pressure levels to show. */

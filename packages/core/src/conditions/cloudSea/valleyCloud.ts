@@ -1,13 +1,15 @@
 import { findMaxBy } from '../../math/arrays';
 import type { Relief } from '../../terrain/surroundings';
+import type { Profile } from '../../weather/profile';
 import { memoize } from '../../work/memoize';
 import type { Context } from '../engine/context';
 import { reportImpossible, reportUnavailable } from '../engine/exclusions';
+import type { ScoreModel } from '../engine/modelScores';
 import type { ModelWeather } from '../engine/modelWeather';
 import type { SolarDay } from '../engine/solarDay';
-import { isExclusion, type Exclusion, type Unavailable } from '../prediction';
-import { rampUp } from '../scoring/ramps';
-import { markMajor, type Score, type ScoredFactor, type ScoreResult } from '../scoring/score';
+import { isExclusion, type Exclusion } from '../prediction';
+import { rampUp, softenScore } from '../scoring/ramps';
+import { markMajor, type Score, type ScoredFactor } from '../scoring/score';
 import {
   getValleyFogTop,
   listValleyLevels,
@@ -50,54 +52,51 @@ function describeDeck(deck: CloudDeck): ValleyCloud {
   return { top: deck, deck, presence: { code: 'moistLayer', value, score: rampUp(value, 88, 99) } };
 }
 
+function scoreDryValley(levels: Profile): ScoredFactor | null {
+  if (levels.length === 0) return null;
+  const value = Math.max(...levels.map(({ humidityPct }) => humidityPct));
+  return { code: 'moistLayer', value, score: 0 };
+}
+
+/** A dry pressure level just above the floor shows that any fog under it is shallow. */
+function getFogDepthScore([lowestLevel]: Profile, { topM, sigmaM }: DeckTop): number {
+  if (!lowestLevel || lowestLevel.heightM > topM + sigmaM) return 1;
+  return softenScore(rampUp(lowestLevel.humidityPct, 80, 99), 0.6);
+}
+
+function scoreValleyFog(fogChance: number, profile: Profile, fogTop: DeckTop): ScoredFactor {
+  const score = rampUp(fogChance, THIN_MIST_CHANCE, 0.9) * getFogDepthScore(profile, fogTop);
+  const missing = profile.length > 0 ? undefined : markMajor('upperAir');
+  return { code: 'valleyFog', value: 100 * score, score, missing };
+}
+
 /** Returns a scorer that applies `scoreCloud` to the deck and to the fog, and keeps the better. */
 export function createValleyScorer(
   context: Context,
   day: SolarDay,
   floorM: number,
   scoreCloud: (cloud: ValleyCloud, model: ModelWeather, timeMs: number) => Score,
-): (model: ModelWeather, timeMs: number) => ScoreResult<CloudTopScore> {
+): ScoreModel<CloudTopScore> {
   const fogSpan = getFogSpan(day);
   const fogTop = getValleyFogTop(floorM);
   const getFogScore = memoize((model: ModelWeather) => scoreFog(model.valley, day, VALLEY_FLOOR));
 
-  function describeFog(model: ModelWeather, timeMs: number): ValleyCloud | Unavailable {
-    const fog = getFogScore(model);
-    if (isExclusion(fog)) return fog;
-    const chance = timeMs <= fogSpan.endMs ? fog.chance : 0;
-    const missing = model.valley.getProfile(timeMs).length > 0 ? undefined : markMajor('upperAir');
-    return {
-      top: fogTop,
-      deck: null,
-      presence: {
-        code: 'valleyFog',
-        value: 100 * chance,
-        score: rampUp(chance, THIN_MIST_CHANCE, 0.9),
-        missing,
-      },
-    };
-  }
-
-  function scoreDryValley(model: ModelWeather, timeMs: number): ScoreResult<CloudTopScore> {
-    const levels = listValleyLevels(model.valley.getProfile(timeMs), floorM, context.spotM);
-    if (levels.length > 0) {
-      const value = Math.max(...levels.map(({ humidityPct }) => humidityPct));
-      return { chance: 0, factors: [{ code: 'moistLayer', value, score: 0 }], top: null };
-    }
-    const fog = describeFog(model, timeMs);
-    return isExclusion(fog)
-      ? reportUnavailable('upperAir')
-      : { chance: 0, factors: [fog.presence], top: null };
-  }
-
   return (model, timeMs) => {
+    if (model.isDeckMissed(timeMs)) return reportUnavailable('upperAir');
     const deck = model.getDeck(timeMs);
-    if (deck && model.isCoarse) return reportUnavailable('upperAir');
+    const profile = model.valley.getProfile(timeMs);
+    const fogScore = getFogScore(model);
+    const fog = isExclusion(fogScore)
+      ? null
+      : scoreValleyFog(timeMs <= fogSpan.endMs ? fogScore.chance : 0, profile, fogTop);
+
     const clouds = deck ? [describeDeck(deck)] : [];
-    const fog = describeFog(model, timeMs);
-    if (!isExclusion(fog) && fog.presence.score > 0) clouds.push(fog);
-    if (clouds.length === 0) return scoreDryValley(model, timeMs);
+    // Fog under a deck cannot be seen from inside that deck, so it takes the deck's top.
+    if (fog && fog.score > 0) clouds.push({ top: deck ?? fogTop, deck: null, presence: fog });
     const scores = clouds.map((cloud) => ({ ...scoreCloud(cloud, model, timeMs), top: cloud.top }));
-    return findMaxBy(scores, ({ chance }) => chance);
+    if (scores.length > 0) return findMaxBy(scores, ({ chance }) => chance);
+
+    const factor = scoreDryValley(listValleyLevels(profile, floorM, context.spotM)) ?? fog;
+    return factor ? { chance: 0, factors: [factor], top: null } : reportUnavailable('upperAir');
   };
 }

@@ -80,7 +80,33 @@ test('without pressure levels, valley fog still gives a badge, with a major gap'
   expect(prediction.missing).toEqual([{ input: 'upperAir', severity: 'major' }]);
 });
 
-test('ECMWF is left out where another model has more levels in the valley', () => {
+test('fog on the floor gives no sea of cloud to a spot inside the deck', () => {
+  expect(
+    predictScenario('cloudInversion', createScenario(900, { surface: FOGGY_FLOOR })).confHigh,
+  ).toBe(0);
+});
+
+test('a dry level just above the floor lowers the chance of valley fog', () => {
+  const [dry, unresolved] = [600, 900].map(
+    (heightM) =>
+      predictScenario(
+        'cloudInversion',
+        createScenario(1500, { levels: [createLevel(heightM)], surface: FOGGY_FLOOR }),
+      ).pRaw,
+  );
+  expect(dry / unresolved).toBeCloseTo(0.4);
+});
+
+test("a coarse model that brackets a finer model's top takes that top", () => {
+  const levels = [createLevel(760, { humidityPct: 99 }), createLevel(3000)];
+  const { models } = explainScenario(
+    'cloudInversion',
+    createScenario(1500, { models: { ecmwf: { levels } } }),
+  );
+  expect(models[0]).toMatchObject({ model: 'ecmwf', top: { topM: 1130 }, isTopBorrowed: true });
+});
+
+test('a coarse model whose levels miss the deck is left out', () => {
   const scenario = createScenario(1500, {
     models: { ecmwf: { levels: [createLevel(760), createLevel(3000)] } },
   });

@@ -36,7 +36,7 @@ test('freezing fog grows rime under an overcast sky', () => {
 });
 
 test.each([
-  [-1, '08:00'],
+  [-1, '08:20'],
   [-6, '18:30'],
 ])('at %i °C the frost lasts until %s', (temperatureC, expected) => {
   const surface = { temperatureC, dewPointC: temperatureC - 0.5, windMps: 1.5 };

@@ -21,7 +21,7 @@ const MAX_CHANCE = 0.8;
 const HISTORY_MS = 42 * HOUR_MS;
 const MIN_HISTORY_MS = 12 * HOUR_MS;
 /** In sunshine, frost outlasts this only in air colder than `LASTING_FROST_C`. */
-const SUNLIT_LIFETIME_MS = 2 * HOUR_MS;
+const MAX_SUNLIT_HOURS = 2;
 const LASTING_FROST_C = -2;
 
 /** Hourly running sums, in hours at the full growth rate. */
@@ -56,24 +56,29 @@ function getNightGrowthRate({ temperatureC, dewPointC, windMps, totalPct }: Know
 }
 
 /** The share of the deposit that survives an hour of this weather. */
-function getSurvivingShare({ temperatureC, windMps, precipitationMm }: KnownWeather): number {
-  if (temperatureC > 2 || (precipitationMm ?? 0) >= 0.3) return 0;
+function getSurvivingShare(weather: KnownWeather, sunlitHours: number): number {
+  const { temperatureC, windMps, precipitationMm } = weather;
+  const meltingC = sunlitHours > MAX_SUNLIT_HOURS ? LASTING_FROST_C : 2;
+  if (temperatureC > meltingC || (precipitationMm ?? 0) >= 0.3) return 0;
   return windMps > 8 ? 0.5 : 1;
 }
 
-function accumulateDeposit(context: Context, model: ModelWeather, { span }: SolarDay): Deposit {
-  const timesMs = listTimes(span.startMs - HISTORY_MS, span.endMs + HOUR_MS);
+function accumulateDeposit(context: Context, model: ModelWeather, day: SolarDay): Deposit {
+  const timesMs = listTimes(day.span.startMs - HISTORY_MS, day.span.endMs + HOUR_MS);
   const totalHours: Series = { startMs: timesMs[0], values: [] };
   const rimeHours: Series = { startMs: timesMs[0], values: [] };
   let frost = 0;
   let rime = 0;
+  let sunlitHours = 0;
   for (const timeMs of timesMs) {
+    const sun = context.getSun(timeMs);
+    sunlitHours = context.isAboveSkyline(sun) ? sunlitHours + 1 : 0;
     const weather = model.getWeather(timeMs);
     const isKnown = isKnownWeather(weather);
     if (isKnown) {
       if (isFreezingFog(weather)) rime += 1;
-      else if (context.getSun(timeMs).elevationDeg < 0) frost += getNightGrowthRate(weather);
-      const survivingShare = getSurvivingShare(weather);
+      else if (sun.elevationDeg < 0) frost += getNightGrowthRate(weather);
+      const survivingShare = getSurvivingShare(weather, sunlitHours);
       frost *= survivingShare;
       rime *= survivingShare;
     }
@@ -87,19 +92,17 @@ function scoreFrost(
   model: ModelWeather,
   timeMs: number,
   deposit: Deposit,
-  meltMs: number,
 ): ScoreResult<Score & { isRime: boolean }> {
   const { temperatureC, dewPointC } = model.getWeather(timeMs);
   const hours = interpolateSeries(deposit.totalHours, timeMs);
   if (temperatureC === null) return reportUnavailable('weather');
   if (hours === null) return reportUnavailable(dewPointC === null ? 'humidity' : 'weather');
   const hasHistory = getNearestValue(deposit.totalHours, timeMs - MIN_HISTORY_MS) !== null;
-  const isMelted = timeMs > meltMs && temperatureC >= LASTING_FROST_C;
   const { chance, factors } = multiplyFactors(MAX_CHANCE, [
     {
       code: 'staysFrozen',
       value: temperatureC,
-      score: isMelted ? 0 : rampDown(temperatureC, 0, 3),
+      score: rampDown(temperatureC, 0, 3),
     },
     {
       code: 'frostGrowth',
@@ -120,13 +123,11 @@ export const hoarfrost: Detector = {
   version: 1,
   schedule: 'daily',
   detect(context, day) {
-    const firstLightMs = day.findFirstLightMs();
     const getDeposit = memoize((model: ModelWeather) => accumulateDeposit(context, model, day));
     const scan = scanDaylight(context, day, {
       minSunDeg: -4,
-      preferredMs: [firstLightMs],
-      scoreModel: (model, timeMs) =>
-        scoreFrost(model, timeMs, getDeposit(model), firstLightMs + SUNLIT_LIFETIME_MS),
+      preferredMs: [day.findFirstLightMs()],
+      scoreModel: (model, timeMs) => scoreFrost(model, timeMs, getDeposit(model)),
     });
     if (isExclusion(scan)) return scan;
     return {

@@ -12,6 +12,7 @@ import {
   findCloudDeck,
   isClearlyAbove,
   MIN_VALLEY_DEPTH_M,
+  refineDeck,
   type CloudDeck,
 } from '../cloudSea/deck';
 
@@ -25,13 +26,15 @@ export interface ModelWeather extends LocalColumn {
   id: ModelId;
   /** The column at the valley floor. */
   valley: LocalColumn;
-  /** True when the model has too few levels between the floor and the spot to place a cloud top. */
-  isCoarse: boolean;
-  /** The cloud deck over the valley. A coarse model returns that of the model with most levels. */
+  /** The cloud deck over the valley. A deck that the model misses is taken from the finest model. */
   getDeck(timeMs: number): CloudDeck | null;
+  /** True when the model has too few levels to show the deck that the finest model finds. */
+  isDeckMissed(timeMs: number): boolean;
   /** The deck, if the spot is clearly above it. */
   getDeckBelow(timeMs: number): CloudDeck | null;
 }
+
+const toHourIndex = (timeMs: number) => Math.round(timeMs / HOUR_MS);
 
 interface Site {
   position: LatLon;
@@ -79,9 +82,13 @@ export function createModelWeathers(forecast: Forecast, site: Site): ModelWeathe
   return models.map((model) => {
     const { id, spot, valley } = model;
     const finest = findMaxBy(models, ({ levelCount }) => levelCount);
-    const isCoarse = id === 'ecmwf' && model.levelCount < finest.levelCount;
-    const { getHourDeck } = isCoarse ? finest : model;
-    const getDeck = (timeMs: number) => getHourDeck(Math.round(timeMs / HOUR_MS));
+    const isCoarse = finest.levelCount > 0 && model.levelCount <= finest.levelCount / 2;
+    const getHourDeck = memoize((hour: number) =>
+      refineDeck(model.getHourDeck(hour), isCoarse ? finest.getHourDeck(hour) : null),
+    );
+    const getDeck = (timeMs: number) => getHourDeck(toHourIndex(timeMs));
+    const isDeckMissed = (timeMs: number) =>
+      getDeck(timeMs) !== null && model.getHourDeck(toHourIndex(timeMs)) === null;
 
     function getDeckBelow(timeMs: number): CloudDeck | null {
       const deck = getDeck(timeMs);
@@ -94,6 +101,6 @@ export function createModelWeathers(forecast: Forecast, site: Site): ModelWeathe
       return deck ? removeDeck(weather, deck, spot.getProfile(timeMs), spotM) : weather;
     });
 
-    return { ...spot, id, valley, isCoarse, getWeather, getDeck, getDeckBelow };
+    return { ...spot, id, valley, isDeckMissed, getWeather, getDeck, getDeckBelow };
   });
 }

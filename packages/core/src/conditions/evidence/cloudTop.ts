@@ -33,6 +33,7 @@ export function buildCloudTop(
   const models = scores.map(({ model, score }) => ({
     model: model.id,
     top: score.top && toCloudTop(score.top),
+    isTopBorrowed: score.top?.isBorrowed ?? false,
   }));
   const range = mergeCloudTops(models.flatMap(({ top }) => top ?? []));
   const climbAboveM =

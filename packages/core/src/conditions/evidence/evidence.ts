@@ -64,8 +64,13 @@ export interface CloudTopEvidence {
   kind: 'cloudTop';
   spotM: number;
   valleyFloorM: number;
-  /** A null top: that model has no cloud in the valley. */
-  models: { model: ModelId; top: CloudTop | null }[];
+  models: {
+    model: ModelId;
+    /** Null when the model has no cloud in the valley. */
+    top: CloudTop | null;
+    /** The model has the cloud, but its levels only bracket the top, which is a finer model's. */
+    isTopBorrowed: boolean;
+  }[];
   /** Over all the models that have a top. */
   range: CloudTop | null;
   /** Set when the spot may be too low. */
