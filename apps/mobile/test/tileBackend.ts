@@ -1,5 +1,6 @@
 import { vi } from 'vitest';
 import { BackendError } from '@/services/backend';
+import { memoryDatabase } from './memoryDatabase';
 import { testRuntime } from './testRuntime';
 
 export const EMPTY_FEATURE_TILE = {
@@ -22,4 +23,14 @@ export async function createTileRuntime(db) {
   const clock = { nowMs: vi.fn(() => Date.parse('2027-10-21')) };
   const runtime = await testRuntime({ backend, clock }, db);
   return { runtime, backend, clock, db: runtime.db };
+}
+
+/** A database that rejects every tile write. */
+export async function createFullDatabase() {
+  const { db } = await memoryDatabase({
+    beforeStatement(sql) {
+      if (sql.startsWith('insert into "Tile"')) throw new Error('database or disk is full');
+    },
+  });
+  return db;
 }

@@ -1,14 +1,14 @@
 import type { TileId } from '@fellglow/core/geo/tiles';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Queryable } from './database';
 import { tiles, type TileRow } from './schema/tiles';
 
 export type TileAddress = Pick<TileRow, 'kind' | 'key'>;
 
-const isAt = ({ kind, key }: TileAddress) => and(eq(tiles.kind, kind), eq(tiles.key, key));
+const matchAddress = ({ kind, key }: TileAddress) => and(eq(tiles.kind, kind), eq(tiles.key, key));
 
 export function readTile(db: Queryable, address: TileAddress): Promise<TileRow | undefined> {
-  return db.select().from(tiles).where(isAt(address)).get();
+  return db.select().from(tiles).where(matchAddress(address)).get();
 }
 
 export async function writeTile(
@@ -17,20 +17,22 @@ export async function writeTile(
   body: TileRow['body'],
   nowMs: number,
 ) {
-  await db.transaction(async (tx) => {
-    await deleteTile(tx, address);
-    await tx
-      .insert(tiles)
-      .values({ ...address, fetchedAt: nowMs, usedAt: nowMs, size: body.length, body });
-  });
+  const columns = { fetchedAt: nowMs, usedAt: nowMs, size: body.length };
+  await db
+    .insert(tiles)
+    .values({ ...address, ...columns, body })
+    .onConflictDoUpdate({
+      target: [tiles.kind, tiles.key],
+      set: { ...columns, body: sql`excluded.body` },
+    });
 }
 
 export async function markTileUsed(db: Queryable, address: TileAddress, usedAt: number) {
-  await db.update(tiles).set({ usedAt }).where(isAt(address));
+  await db.update(tiles).set({ usedAt }).where(matchAddress(address));
 }
 
 export async function deleteTile(db: Queryable, address: TileAddress) {
-  await db.delete(tiles).where(isAt(address));
+  await db.delete(tiles).where(matchAddress(address));
 }
 
 /** Most recently used first. */

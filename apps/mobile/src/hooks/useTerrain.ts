@@ -1,4 +1,5 @@
 import type { LatLon } from '@fellglow/core/geo/place';
+import { roundTo } from '@fellglow/core/math/scalar';
 import {
   ringBlocks,
   sectorBlocks,
@@ -15,6 +16,8 @@ import { keepIfNoTileArrived, UNTIL_COMPLETE } from '@/terrain/untilComplete';
 
 /** A terrain takes 6 MB of memory: long enough to pass it from one screen to the next. */
 const GC_TIME_MS = 10 * SECOND_MS;
+/** Each new progress value renders the calling screen. */
+const PROGRESS_DECIMALS = 1;
 
 export interface LiveTerrain {
   /** Null while it loads, and when no tile is available. */
@@ -39,7 +42,9 @@ function useTerrainBlocks(blocks: TileBlock[]): LiveTerrain {
   const { data, isPending, refetch } = useQuery({
     queryKey: ['terrain', blocks],
     queryFn: () =>
-      loadTerrain(runtime, blocks, (share) => runtime.queryClient.setQueryData(progressKey, share)),
+      loadTerrain(runtime, blocks, (share) =>
+        runtime.queryClient.setQueryData(progressKey, roundTo(share, PROGRESS_DECIMALS)),
+      ),
     ...UNTIL_COMPLETE,
     gcTime: GC_TIME_MS,
     structuralSharing: keepIfNoTileArrived,

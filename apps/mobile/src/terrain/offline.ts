@@ -1,19 +1,32 @@
+import { tileKey, type TileId } from '@fellglow/core/geo/tiles';
 import { ringBlocks } from '@fellglow/core/terrain/blocks';
 import type { Standpoint } from '@fellglow/core/terrain/skyline';
+import type { Queryable } from '@/db/database';
+import { listStoredTiles, type TileAddress } from '@/db/tiles';
 import type { Runtime } from '@/runtime/runtime';
 import { loadBlockTiles, loadFeatures } from './loadTerrain';
 import { getPlaceTiles } from './placeTiles';
 import { loadSurroundings } from './surroundings';
 
+async function areTilesStored(db: Queryable, kind: TileAddress['kind'], ids: TileId[]) {
+  const storedKeys = new Set((await listStoredTiles(db, kind).catch(() => [])).map(tileKey));
+  return ids.every((id) => storedKeys.has(tileKey(id)));
+}
+
 /**
- * Stores all that a spot's terrain screens and alerts need with no signal, and tells whether all of
- * it arrived. It never rejects: what is missing is fetched when the spot is next used.
+ * Stores the tiles and the survey that a spot needs offline, and resolves to whether every tile is
+ * in the database. It never rejects: missing tiles are downloaded when the spot is next used.
  */
 export async function keepForOffline(runtime: Runtime, spot: Standpoint): Promise<boolean> {
-  const [heights, features] = await Promise.all([
+  const { terrain, features } = getPlaceTiles(spot);
+  const [loadedTerrain, loadedFeatures] = await Promise.all([
     loadBlockTiles(runtime, ringBlocks(spot)),
-    loadFeatures(runtime, getPlaceTiles(spot).features),
+    loadFeatures(runtime, features),
     loadSurroundings(runtime, spot).catch(() => undefined),
   ]);
-  return heights.missingTiles + features.missingTiles === 0;
+  return (
+    loadedTerrain.missingTiles + loadedFeatures.missingTiles === 0 &&
+    (await areTilesStored(runtime.db, 'terrain', terrain)) &&
+    (await areTilesStored(runtime.db, 'features', features))
+  );
 }

@@ -1,7 +1,12 @@
 import { UNKNOWN_SURROUNDINGS } from '@fellglow/core/terrain/surroundings';
 import { expect, test } from 'vitest';
 import { surroundings } from '@/db/schema/surroundings';
-import { createTileRuntime, GROUND_HEIGHT_M, rejectAsUnavailable } from '../../test/tileBackend';
+import {
+  createFullDatabase,
+  createTileRuntime,
+  GROUND_HEIGHT_M,
+  rejectAsUnavailable,
+} from '../../test/tileBackend';
 import { groundHeightAt } from './groundHeight';
 import { keepForOffline } from './offline';
 import { loadSurroundings, readStoredSurroundings } from './surroundings';
@@ -63,4 +68,9 @@ test('keepForOffline reports success only when every tile has arrived', async ()
     expect(await keepForOffline(runtime, PLACE)).toBe(false);
   });
   expect(await keepForOffline(runtime, PLACE)).toBe(true);
+});
+
+test('keepForOffline reports failure when the disk is full', async () => {
+  const { runtime } = await createTileRuntime(await createFullDatabase());
+  expect(await keepForOffline(runtime, PLACE)).toBe(false);
 });

@@ -2,8 +2,8 @@ import { DAY_MS } from '@fellglow/core/time/durations';
 import { expect, test } from 'vitest';
 import { writeTile } from '@/db/tiles';
 import { BackendError } from '@/services/backend';
-import { memoryDatabase } from '../../test/memoryDatabase';
 import {
+  createFullDatabase,
   createTileRuntime,
   EMPTY_FEATURE_TILE,
   GROUND_HEIGHT_M,
@@ -59,12 +59,7 @@ test('a stale feature tile is returned when its refresh fails', async () => {
 });
 
 test('a downloaded tile is returned when the disk is full', async () => {
-  const { db } = await memoryDatabase({
-    beforeStatement(sql) {
-      if (sql.startsWith('insert into "Tile"')) throw new Error('database or disk is full');
-    },
-  });
-  const { runtime } = await createTileRuntime(db);
+  const { runtime } = await createTileRuntime(await createFullDatabase());
   expect((await loadTerrainTile(runtime, TILE_ID))[0]).toBe(GROUND_HEIGHT_M);
 });
 

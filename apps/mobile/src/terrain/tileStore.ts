@@ -52,8 +52,8 @@ const FEATURE_FORMAT: TileFormat<FeatureTile> = {
 let writeCount = 0;
 
 async function storeTile({ db, services }: Runtime, address: TileAddress, body: TileRow['body']) {
-  if (writeCount++ % WRITES_PER_EVICTION === 0) await evictTiles(db);
   await writeTile(db, address, body, services.clock.nowMs());
+  if (writeCount++ % WRITES_PER_EVICTION === 0) await evictTiles(db);
 }
 
 async function readStoredTile<Tile>(
@@ -74,8 +74,8 @@ async function readOrDownloadTile<Tile>(runtime: Runtime, format: TileFormat<Til
   if (stored && !stored.isStale) return stored.tile;
   const tile = await format.download(runtime.services.backend, id).catch(() => null);
   if (tile === null) return stored?.tile ?? null;
-  // A failed cache write, such as on a full disk, must not discard the downloaded tile.
-  await storeTile(runtime, address, format.encode(tile)).catch(() => undefined);
+  // The caller neither waits for the cache write nor fails with it, such as on a full disk.
+  void storeTile(runtime, address, format.encode(tile)).catch(() => undefined);
   return tile;
 }
 
