@@ -1,6 +1,7 @@
 import type { Rgba, ShadowColours, ToneRamp } from '@fellglow/core/terrain/shadows/shadowImage';
 import { channelsOf, colourOnScale, mixColours } from './colour';
 import type { Theme } from './ThemeProvider';
+import { PALETTES } from './tokens';
 
 /** Each row is a sun elevation in degrees, in rising order, and the colours that apply there. */
 export type ColourTable = readonly (readonly [sunElevationDeg: number, ...colours: string[]])[];
@@ -22,21 +23,22 @@ const PANORAMA_TABLE: ColourTable = [
   [20, '#2B4F94', '#5588C8', '#A5C9E8', '#FAF0D6', '#A3A6CE', '#20213F'],
 ];
 
+/** `red` replaces `colour` in the red theme, where a dimmed line would vanish against the sky. */
 const PANORAMA_MARKS = {
-  sunPath: '#F7B545',
-  sunCasing: '#8A4E16',
-  sunDisc: '#FFFCF0',
-  sunGlow: '#FFF1C2',
-  moonPath: '#D2E6FF',
-  moonCasing: '#245B8D',
-  building: '#171229',
-  buildingEdge: '#E4D6F2',
-  marker: '#2F8FE0',
-  labelHalo: '#1B1738',
+  sunPath: { colour: '#F7B545', red: PALETTES.red.ink },
+  sunCasing: { colour: '#8A4E16', red: PALETTES.red.page },
+  sunDisc: { colour: '#FFFCF0', red: PALETTES.red.ink },
+  sunGlow: { colour: '#FFF1C2', red: PALETTES.red.contour },
+  moonPath: { colour: '#D2E6FF', red: PALETTES.red.quiet },
+  moonCasing: { colour: '#245B8D', red: PALETTES.red.page },
+  building: { colour: '#171229', red: PALETTES.red.card },
+  buildingEdge: { colour: '#E4D6F2', red: PALETTES.red.contour },
+  marker: { colour: '#2F8FE0', red: PALETTES.red.ink },
+  labelHalo: { colour: '#1B1738', red: PALETTES.red.page },
 };
 
-export function getPanoramaMarkColour({ paint }: Theme, name: keyof typeof PANORAMA_MARKS): string {
-  return paint(PANORAMA_MARKS[name]);
+export function getPanoramaMarkColour(theme: Theme, name: keyof typeof PANORAMA_MARKS): string {
+  return PANORAMA_MARKS[name][theme.name === 'red' ? 'red' : 'colour'];
 }
 
 export function getPanoramaColours({ paint }: Theme, sunElevationDeg: number) {

@@ -70,7 +70,7 @@ export function* renderShadowImage(
   scene: ShadowScene,
   sun: SkyPosition,
   colours: ShadowColours,
-): Steps<Uint8Array> {
+): Steps<Uint8Array<ArrayBuffer>> {
   const pixels = yield* portion(castShadows(scene, sun), 0, 0.6);
   yield* portion(applyTones(pixels, scene.normals, sun.azimuthDeg), 0.6, 0.8);
   const { columns, rows } = scene.surface;

@@ -47,7 +47,7 @@ export function RingLabels({ scene, projection, headingDeg }: RingLabelsProps) {
       ] as const;
       const sides =
         Math.abs(point.x) > Math.abs(point.y) ? outwardSides : [...outwardSides].reverse();
-      const colour = getPanoramaMarkColour(theme, body === 'sun' ? 'sunGlow' : 'moonPath');
+      const colour = getPanoramaMarkColour(theme, body === 'sun' ? 'sunDisc' : 'moonPath');
       return [
         {
           id: `${body}${mark.timeMs}`,

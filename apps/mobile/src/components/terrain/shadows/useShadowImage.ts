@@ -20,7 +20,7 @@ interface ShadowInputs {
 
 function* renderMapImage(scene: ShadowScene, sun: SkyPosition, theme: Theme): Steps<MapImage> {
   const png = yield* renderShadowImage(scene, sun, getShadowColours(theme, sun.elevationDeg));
-  return { png, bounds: boundsOf(scene.surface) };
+  return { png: png.buffer, bounds: boundsOf(scene.surface) };
 }
 
 /** The previous image stays until the next is ready. A new `sun` reuses the scene. */
