@@ -1,7 +1,7 @@
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions, xFrameOptions } from 'helmet';
 import { createContext } from './context';
 import type { Dependencies } from './dependencies';
 import { ApiError, createErrorHandler } from './http/errors';
@@ -27,7 +27,11 @@ export function createApp(dependencies: Dependencies, webDirectory?: string): Ex
 
   const app = express();
   app.set('trust proxy', config.TRUSTED_PROXY_HOPS);
-  app.use(createRequestLogger(logger), helmet(), cors({ origin, maxAge: PREFLIGHT_MAX_AGE_S }));
+  app.disable('x-powered-by');
+  app.use(createRequestLogger(logger));
+  // Helmet's other headers concern documents, so the web app's router adds them.
+  app.use(strictTransportSecurity(), xContentTypeOptions(), xFrameOptions());
+  if (config.CORS_ORIGINS.length > 0) app.use(cors({ origin, maxAge: PREFLIGHT_MAX_AGE_S }));
 
   // Precedes `compression`, because its bodies are cached already compressed.
   app.post(

@@ -4,14 +4,14 @@ import { describe, onTestFinished } from 'vitest';
 import { openPostgresStore } from '../src/db/postgresStore';
 import { createLogger } from '../src/logger';
 
-const { DATABASE_URL = '', CI } = process.env;
+const DATABASE_URL = process.env.DATABASE_URL ?? '';
 /** Long enough that a busy machine cannot make a working database miss it. */
 const QUERY_TIMEOUT_MS = 60_000;
 
 /** Skips the suite with a notice when DATABASE_URL is not set. Under CI, that is a failure. */
 export function describeWithDatabase(name: string, defineTests: () => void) {
   if (!DATABASE_URL) {
-    if (CI) throw new Error(`DATABASE_URL is required under CI for "${name}".`);
+    if (process.env.CI) throw new Error(`DATABASE_URL is required under CI for "${name}".`);
     process.stderr.write(`Skipping "${name}": DATABASE_URL is not set.\n`);
   }
   describe.skipIf(!DATABASE_URL)(name, defineTests);

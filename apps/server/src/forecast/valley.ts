@@ -9,6 +9,7 @@ import {
   tileWidthM,
   type TileId,
 } from '@fellglow/core/geo/tiles';
+import { findMinBy } from '@fellglow/core/math/arrays';
 import type { SourceReader } from '../cache/sourceReader';
 import { combineResults, mapResult, type SourceResult } from '../cache/sourceResult';
 import { padBounds } from '../sources/bounds';
@@ -72,9 +73,8 @@ function findValleyFloor(samples: HeightSample[]): (LatLon & { elevationM: numbe
       distanceM <= CELL_RADIUS_M && heightM >= floorM + MIN_VALLEY_DEPTH_M,
   );
   if (!isAboveValley) return null;
-  const [nearest] = samples
-    .filter(({ heightM }) => heightM <= floorM)
-    .sort((a, b) => a.distanceM - b.distanceM);
+  const floorSamples = samples.filter(({ heightM }) => heightM <= floorM);
+  const nearest = findMinBy(floorSamples, ({ distanceM }) => distanceM);
   return { ...roundPosition(nearest.position), elevationM: floorM };
 }
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@fellglow/core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@fellglow/core/time/durations';
 import type { RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import { ApiError } from './errors';
@@ -10,10 +10,12 @@ export function createRateLimiter(requestsPerMinute: number): RequestHandler {
     windowMs: MINUTE_MS,
     limit: requestsPerMinute,
     skip: () => requestsPerMinute === 0,
-    standardHeaders: 'draft-7',
     legacyHeaders: false,
     // The library's validation warnings print client IP addresses.
     validate: false,
-    handler: (_request, _response, next) => next(new ApiError('rate_limited', message)),
+    handler(_request, response, next) {
+      response.set('Retry-After', String(MINUTE_MS / SECOND_MS));
+      next(new ApiError('rate_limited', message));
+    },
   });
 }

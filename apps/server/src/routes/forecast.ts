@@ -11,9 +11,12 @@ export function createForecastHandler(context: ServerContext): RequestHandler {
   return async (request, response) => {
     const position = roundPosition(parseInput(positionSchema, request.body));
     const gzippedBody = await cache.getGzippedBody(position);
-    response.type('json').vary('Accept-Encoding').set('Cache-Control', 'no-store');
-    // `end` and not `send`, which would hash the body for an ETag that a POST cannot use.
-    if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').end(gzippedBody);
-    else response.end(await gunzip(gzippedBody));
+    const isGzipAccepted = request.acceptsEncodings('gzip');
+    const body = isGzipAccepted ? gzippedBody : await gunzip(gzippedBody);
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.setHeader('Cache-Control', 'no-store');
+    if (isGzipAccepted) response.setHeader('Content-Encoding', 'gzip');
+    // `send` would hash the body for an ETag that a POST cannot use.
+    response.end(body);
   };
 }

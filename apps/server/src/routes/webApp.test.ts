@@ -32,6 +32,12 @@ describe('the browser build', () => {
     expect((await api.get(path)).headers.get('Cache-Control')).toBe(expected);
   });
 
+  it('allows scripts from its own origin only', async () => {
+    const { api } = await startWithWebBuild();
+    const policy = (await api.get('/')).headers.get('Content-Security-Policy');
+    expect(policy).toContain("script-src 'self' 'wasm-unsafe-eval';");
+  });
+
   it('responds with 404 for a missing script', async () => {
     const { api } = await startWithWebBuild();
     expect((await api.get('/_expo/entry-old.js')).status).toBe(404);

@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import express, { Router } from 'express';
-import { contentSecurityPolicy } from 'helmet';
+import helmet from 'helmet';
 
 /** Expo puts a content hash in the name of every file in these directories. */
 const HASHED_DIRECTORIES = ['_expo', 'assets'];
 
-const DIRECTIVES = {
+const CSP_DIRECTIVES = {
   // SQLite is WebAssembly. It and MapLibre run in workers.
   scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   workerSrc: ["'self'", 'blob:'],
@@ -19,7 +19,7 @@ const DIRECTIVES = {
 /** Serves the browser build, a single-page app. */
 export function createWebAppRouter(webDirectory: string): Router {
   const router = Router();
-  router.use(contentSecurityPolicy({ directives: DIRECTIVES }));
+  router.use(helmet({ contentSecurityPolicy: { directives: CSP_DIRECTIVES } }));
   for (const name of HASHED_DIRECTORIES) {
     router.use(
       `/${name}`,
