@@ -1,0 +1,1 @@
+export { DioramaRoute as default } from '@/components/diorama/DioramaRoute';
