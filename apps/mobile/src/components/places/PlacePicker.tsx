@@ -68,16 +68,17 @@ export function PlacePicker({ title, near, onPick, onClose }: PlacePickerProps) 
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [candidate, setCandidate] = useState<Place | null>(null);
   const { pins } = usePins(viewport);
+  const markedPlace = candidate ?? near;
   const selectedPin = useMemo(
-    () => candidate && createPlacePin(candidate, pins),
-    [candidate, pins],
+    () => markedPlace && createPlacePin(markedPlace, pins),
+    [markedPlace, pins],
   );
   const startPosition = near ?? selectedPlace ?? lastPosition;
   const origin = startPosition ?? viewport?.centre ?? null;
 
   function handlePinPress({ id }: MapPin) {
     const result = pins.find((pin) => pin.id === id);
-    if (result) setCandidate(getResultPlace(result));
+    setCandidate(result ? getResultPlace(result) : (markedPlace ?? null));
   }
 
   function handleSearchResult(result: PlaceResult) {

@@ -129,6 +129,7 @@ export function createBaseStyle(
   return {
     version: 8,
     glyphs: urls.glyphs,
+    transition: { duration: 0 },
     sources: {
       land: { type: 'vector', url: urls.land },
       water: { type: 'vector', url: urls.water },

@@ -63,6 +63,7 @@ export function EngineMap({
       minZoom={MIN_ZOOM}
       maxZoom={MAX_ZOOM}
       maxPitch={0}
+      fadeDuration={0}
       attributionControl={false}
       onMoveEnd={({ viewState }) =>
         onCameraIdle({
