@@ -1,3 +1,47 @@
+CREATE TABLE `AlertCheck` (
+	`spotId` text PRIMARY KEY NOT NULL,
+	`checkedAt` integer NOT NULL,
+	`inputsHash` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `AlertEvent` (
+	`key` text PRIMARY KEY NOT NULL,
+	`spotId` text NOT NULL,
+	`status` text NOT NULL,
+	`windowEnd` integer NOT NULL,
+	`firedAt` integer,
+	`notificationKey` text,
+	`minConfidence` integer,
+	`snapshot` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `AlertEvent_spotId` ON `AlertEvent` (`spotId`);--> statement-breakpoint
+CREATE TABLE `Alert` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`spotIds` text NOT NULL,
+	`conditions` text NOT NULL,
+	`minConfidence` integer NOT NULL,
+	`radiusKm` real,
+	`enabled` integer NOT NULL,
+	`lastFiredEventKey` text,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `ChatMessage` (
+	`id` text PRIMARY KEY NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`contextJson` text NOT NULL,
+	`provider` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`place` text NOT NULL,
+	`questionId` text,
+	`citation` text,
+	FOREIGN KEY (`questionId`) REFERENCES `ChatMessage`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `ChatMessage_questionId_unique` ON `ChatMessage` (`questionId`);--> statement-breakpoint
 CREATE TABLE `Entitlement` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`status` text NOT NULL,
@@ -105,6 +149,8 @@ CREATE TABLE `Settings` (
 	`onboardedAt` integer,
 	`selectedPlace` text,
 	`lastPosition` text,
+	`home` text,
+	`quietHours` text,
 	`cameraFocalMm` real
 );
 --> statement-breakpoint
