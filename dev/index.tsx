@@ -2,15 +2,17 @@ import { startApp } from '@/runtime/startApp';
 import { router } from 'expo-router';
 import { DevFrame } from './panel/DevFrame';
 import { backend } from './standIns/backend';
+import { backgroundTask } from './standIns/backgroundTask';
 import { clock } from './standIns/clock';
 import { entitlements } from './standIns/entitlements';
+import { notifier } from './standIns/notifier';
 import { orientation } from './standIns/orientation';
 import { position } from './standIns/position';
 import { applySeed } from './standIns/seed';
 import { useSwitches } from './standIns/switches';
 
 startApp(
-  { backend, clock, entitlements, orientation, position },
+  { backend, backgroundTask, clock, entitlements, notifier, orientation, position },
   {
     Frame: DevFrame,
     async prepare(runtime) {

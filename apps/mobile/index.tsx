@@ -1,5 +1,7 @@
 import { startApp } from '@/runtime/startApp';
+import { deviceBackgroundTask } from './adapters/deviceBackgroundTask';
 import { createDeviceEntitlements } from './adapters/deviceEntitlements';
+import { deviceNotifier } from './adapters/deviceNotifier';
 import { deviceOrientation } from './adapters/deviceOrientation';
 import { devicePosition } from './adapters/devicePosition';
 import { createHttpBackend } from './adapters/httpBackend';
@@ -9,8 +11,10 @@ const clock = { nowMs: () => Date.now() };
 
 startApp({
   backend: createHttpBackend(serverAddress),
+  backgroundTask: deviceBackgroundTask,
   clock,
   entitlements: createDeviceEntitlements(clock),
+  notifier: deviceNotifier,
   orientation: deviceOrientation,
   position: devicePosition,
 });

@@ -10,6 +10,7 @@ import { SCENARIO_IDS, SCENARIOS, type ScenarioId } from '../shared/scenarios';
 import { FAULTS } from '../shared/serverSwitches';
 import { seedSpots } from '../standIns/seed';
 import { useSwitches } from '../standIns/switches';
+import { NotifierSection } from './NotifierSection';
 import { SwitchChoices } from './SwitchChoices';
 
 const DEMO_POSITION = { lat: DEMO_PLACE.lat, lon: DEMO_PLACE.lon };
@@ -111,6 +112,7 @@ export function DevPanel() {
         name="notifications"
         values={['device', 'granted', 'denied', 'undetermined']}
       />
+      <NotifierSection />
     </View>
   );
 }

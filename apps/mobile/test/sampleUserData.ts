@@ -52,6 +52,8 @@ const SAMPLE_SETTINGS = {
   onboardedAt: 1_824_000_000_000,
   selectedPlace: { name: null, lat: 47.1, lon: 11.2, elevationM: null, zone: 'Europe/Vienna' },
   lastPosition: { lat: 47.2, lon: 11.3, seenAtMs: 1_824_100_000_000 },
+  home: { name: 'Home', lat: 47.3, lon: 11.4, elevationM: null, zone: 'Europe/Vienna' },
+  quietHours: { startMinute: 1320, endMinute: 360 },
   cameraFocalMm: 26,
 };
 

@@ -1,5 +1,6 @@
 import type { Place } from '@fellglow/core/geo/place';
 import { and, desc, eq, inArray } from 'drizzle-orm';
+import { removeSpotsFromAlerts, restoreAlertMemberships, type AlertMemberships } from './alerts';
 import type { Database, Queryable } from './database';
 import { insertRows } from './insertRows';
 import { spots, type Spot } from './schema/spots';
@@ -35,11 +36,13 @@ export function insertSpots(
 /** Everything that `deleteSpots` removed. History and plans are not part of it: they are kept. */
 export interface SpotDeletion {
   spots: Spot[];
+  alertMemberships: AlertMemberships;
 }
 
 export function deleteSpots(db: Database, ids: string[]): Promise<SpotDeletion> {
   return db.transaction(async (transaction) => ({
     spots: await transaction.delete(spots).where(inArray(spots.id, ids)).returning(),
+    alertMemberships: await removeSpotsFromAlerts(transaction, ids),
   }));
 }
 
@@ -47,6 +50,7 @@ export function deleteSpots(db: Database, ids: string[]): Promise<SpotDeletion> 
 export function restoreSpots(db: Database, deletion: SpotDeletion): Promise<void> {
   return db.transaction(async (transaction) => {
     await insertRows(transaction, spots, deletion.spots);
+    await restoreAlertMemberships(transaction, deletion.alertMemberships);
   });
 }
 

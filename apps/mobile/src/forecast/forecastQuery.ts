@@ -23,7 +23,10 @@ export function forecastRowKey(position: LatLon): string {
 }
 
 /** Zero once it is due. A forecast from the future means a wrong clock, and is due as well. */
-export function freshForMs(forecast: Forecast | undefined, nowMs: number): number {
+export function freshForMs(
+  forecast: Pick<Forecast, 'fetchedAtMs'> | undefined,
+  nowMs: number,
+): number {
   return forecast ? Math.max(0, FORECAST_LIFETIME_MS - Math.abs(nowMs - forecast.fetchedAtMs)) : 0;
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
+import { ALERTS_KEY } from '@/alerts/queryKeys';
 import type { Spot, SpotDraft } from '@/db/schema/spots';
 import { deleteSpots, restoreSpots, upsertSpot, type SpotDeletion } from '@/db/spots';
 import { showToast } from '@/store/toast';
@@ -8,7 +9,7 @@ import { SPOTS_KEY } from './useSpots';
 import { useWrite } from './useWrite';
 
 /** The queries on the tables that `deleteSpots` and `restoreSpots` change. */
-export const SPOT_DELETION_KEYS = [SPOTS_KEY];
+export const SPOT_DELETION_KEYS = [SPOTS_KEY, ALERTS_KEY];
 
 /** Updates a spot or inserts a draft, then stores its terrain in the background. */
 export function useSaveSpot() {

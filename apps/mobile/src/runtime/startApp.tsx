@@ -4,6 +4,7 @@ import '@expo/metro-runtime';
 import '../../global.css';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { refreshAlertsInBackground } from '@/alerts/refreshAlerts';
 import { AppRoot } from '@/components/shell/AppRoot';
 import type { AppFrame } from '@/components/shell/frame';
 import { openDatabase } from '@/db/openDatabase';
@@ -44,5 +45,6 @@ export function startApp(services: Services, { Frame, prepare }: StartOptions = 
       throw error;
     }));
 
+  services.backgroundTask.define(async () => refreshAlertsInBackground(await getRuntime()));
   registerRootComponent(() => <AppRoot getRuntime={getRuntime} Frame={Frame} />);
 }

@@ -1,5 +1,7 @@
 import type { Backend } from './backend';
+import type { BackgroundTask } from './backgroundTask';
 import type { Entitlements } from './entitlements';
+import type { Notifier } from './notifier';
 import type { OrientationSource } from './orientation';
 import type { PositionSource } from './position';
 
@@ -10,8 +12,10 @@ export interface Clock {
 /** Everything outside the app, as the entry point hands it in. */
 export interface Services {
   backend: Backend;
+  backgroundTask: BackgroundTask;
   clock: Clock;
   entitlements: Entitlements;
+  notifier: Notifier;
   orientation: OrientationSource;
   position: PositionSource;
 }

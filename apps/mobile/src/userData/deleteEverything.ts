@@ -6,5 +6,6 @@ import { clearDatabase } from './userData';
 export async function deleteEverything(runtime: Runtime): Promise<void> {
   // Files go first: on a full disk, that frees the space that the database's journal needs.
   await deleteUserFiles();
+  await runtime.services.notifier.cancelAll();
   await clearDatabase(runtime);
 }

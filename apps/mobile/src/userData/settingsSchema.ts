@@ -1,5 +1,6 @@
 import { positionSchema } from '@fellglow/core/api/position';
 import { z } from 'zod';
+import { quietHoursSchema } from '@/alerts/columnSchemas';
 import { settings } from '@/db/schema/settings';
 import { placeSchema } from './columnSchemas';
 import { createRowSchema } from './rowSchema';
@@ -11,4 +12,6 @@ import { createRowSchema } from './rowSchema';
 export const backupSettingsSchema = createRowSchema(settings, {
   selectedPlace: placeSchema,
   lastPosition: positionSchema.extend({ seenAtMs: z.number() }),
+  home: placeSchema,
+  quietHours: quietHoursSchema,
 }).omit({ id: true, aiConsent: true, aiConsentRecipient: true, aiProvider: true });

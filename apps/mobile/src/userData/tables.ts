@@ -1,4 +1,8 @@
 import { orbitSchema } from '@fellglow/core/diorama/orbit';
+import { ALERT_COLUMN_SCHEMAS } from '@/alerts/columnSchemas';
+import { alertChecks } from '@/db/schema/alertChecks';
+import { alertEvents } from '@/db/schema/alertEvents';
+import { alerts } from '@/db/schema/alerts';
 import { entitlement } from '@/db/schema/entitlement';
 import { forecastCache } from '@/db/schema/forecastCache';
 import { judgements } from '@/db/schema/judgements';
@@ -17,11 +21,21 @@ import { defineUserTable } from './userTable';
 export const USER_TABLES = [
   defineUserTable(spots, { labelKey: 'spots' }),
   defineUserTable(plans, { labelKey: 'plans', columnSchemas: { orbit: orbitSchema } }),
+  defineUserTable(alerts, { labelKey: 'alerts', columnSchemas: ALERT_COLUMN_SCHEMAS }),
   defineUserTable(predictions, { columnSchemas: PREDICTION_COLUMN_SCHEMAS }),
   defineUserTable(judgements, { labelKey: 'judgements' }),
 ];
 
 /** What can be fetched or computed again, and is therefore in no backup. */
-export const CACHE_TABLES = [entitlement, forecastCache, pois, poiTiles, surroundings, tiles];
+export const CACHE_TABLES = [
+  alertChecks,
+  alertEvents,
+  entitlement,
+  forecastCache,
+  pois,
+  poiTiles,
+  surroundings,
+  tiles,
+];
 
 export const ALL_TABLES = [settings, ...USER_TABLES.map(({ table }) => table), ...CACHE_TABLES];

@@ -4,7 +4,7 @@ import { addDays, localDateOf, type TimeSpan } from '../time/zoned';
 import { runToEnd, type Steps } from '../work/steps';
 import { DAY_PARTS } from './codes';
 import { DETECTORS } from './detectors/registry';
-import { buildPrediction } from './engine/buildPrediction';
+import { buildPrediction, computeConfidence } from './engine/buildPrediction';
 import { createContext, type Context } from './engine/context';
 import { detectEvent } from './engine/detectEvent';
 import { reportUnavailable } from './engine/exclusions';
@@ -23,6 +23,14 @@ import {
   type Predictions,
   type Reach,
 } from './prediction';
+
+export function getPredictedPeriod(nowMs: number): TimeSpan {
+  return { startMs: nowMs, endMs: nowMs + PREDICTED_HOURS * HOUR_MS };
+}
+
+export function compareByTime(a: Prediction, b: Prediction): number {
+  return a.suggestedTime - b.suggestedTime;
+}
 
 function hasOverlap(a: TimeSpan, b: TimeSpan): boolean {
   return a.startMs <= b.endMs && b.startMs <= a.endMs;
@@ -47,14 +55,20 @@ function listEvents(condition: ConditionId, days: SolarDay[], period: TimeSpan):
   });
 }
 
-function evaluateEvent(context: Context, ref: EventRef, calibration: Calibration) {
+function scoreEvent(context: Context, ref: EventRef, calibration: Calibration) {
   const detection = detectEvent(context, ref);
   if (isExclusion(detection)) return detection;
-  return buildPrediction(context, detection, {
-    ref,
-    detectorVersion: DETECTORS[ref.condition].version,
-    shift: calibration[ref.condition] ?? 0,
-  });
+  const confidence = computeConfidence(context, detection, calibration[ref.condition] ?? 0);
+  const detectorVersion = DETECTORS[ref.condition].version;
+  return {
+    confidence,
+    toPrediction: () => buildPrediction(context, detection, confidence, { ref, detectorVersion }),
+  };
+}
+
+function evaluateEvent(context: Context, ref: EventRef, calibration: Calibration) {
+  const result = scoreEvent(context, ref, calibration);
+  return isExclusion(result) ? result : result.toPrediction();
 }
 
 function describeUnlikely(predictions: Prediction[]): Absence {
@@ -79,7 +93,7 @@ function getReach(untilMs: number | null, period: TimeSpan): Reach {
 /** `predict`, one event a step, for callers that must keep drawing frames. */
 export function* predictInSteps(inputs: PredictInputs): Steps<Predictions> {
   const context = createContext(inputs);
-  const period = { startMs: inputs.nowMs, endMs: inputs.nowMs + PREDICTED_HOURS * HOUR_MS };
+  const period = getPredictedPeriod(inputs.nowMs);
   const reach = getReach(context.forecastEndMs, period);
   const days = listDays(context, period);
   const badges: Prediction[] = [];
@@ -99,7 +113,27 @@ export function* predictInSteps(inputs: PredictInputs): Steps<Predictions> {
     else absences.push({ condition, ...selectExclusion(exclusions, reach) });
   }
 
-  return { badges: badges.sort((a, b) => a.suggestedTime - b.suggestedTime), absences, reach };
+  return { badges: badges.sort(compareByTime), absences, reach };
+}
+
+/** The `badges` and `reach` of `predict`. For lists of places: it does not describe unlikely events. */
+export function* predictBadgesInSteps(inputs: PredictInputs): Steps<Omit<Predictions, 'absences'>> {
+  const context = createContext(inputs);
+  const period = getPredictedPeriod(inputs.nowMs);
+  const days = listDays(context, period);
+  const refs = CONDITION_IDS.flatMap((condition) => listEvents(condition, days, period));
+  const badges: Prediction[] = [];
+
+  for (const [index, ref] of refs.entries()) {
+    const result = scoreEvent(context, ref, inputs.calibration);
+    if (!isExclusion(result) && isBadge(result.confidence)) badges.push(result.toPrediction());
+    yield index / refs.length;
+  }
+
+  return {
+    badges: badges.filter(({ window }) => hasOverlap(window, period)).sort(compareByTime),
+    reach: getReach(context.forecastEndMs, period),
+  };
 }
 
 /** All 16 conditions at one place over the next 72 hours. */

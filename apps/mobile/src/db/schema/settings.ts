@@ -1,3 +1,4 @@
+import type { QuietHours } from '@fellglow/core/alerts/quietHours';
 import { LANGUAGES, UNIT_SYSTEMS } from '@fellglow/core/api/ai';
 import type { LatLon, Place } from '@fellglow/core/geo/place';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
@@ -22,6 +23,9 @@ export const settings = sqliteTable('Settings', {
   selectedPlace: text({ mode: 'json' }).$type<Place>(),
   /** The last position seen in the foreground. */
   lastPosition: text({ mode: 'json' }).$type<LatLon & { seenAtMs: number }>(),
+  /** If set, Outlook and alerts measure distances from it instead of from `lastPosition`. */
+  home: text({ mode: 'json' }).$type<Place>(),
+  quietHours: text({ mode: 'json' }).$type<QuietHours>(),
   /** The phone camera's 35 mm equivalent focal length, as corrected by a pinch in AR. */
   cameraFocalMm: real(),
 });

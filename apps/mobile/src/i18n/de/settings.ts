@@ -28,6 +28,7 @@ export const settings: Catalogue<typeof english> = {
     spots: 'Spots',
     plans: 'Pläne',
     judgements: 'Bewertete Prognosen',
+    alerts: 'Alarme',
   },
   backup: {
     title: 'Backup',

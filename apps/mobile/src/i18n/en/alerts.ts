@@ -1,1 +1,91 @@
-export const alerts = {} as const;
+export const alerts = {
+  title: 'Alerts',
+  subtitle: 'One notification for each good chance',
+  add: 'Add an alert',
+  list: 'Your alerts',
+  edit: 'Edit {{name}}',
+  saved: 'Saved “{{name}}”.',
+  deleted: 'Deleted “{{name}}”.',
+  spotCount_one: '{{count}} spot',
+  spotCount_other: '{{count}} spots',
+  minimum: 'from {{percent}}',
+  within: 'within {{distance}}',
+  noSpotsLeft: 'Its spots were deleted. Choose new ones.',
+  noSpotsInRange: 'None of its spots is in range now.',
+  empty: {
+    title: 'Let Fellglow watch the sky',
+    text: 'Choose conditions and spots, and get a notification when the chance is good.',
+  },
+  permission: {
+    denied: {
+      title: 'Notifications are off',
+      text: 'No alert can reach you until you allow them.',
+    },
+    undetermined: {
+      title: 'Allow notifications',
+      text: 'Your alerts need them to reach you.',
+    },
+    allow: 'Allow',
+  },
+  status: {
+    lastChecked: 'Last checked {{ago}}',
+    never: 'Not checked yet',
+    off: 'All alerts are off',
+    checkNow: 'Check now',
+    background:
+      'Your phone decides when background checks run, and may stop them if you swipe Fellglow away. Opening the app always checks.',
+    foregroundOnly:
+      'The system decides when background checks run, and allows none here. Fellglow checks while it’s open.',
+    unchecked_one: '{{count}} spot couldn’t be checked. Check your connection.',
+    unchecked_other: '{{count}} spots couldn’t be checked. Check your connection.',
+    failed: 'The check didn’t finish. Check the free space on this device and try again.',
+  },
+  announced: {
+    title: 'Announced',
+    withdrawn: 'Withdrawn: no longer likely',
+    deferred: 'Held until quiet hours end',
+    already: 'Already announced',
+  },
+  showMore: 'Show more',
+  quiet: {
+    title: 'Quiet hours',
+    off: 'Off: alerts can arrive at night',
+    startMinute: 'From',
+    endMinute: 'Until',
+    help: 'Notifications wait until the quiet hours end. A chance that has passed by then isn’t announced.',
+  },
+  digest: {
+    title: '{{total}} good chances at your spots',
+    more: 'and {{total}} more',
+  },
+  form: {
+    newTitle: 'New alert',
+    title: 'Edit alert',
+    delete: 'Delete alert',
+    name: 'Name',
+    spots: 'Spots',
+    selectAll: 'Select all',
+    selectNone: 'Clear',
+    hiddenSpots: '{{total}} more. Search to find them.',
+    noSpots: 'Alerts watch your saved spots. Add one to continue.',
+    minConfidence: 'Minimum confidence',
+    minConfidenceHint:
+      'Compared with the central estimate, so a wide, uncertain band won’t wake you.',
+    notFound: 'This alert no longer exists',
+    notFoundText: 'It may have been deleted.',
+  },
+  invalid: {
+    conditions: 'Choose at least one condition.',
+    spots: 'Choose at least one spot.',
+    tooManySpots: 'An alert can watch up to {{max}} spots.',
+  },
+  preview: {
+    title: 'What would fire now',
+    loading: 'Checking the forecast',
+    count_one: '{{count}} match in the next 72 hours',
+    count_other: '{{count}} matches in the next 72 hours',
+    none: 'Nothing matches right now. You’ll hear as soon as something does.',
+    incomplete: 'Choose conditions and spots',
+    digest: 'They would arrive together, as one notification.',
+  },
+} as const;

@@ -25,6 +25,7 @@ export const settings = {
     spots: 'Spots',
     plans: 'Plans',
     judgements: 'Judged predictions',
+    alerts: 'Alerts',
   },
   backup: {
     title: 'Backup',

@@ -28,6 +28,7 @@ export const settings: Catalogue<typeof english> = {
     spots: 'Lugares',
     plans: 'Planes',
     judgements: 'Predicciones valoradas',
+    alerts: 'Alertas',
   },
   backup: {
     title: 'Copia de seguridad',

@@ -28,6 +28,7 @@ export const settings: Catalogue<typeof english> = {
     spots: 'Spots',
     plans: 'Plans',
     judgements: 'Prévisions évaluées',
+    alerts: 'Alertes',
   },
   backup: {
     title: 'Sauvegarde',

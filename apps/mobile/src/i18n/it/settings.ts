@@ -28,6 +28,7 @@ export const settings: Catalogue<typeof english> = {
     spots: 'Spot',
     plans: 'Piani',
     judgements: 'Previsioni valutate',
+    alerts: 'Avvisi',
   },
   backup: {
     title: 'Backup',

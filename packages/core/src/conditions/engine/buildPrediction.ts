@@ -73,26 +73,42 @@ function hashInputs({ timeMs, scores }: Detection, detectorVersion: number): str
   return hashText([detectorVersion, timeMs, values].join()).toString(16);
 }
 
-export function buildPrediction(
+export type Confidence = Pick<
+  Prediction,
+  'confLow' | 'central' | 'confHigh' | 'pRaw' | 'isCalibrated' | 'missing'
+>;
+
+/** `shift` is the condition's calibration, in log-odds. */
+export function computeConfidence(
   context: Context,
   detection: Detection,
-  { ref, detectorVersion, shift }: { ref: EventRef; detectorVersion: number; shift: number },
-): Prediction {
-  const { timeMs, window, scores, direction, warnings = [], notes = [] } = detection;
+  shift: number,
+): Confidence {
   const missing = collectMissingInputs(detection);
   const band = computeBand(
-    scores.flatMap(({ score }) => score.members ?? { chance: score.chance, weight: 1 }),
-    (timeMs - context.forecast.fetchedAtMs) / HOUR_MS,
+    detection.scores.flatMap(({ score }) => score.members ?? { chance: score.chance, weight: 1 }),
+    (detection.timeMs - context.forecast.fetchedAtMs) / HOUR_MS,
     missing,
   );
   const raw = [band.low, band.central, band.high];
   const calibrated = raw.map((chance) => toPercent(shiftChance(chance, shift)));
   const [confLow, central, confHigh] = calibrated.map((percent) => Math.min(99, percent));
+  const isCalibrated = calibrated.some((percent, index) => percent !== toPercent(raw[index]));
+  return { missing, pRaw: band.central, confLow, central, confHigh, isCalibrated };
+}
+
+export function buildPrediction(
+  context: Context,
+  detection: Detection,
+  confidence: Confidence,
+  { ref, detectorVersion }: { ref: EventRef; detectorVersion: number },
+): Prediction {
+  const { timeMs, window, scores, direction, warnings = [], notes = [] } = detection;
+  const { missing, pRaw, confLow, central, confHigh, isCalibrated } = confidence;
   const representative = findMinBy(
     scores,
     ({ score }) =>
-      Math.abs(score.chance - band.central) +
-      DISTANCE_PER_MISSING_INPUT * listMissingInputs(score).length,
+      Math.abs(score.chance - pRaw) + DISTANCE_PER_MISSING_INPUT * listMissingInputs(score).length,
   );
   const agreement = computeAgreement(scores.map(({ score }) => score.chance));
   const thunderWarnings: WarningCode[] = isThunderPossible(context, window) ? ['thunder'] : [];
@@ -111,8 +127,8 @@ export function buildPrediction(
     confLow,
     central,
     confHigh,
-    pRaw: roundTo(band.central, 6),
-    isCalibrated: calibrated.some((percent, index) => percent !== toPercent(raw[index])),
+    pRaw: roundTo(pRaw, 6),
+    isCalibrated,
     detectorVersion,
     inputsHash: hashInputs(detection, detectorVersion),
     factors: representative.score.factors.map(toFactor),

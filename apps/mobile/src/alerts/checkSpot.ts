@@ -1,0 +1,100 @@
+import { findMatches, hasCollapsed } from '@fellglow/core/alerts/rules';
+import { predictEvent } from '@fellglow/core/conditions/predict';
+import { isExclusion, type PredictInputs } from '@fellglow/core/conditions/prediction';
+import { hashText } from '@fellglow/core/math/random';
+import type { Surroundings } from '@fellglow/core/terrain/surroundings';
+import { upsertAlertCheck } from '@/db/alertChecks';
+import {
+  getSnapshotColumns,
+  hasFiredEvent,
+  listAnnouncedEvents,
+  replacePendingEvents,
+  updateAlertEvent,
+} from '@/db/alertEvents';
+import type { Queryable } from '@/db/database';
+import type { AlertCheck } from '@/db/schema/alertChecks';
+import type { AlertEvent } from '@/db/schema/alertEvents';
+import { findSpot, getSpotPlace } from '@/db/spots';
+import { loadForecastInBatch, readFreshForecastTimeMs } from '@/forecast/batchLoading';
+import { getPredictions, PREDICTION_STEP_MS } from '@/forecast/predictionCache';
+import { loadCalibration } from '@/history/calibration';
+import { createSnapshot, type Snapshot } from '@/history/snapshot';
+import type { Runtime } from '@/runtime/runtime';
+import type { Notifier } from '@/services/notifier';
+import type { WatchedSpot } from './watchedSpots';
+
+function createMatchSnapshots(
+  { spot, alerts }: WatchedSpot,
+  inputs: PredictInputs,
+): Map<string, Snapshot> {
+  const roundedNowMs = Math.floor(inputs.nowMs / PREDICTION_STEP_MS) * PREDICTION_STEP_MS;
+  const { badges } = getPredictions({ ...inputs, nowMs: roundedNowMs });
+  const matches = [...findMatches(alerts, spot.id, badges, inputs.nowMs)];
+  return new Map(matches.map(([key, prediction]) => [key, createSnapshot(inputs, prediction)]));
+}
+
+/** Stores the event's latest prediction, and withdraws the event if it has collapsed. */
+async function reviewAnnouncedEvent(
+  db: Queryable,
+  notifier: Notifier,
+  { key, status, snapshot, minConfidence, notificationKey }: AlertEvent,
+  inputs: PredictInputs,
+): Promise<void> {
+  const latest = predictEvent(inputs, snapshot.prediction);
+  if (!isExclusion(latest)) {
+    await updateAlertEvent(db, key, getSnapshotColumns(createSnapshot(inputs, latest)));
+  }
+  if (status !== 'fired' || minConfidence === null || notificationKey === null) return;
+  if (!hasCollapsed(latest, minConfidence)) return;
+
+  await updateAlertEvent(db, key, { status: 'withdrawn' });
+  // A digest stays until all of its events are withdrawn.
+  if (!(await hasFiredEvent(db, notificationKey))) await notifier.cancel(notificationKey);
+}
+
+/**
+ * Queues the spot's matching events and withdraws its collapsed ones, in one transaction.
+ * Returns false, and changes nothing, if no current forecast is available.
+ */
+export async function checkSpot(
+  runtime: Runtime,
+  watchedSpot: WatchedSpot,
+  surroundings: Surroundings,
+  previousCheck: AlertCheck | undefined,
+): Promise<boolean> {
+  const { db, services } = runtime;
+  const { spot, alerts } = watchedSpot;
+  const place = getSpotPlace(spot);
+  const calibration = await loadCalibration(runtime);
+  const criteria = alerts.map(({ conditions, minConfidence }) => ({ conditions, minConfidence }));
+  const createCheck = (forecastTimeMs: number): AlertCheck => ({
+    spotId: spot.id,
+    checkedAt: services.clock.nowMs(),
+    inputsHash: hashText(
+      JSON.stringify([forecastTimeMs, place, surroundings, calibration, criteria]),
+    ),
+  });
+
+  const storedTimeMs = await readFreshForecastTimeMs(runtime, spot);
+  const storedCheck = storedTimeMs === null ? null : createCheck(storedTimeMs);
+  if (storedCheck && storedCheck.inputsHash === previousCheck?.inputsHash) {
+    await upsertAlertCheck(db, storedCheck);
+    return true;
+  }
+
+  const { forecast, failure } = await loadForecastInBatch(runtime, spot);
+  if (!forecast || failure) return false;
+
+  const inputs = { place, forecast, surroundings, calibration, nowMs: services.clock.nowMs() };
+  const snapshots = createMatchSnapshots(watchedSpot, inputs);
+  await db.transaction(async (transaction) => {
+    // The spot may have been deleted while its forecast was loading.
+    if (!(await findSpot(transaction, place))) return;
+    for (const event of await listAnnouncedEvents(transaction, inputs.nowMs, spot.id)) {
+      await reviewAnnouncedEvent(transaction, services.notifier, event, inputs);
+    }
+    await replacePendingEvents(transaction, spot.id, snapshots);
+    await upsertAlertCheck(transaction, createCheck(forecast.fetchedAtMs));
+  });
+  return true;
+}

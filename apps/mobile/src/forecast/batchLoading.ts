@@ -1,0 +1,43 @@
+import type { LatLon } from '@fellglow/core/geo/place';
+import { eq } from 'drizzle-orm';
+import { forecastCache } from '@/db/schema/forecastCache';
+import type { Runtime } from '@/runtime/runtime';
+import { forecastRowKey, freshForMs, loadForecast, type ForecastState } from './forecastQuery';
+import { forecastKeyOf } from './forecastRows';
+
+export const MAX_CONCURRENT_FORECAST_COUNT = 4;
+/** A parsed forecast has about 60,000 values, so hundreds would not fit in a phone's memory. */
+const MAX_RETAINED_FORECAST_COUNT = 24;
+
+/** Least recently used first. */
+const retainedRowKeys = new Set<string>();
+
+/** `loadForecast` for a long list of places. It evicts earlier forecasts from memory, not from disk. */
+export function loadForecastInBatch(runtime: Runtime, position: LatLon): Promise<ForecastState> {
+  const rowKey = forecastRowKey(position);
+  retainedRowKeys.delete(rowKey);
+  retainedRowKeys.add(rowKey);
+  if (retainedRowKeys.size > MAX_RETAINED_FORECAST_COUNT) {
+    const [oldestRowKey] = retainedRowKeys;
+    retainedRowKeys.delete(oldestRowKey);
+    runtime.queryClient.removeQueries({
+      queryKey: forecastKeyOf(oldestRowKey),
+      fetchStatus: 'idle',
+      predicate: (query) => query.getObserversCount() === 0,
+    });
+  }
+  return loadForecast(runtime, position);
+}
+
+/** The stored forecast's `fetchedAtMs`, without parsing its payload. Null if it is absent or due. */
+export async function readFreshForecastTimeMs(
+  { db, services }: Runtime,
+  position: LatLon,
+): Promise<number | null> {
+  const row = await db
+    .select({ fetchedAtMs: forecastCache.fetchedAt })
+    .from(forecastCache)
+    .where(eq(forecastCache.key, forecastRowKey(position)))
+    .get();
+  return row && freshForMs(row, services.clock.nowMs()) > 0 ? row.fetchedAtMs : null;
+}
