@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card, SectionHeader } from '@/components/ui/Card';
@@ -35,23 +34,21 @@ function RecordCard({ record }: { record: NotificationRecord }) {
 export function NotifierSection() {
   const records = useNotifierLog((log) => log.records);
   const [runCount, setRunCount] = useState(0);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: runBackgroundTask,
-    onSuccess: () => setRunCount((count) => count + 1),
-  });
+
+  async function runRefresh(): Promise<void> {
+    await runBackgroundTask();
+    setRunCount((count) => count + 1);
+  }
+
   return (
     <View className="gap-2">
       <View>
-        <SectionHeader
-          title="Notifier"
-          aside={isPending ? 'Running' : `Background runs: ${runCount}`}
-        />
+        <SectionHeader title="Notifier" aside={`Background runs: ${runCount}`} />
         <View className="flex-row flex-wrap gap-x-2">
-          <Chip label="Run background refresh" onPress={() => mutate()} />
+          <Chip label="Run background refresh" onPress={runRefresh} />
           <Chip label="Clear log" onPress={() => useNotifierLog.setState({ records: [] })} />
         </View>
       </View>
-      {error && <Text tone="red">{error.message}</Text>}
       {records.map((record, index) => (
         <RecordCard key={index} record={record} />
       ))}
