@@ -1,9 +1,24 @@
 const path = require('node:path');
+const { withEntitlementsPlist, withInfoPlist } = require('expo/config-plugins');
 const permissionTexts = require('./locales/en.json').ios;
 
+/** The stores require a higher one for each upload. */
+const BUILD_NUMBER = 1;
 const LANGUAGES = ['en', 'de', 'fr', 'es', 'it'];
 const PAGE_COLOURS = { light: '#EDE5D8', dark: '#1A1816' };
 const BRAND_COLOUR = '#B4532F';
+
+/** Plugins add push and background fetch, but alerts are local and run as a processing task. */
+function withoutUnusedCapabilities(config) {
+  const withoutPush = withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+  return withInfoPlist(withoutPush, (mod) => {
+    mod.modResults.UIBackgroundModes = ['processing'];
+    return mod;
+  });
+}
 
 module.exports = ({ projectRoot }) => {
   // Expo resolves paths against the project root, which differs for the dev entry point.
@@ -24,29 +39,40 @@ module.exports = ({ projectRoot }) => {
     ),
     ios: {
       bundleIdentifier: 'app.fellglow',
+      buildNumber: String(BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
     },
     android: {
       package: 'app.fellglow',
+      versionCode: BUILD_NUMBER,
       adaptiveIcon: {
         foregroundImage: resolveImage('adaptive-foreground'),
         backgroundImage: resolveImage('adaptive-background'),
         monochromeImage: resolveImage('adaptive-monochrome'),
       },
-      // Without it, expo-sensors limits the AR view to 5 readings a second on Android 12 and later.
-      permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+      permissions: [
+        // Without it, expo-sensors limits the AR view to 5 readings a second on Android 12 and later.
+        'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+        // Without it, expo-notifications schedules alerts with inexact alarms, which can be late.
+        'android.permission.SCHEDULE_EXACT_ALARM',
+      ],
       // Declared by libraries or by Expo's template, and never used.
       blockedPermissions: [
         'android.permission.ACTIVITY_RECOGNITION',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'com.google.android.c2dm.permission.RECEIVE',
+        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ],
     },
     web: { output: 'single', favicon: resolveImage('favicon') },
     plugins: [
+      // First, because Expo applies the plugins' native changes in reverse order.
+      withoutUnusedCapabilities,
       'expo-background-task',
+      'expo-router',
       'expo-sqlite',
       '@maplibre/maplibre-react-native',
       '@react-native-community/datetimepicker',
