@@ -1,20 +1,10 @@
-const MOST_LINES = 4;
+import type { AiContext } from '@fellglow/core/api/ai';
+import { describeAlignment } from './sampleAi/describeAlignment';
+import { explainForecast } from './sampleAi/explainForecast';
 
-const wordsOf = (text: string) => text.toLowerCase().match(/\p{L}{4,}/gu) ?? [];
-
-/** Stands in for a language model: it quotes the lines of its context that best match the question. */
-export function sampleAnswer(facts: string, question: string): string {
-  const asked = wordsOf(question);
-  const relevance = (line: string) =>
-    2 * asked.filter((word) => line.toLowerCase().includes(word)).length +
-    Number(line.includes('%'));
-  const quoted = facts
-    .split('\n')
-    .map((line) => line.replace(/^[\s-]+/, ''))
-    .filter(Boolean)
-    .sort((a, b) => relevance(b) - relevance(a))
-    .slice(0, MOST_LINES);
-  return ['Sample answer, quoted from the forecast:', ...quoted.map((line) => `- ${line}`)].join(
-    '\n',
-  );
+/** Stands in for a language model. Like one, it knows only the context and the question. */
+export function createSampleAnswer(context: Omit<AiContext, 'units'>, question: string): string {
+  return context.task === 'alignment'
+    ? describeAlignment(context.facts, question)
+    : explainForecast(context, question);
 }

@@ -3,6 +3,7 @@ import { kpChecker } from '../replies/kp';
 import { metarChecker } from '../replies/metar';
 import { openMeteoChecker } from '../replies/openMeteo';
 import { overpassChecker } from '../replies/overpass';
+import { ownKeyAiChecker } from '../replies/ownKeyAi';
 import { rasterChecker } from '../replies/raster';
 import { readRecordings, type RecordingChecker } from '../replies/recording';
 import { terrariumChecker } from '../replies/terrarium';
@@ -17,6 +18,7 @@ const CHECKERS: RecordingChecker[] = [
   overpassChecker,
   rasterChecker,
   chatChecker,
+  ownKeyAiChecker,
 ];
 
 /** Serves recorded responses over loopback HTTP to the release adapters. */

@@ -1,3 +1,4 @@
+import type { AiKeyStore, AiProvider, OwnProviderId } from './ai';
 import type { Backend } from './backend';
 import type { BackgroundTask } from './backgroundTask';
 import type { Entitlements } from './entitlements';
@@ -11,6 +12,8 @@ export interface Clock {
 
 /** Everything outside the app, as the entry point hands it in. */
 export interface Services {
+  aiKeyStore: AiKeyStore;
+  aiProviders: Record<OwnProviderId, AiProvider>;
   backend: Backend;
   backgroundTask: BackgroundTask;
   clock: Clock;

@@ -1,3 +1,4 @@
+import { deleteAllKeys } from '@/ai/ownKeys';
 import type { Runtime } from '@/runtime/runtime';
 import { deleteUserFiles } from './deleteUserFiles';
 import { clearDatabase } from './userData';
@@ -7,5 +8,6 @@ export async function deleteEverything(runtime: Runtime): Promise<void> {
   // Files go first: on a full disk, that frees the space that the database's journal needs.
   await deleteUserFiles();
   await runtime.services.notifier.cancelAll();
+  await deleteAllKeys(runtime);
   await clearDatabase(runtime);
 }

@@ -1,8 +1,11 @@
+import { aiContextSchema } from '@fellglow/core/api/ai';
 import { orbitSchema } from '@fellglow/core/diorama/orbit';
+import { citationSchema } from '@/ai/citation';
 import { ALERT_COLUMN_SCHEMAS } from '@/alerts/columnSchemas';
 import { alertChecks } from '@/db/schema/alertChecks';
 import { alertEvents } from '@/db/schema/alertEvents';
 import { alerts } from '@/db/schema/alerts';
+import { chatMessages } from '@/db/schema/chatMessages';
 import { entitlement } from '@/db/schema/entitlement';
 import { forecastCache } from '@/db/schema/forecastCache';
 import { judgements } from '@/db/schema/judgements';
@@ -15,6 +18,7 @@ import { spots } from '@/db/schema/spots';
 import { surroundings } from '@/db/schema/surroundings';
 import { tiles } from '@/db/schema/tiles';
 import { PREDICTION_COLUMN_SCHEMAS } from '@/history/predictionColumnSchemas';
+import { placeSchema } from './columnSchemas';
 import { defineUserTable } from './userTable';
 
 /** What the user made. A backup holds these tables and the settings row. */
@@ -24,6 +28,10 @@ export const USER_TABLES = [
   defineUserTable(alerts, { labelKey: 'alerts', columnSchemas: ALERT_COLUMN_SCHEMAS }),
   defineUserTable(predictions, { columnSchemas: PREDICTION_COLUMN_SCHEMAS }),
   defineUserTable(judgements, { labelKey: 'judgements' }),
+  defineUserTable(chatMessages, {
+    labelKey: 'chatMessages',
+    columnSchemas: { contextJson: aiContextSchema, place: placeSchema, citation: citationSchema },
+  }),
 ];
 
 /** What can be fetched or computed again, and is therefore in no backup. */

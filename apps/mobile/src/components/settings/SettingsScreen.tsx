@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AiRows } from '@/components/ask/providers/AiRows';
 import { BackupRows } from '@/components/backup/BackupRows';
 import { DeleteEverythingButton } from '@/components/backup/DeleteEverythingButton';
 import { TransferRows } from '@/components/transfer/TransferRows';
@@ -15,6 +16,7 @@ export function SettingsScreen() {
     <Screen testID="settings" header={<ScreenHeader title={t('title')} />}>
       <SubscriptionRows />
       <DisplayRows />
+      <AiRows />
       <TransferRows />
       <BackupRows />
       <StorageRows />

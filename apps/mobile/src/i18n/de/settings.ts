@@ -29,6 +29,7 @@ export const settings: Catalogue<typeof english> = {
     plans: 'Pläne',
     judgements: 'Bewertete Prognosen',
     alerts: 'Alarme',
+    chatMessages: 'Chatnachrichten',
   },
   backup: {
     title: 'Backup',
@@ -139,7 +140,7 @@ export const settings: Catalogue<typeof english> = {
       },
       ai: {
         title: 'Fragen an die KI',
-        text: 'Mit deiner Einwilligung gehen deine Frage, die letzten Nachrichten und die Vorhersage des Orts mit gerundeter Position an den gewählten Anbieter. Dein eigener Schlüssel geht nur an seinen Anbieter.',
+        text: 'Mit deiner Einwilligung gehen deine Frage, die letzten Nachrichten sowie Vorhersage, Himmelszeiten und Gipfel des Orts mit gerundeter Position und Höhe an den gewählten Anbieter, nicht aber Namen und Notizen deiner Spots. Dein eigener Schlüssel geht nur an seinen Anbieter.',
       },
       files: {
         title: 'Karten, Exporte und Backups',

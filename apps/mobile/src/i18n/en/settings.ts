@@ -26,6 +26,7 @@ export const settings = {
     plans: 'Plans',
     judgements: 'Judged predictions',
     alerts: 'Alerts',
+    chatMessages: 'Chat messages',
   },
   backup: {
     title: 'Backup',
@@ -135,7 +136,7 @@ export const settings = {
       },
       ai: {
         title: 'Questions to the AI',
-        text: 'With your consent, your question, the last few messages and the place’s forecast go to the provider that you chose, with a rounded position. Your own key goes only to its provider.',
+        text: 'With your consent, your question, the last few messages and the place’s forecast, sky times and summits go to the provider that you chose, with a rounded position and height. The names and notes of your spots don’t. Your own key goes only to its provider.',
       },
       files: {
         title: 'Cards, exports and backups',

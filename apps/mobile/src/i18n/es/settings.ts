@@ -29,6 +29,7 @@ export const settings: Catalogue<typeof english> = {
     plans: 'Planes',
     judgements: 'Predicciones valoradas',
     alerts: 'Alertas',
+    chatMessages: 'Mensajes del chat',
   },
   backup: {
     title: 'Copia de seguridad',
@@ -138,7 +139,7 @@ export const settings: Catalogue<typeof english> = {
       },
       ai: {
         title: 'Preguntas a la IA',
-        text: 'Con tu permiso, tu pregunta, los últimos mensajes y la previsión del lugar van al proveedor que elijas, con una posición redondeada. Tu propia clave solo va a su proveedor.',
+        text: 'Con tu permiso, tu pregunta, los últimos mensajes y la previsión, los horarios del cielo y las cumbres del lugar van al proveedor que elijas, con posición y altitud redondeadas, pero no los nombres ni las notas de tus lugares. Tu propia clave solo va a su proveedor.',
       },
       files: {
         title: 'Tarjetas, exportaciones y copias',

@@ -29,6 +29,7 @@ export const settings: Catalogue<typeof english> = {
     plans: 'Plans',
     judgements: 'Prévisions évaluées',
     alerts: 'Alertes',
+    chatMessages: 'Messages de discussion',
   },
   backup: {
     title: 'Sauvegarde',
@@ -138,7 +139,7 @@ export const settings: Catalogue<typeof english> = {
       },
       ai: {
         title: 'Les questions à l’IA',
-        text: 'Avec votre accord, votre question, les derniers messages et la prévision du lieu vont au fournisseur choisi, avec une position arrondie. Votre propre clé ne va qu’à son fournisseur.',
+        text: 'Avec votre accord, votre question, les derniers messages, la prévision, les horaires du ciel et les sommets du lieu vont au fournisseur choisi, avec une position et une altitude arrondies, mais pas les noms ni les notes de vos spots. Votre propre clé ne va qu’à son fournisseur.',
       },
       files: {
         title: 'Cartes, exports et sauvegardes',

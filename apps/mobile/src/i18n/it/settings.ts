@@ -29,6 +29,7 @@ export const settings: Catalogue<typeof english> = {
     plans: 'Piani',
     judgements: 'Previsioni valutate',
     alerts: 'Avvisi',
+    chatMessages: 'Messaggi della chat',
   },
   backup: {
     title: 'Backup',
@@ -138,7 +139,7 @@ export const settings: Catalogue<typeof english> = {
       },
       ai: {
         title: 'Domande all’IA',
-        text: 'Con il tuo consenso, la domanda, gli ultimi messaggi e la previsione del luogo vanno al fornitore scelto, con una posizione arrotondata. La tua chiave va solo al suo fornitore.',
+        text: 'Con il tuo consenso, la domanda, gli ultimi messaggi e la previsione, gli orari del cielo e le cime del luogo vanno al fornitore scelto, con posizione e quota arrotondate, ma non i nomi né le note dei tuoi luoghi. La tua chiave va solo al suo fornitore.',
       },
       files: {
         title: 'Schede, esportazioni e backup',

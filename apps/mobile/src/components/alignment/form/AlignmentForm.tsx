@@ -9,6 +9,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { FindWithAiCard } from '@/components/ask/find/FindWithAiCard';
 import { Button } from '@/components/ui/Button';
 import { ChoiceTiles, Segmented } from '@/components/ui/Choices';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
@@ -77,6 +78,7 @@ export function AlignmentForm({ initialValues, focusTimeMs }: AlignmentFormProps
           />
         }
       >
+        <FindWithAiCard />
         <ReviewMark names={['mode']}>
           <Segmented
             label={t('form.question')}

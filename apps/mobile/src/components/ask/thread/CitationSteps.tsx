@@ -1,0 +1,55 @@
+import type { Place } from '@fellglow/core/geo/place';
+import { createTrack } from '@fellglow/core/sky/track';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Citation } from '@/ai/citation';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { skyColourAt } from '@/theme/skyScale';
+import { useTheme } from '@/theme/ThemeProvider';
+
+interface Step {
+  kind: 'leave' | 'start' | 'best' | 'end';
+  timeMs: number;
+}
+
+/** The event's times in order, each dot in the colour of the sky at that time. */
+export function CitationSteps({ place, citation }: { place: Place; citation: Citation }) {
+  const { t } = useTranslation('ask');
+  const { paint } = useTheme();
+  const format = useFormat(place.zone);
+  const sunTrack = createTrack('sun', place);
+  const { window, suggestedTime } = citation;
+
+  const allSteps: Step[] = [
+    { kind: 'start', timeMs: window.startMs },
+    { kind: 'best', timeMs: suggestedTime },
+    { kind: 'end', timeMs: window.endMs },
+  ];
+  const steps = allSteps.filter(
+    ({ kind, timeMs }) => kind === 'best' || format.time(timeMs) !== format.time(suggestedTime),
+  );
+
+  return (
+    <View className="flex-row">
+      {steps.map(({ kind, timeMs }, index) => (
+        <View key={kind} accessible className="flex-1 items-center">
+          <View className="mb-1 h-4 flex-row items-center gap-1 self-stretch">
+            <View className={`h-0.5 flex-1 ${index > 0 ? 'bg-track' : ''}`} />
+            <View
+              className={`rounded-full border border-inactive ${kind === 'best' ? 'h-4 w-4' : 'h-2.5 w-2.5'}`}
+              style={{ backgroundColor: paint(skyColourAt(sunTrack.at(timeMs).airlessDeg)) }}
+            />
+            <View className={`h-0.5 flex-1 ${index < steps.length - 1 ? 'bg-track' : ''}`} />
+          </View>
+          <Text variant="label" mono>
+            {format.time(timeMs)}
+          </Text>
+          <Text variant="caption" tone="quiet" className="text-center">
+            {t(`step.${kind}`)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
