@@ -29,6 +29,7 @@ export default defineConfig({
     ? undefined
     : {
         command: `npx tsx test/support/serveExport.ts ${SERVER_PORT}`,
+        cwd: __dirname,
         url: `${server}/health`,
         timeout: 900_000,
       },

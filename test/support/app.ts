@@ -55,6 +55,12 @@ export function appOn(page: Page) {
     navigate: (path: string) =>
       page.evaluate((href) => Reflect.get(globalThis, 'fellglowDev').router.navigate(href), path),
 
+    updateSettings: (changes: Record<string, unknown>) =>
+      page.evaluate(
+        (values) => Reflect.get(globalThis, 'fellglowDev').runtime.settings.update(values),
+        changes,
+      ),
+
     async restart() {
       await page.reload();
       await started();
