@@ -9,6 +9,8 @@ export type ModelId = (typeof MODEL_IDS)[number];
 
 export const PATH_STEP_KM = 25;
 export const PATH_LENGTH_KM = 450;
+/** Low cloud of at least this cover on a sun path blocks the ray. */
+export const BLOCKING_LOW_COVER_PCT = 70;
 
 // A forecast holds some 60,000 values: a schema per value would stall a phone engine.
 const hourlyValuesSchema = z.custom<(number | null)[]>(

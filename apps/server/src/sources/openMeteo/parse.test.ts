@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createResponse } from '../../../test/fixture';
 import { parseLocation, parseLocations, readSeries } from './parse';
-import { SURFACE_VARIABLES } from './variables';
+import { RAY_CELL_VARIABLES, SURFACE_VARIABLES } from './variables';
 
 const time = [3600, 7200, 10_800];
 
@@ -23,6 +23,12 @@ describe('readSeries', () => {
       100,
       null,
     ]);
+  });
+
+  it('never rounds low cloud on a sun path up to the blocking 70 %', () => {
+    const hourly = { time, cloud_cover_low: [64, 69, 71] };
+    const location = parseLocation(createResponse({ latitude: 47, longitude: 11, hourly }));
+    expect(readSeries(location, RAY_CELL_VARIABLES.cloudLowPct).values).toEqual([65, 65, 70]);
   });
 
   it('omits a series that is all null', () => {

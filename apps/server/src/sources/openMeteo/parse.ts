@@ -56,7 +56,9 @@ function convertValue(rawValue: unknown, variable: Variable): number | null {
   const [min, max] = variable.range;
   const value = rawValue * (variable.scale ?? 1);
   if (value < min || value > max) return null;
-  return roundTo(Math.round(value / variable.step) * variable.step, MAX_STEP_DECIMALS);
+  const { step, threshold } = variable;
+  const rounded = roundTo(Math.round(value / step) * step, MAX_STEP_DECIMALS);
+  return rounded === threshold && value < threshold ? rounded - step : rounded;
 }
 
 /** Indexes values by timestamp, so a missing row becomes null. Undefined if every value is null. */

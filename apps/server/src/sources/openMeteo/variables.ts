@@ -1,4 +1,11 @@
-import type { CloudLayers, Level, ModelId, Sea, Surface } from '@fellglow/core/api/forecast';
+import {
+  BLOCKING_LOW_COVER_PCT,
+  type CloudLayers,
+  type Level,
+  type ModelId,
+  type Sea,
+  type Surface,
+} from '@fellglow/core/api/forecast';
 
 export interface Variable {
   /** Open-Meteo's name. */
@@ -7,6 +14,8 @@ export interface Variable {
   range: [min: number, max: number];
   /** Values are rounded to a multiple of this. Finer digits are noise that does not compress. */
   step: number;
+  /** A value below this is never rounded up to it. */
+  threshold?: number;
   /** Converts the source unit to the unit of the API. */
   scale?: number;
 }
@@ -25,7 +34,10 @@ const definePrecipitation = (name: string): Variable => ({ name, range: [0, 400]
 
 function getCloudVariables(step: number): Record<keyof CloudLayers, Variable> {
   return {
-    cloudLowPct: definePercentage('cloud_cover_low', step),
+    cloudLowPct: {
+      ...definePercentage('cloud_cover_low', step),
+      threshold: BLOCKING_LOW_COVER_PCT,
+    },
     cloudMidPct: definePercentage('cloud_cover_mid', step),
     cloudHighPct: definePercentage('cloud_cover_high', step),
   };

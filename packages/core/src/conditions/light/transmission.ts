@@ -1,13 +1,12 @@
-import { PATH_STEP_KM } from '../../api/forecast';
+import { BLOCKING_LOW_COVER_PCT, PATH_STEP_KM } from '../../api/forecast';
 import type { CloudLayer, DrawnRay, PathColumn } from '../evidence/evidence';
 import type { CrossSection } from './crossSection';
 import { getRayHeightKm, type Ray } from './ray';
 
 /** Rays to cirrus are still in the weather beyond the last column, whose cloud is reused there. */
 const TRACE_LENGTH_KM = 800;
-const HIGH_TOP_KM = 13;
+export const HIGH_TOP_KM = 13;
 const OPACITY: Record<CloudLayer, number> = { low: 1, mid: 0.9, high: 0.6 };
-const BLOCKING_LOW_COVER_PCT = 70;
 const BLOCKED_TRANSMISSION = 0.3;
 
 export type RayTrace = Pick<DrawnRay, 'transmission' | 'blockedAtKm' | 'groundedAtKm' | 'thickest'>;
