@@ -20,6 +20,16 @@ function withoutUnusedCapabilities(config) {
   });
 }
 
+// Called only with the user's own key and consent.
+const AI_PROVIDERS = {
+  anthropic: { baseUrl: 'https://api.anthropic.com/v1', model: 'claude-haiku-5-5' },
+  openAi: { baseUrl: 'https://api.openai.com/v1', model: 'gpt-5.4-mini' },
+  gemini: {
+    baseUrl: 'https://generativelanguage.googleapis.com/v1beta',
+    model: 'gemini-flash-lite-latest',
+  },
+};
+
 module.exports = ({ projectRoot }) => {
   // Expo resolves paths against the project root, which differs for the dev entry point.
   const resolvePath = (file) => path.relative(projectRoot, path.join(__dirname, file));
@@ -108,6 +118,6 @@ module.exports = ({ projectRoot }) => {
         },
       ],
     ],
-    extra: { serverUrl: process.env.FELLGLOW_SERVER_URL },
+    extra: { aiProviders: AI_PROVIDERS, serverUrl: process.env.FELLGLOW_SERVER_URL },
   };
 };

@@ -1,4 +1,7 @@
+import Constants from 'expo-constants';
 import { startApp } from '@/runtime/startApp';
+import { aiKeyStore } from './adapters/ai/keyStore';
+import { createAiProviders } from './adapters/ai/providers';
 import { deviceBackgroundTask } from './adapters/deviceBackgroundTask';
 import { createDeviceEntitlements } from './adapters/deviceEntitlements';
 import { deviceNotifier } from './adapters/deviceNotifier';
@@ -10,6 +13,8 @@ import { serverAddress } from './adapters/serverAddress';
 const clock = { nowMs: () => Date.now() };
 
 startApp({
+  aiKeyStore,
+  aiProviders: createAiProviders(Constants.expoConfig?.extra?.aiProviders),
   backend: createHttpBackend(serverAddress),
   backgroundTask: deviceBackgroundTask,
   clock,
