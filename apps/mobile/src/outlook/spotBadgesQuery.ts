@@ -43,7 +43,7 @@ function assertNotAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The query was aborted while it was queued.');
 }
 
-function isSurveyed({ relief, waterside }: Surroundings): boolean {
+export function isSurveyed({ relief, waterside }: Surroundings): boolean {
   return relief !== null && waterside !== null;
 }
 

@@ -1,5 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider as NavigationTheme } from 'expo-router';
 import { useMemo } from 'react';
+import { AlertsHost } from '@/components/alerts/AlertsHost';
 import { AccessGate } from '@/components/paywall/AccessGate';
 import { ShareCardHost } from '@/components/share/ShareCardHost';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -21,7 +22,11 @@ function Screens() {
   return (
     <NavigationTheme value={navigationTheme}>
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26, a rightward drag anywhere goes back, which would include sliders and maps.
+          fullScreenGestureEnabled: false,
+        }}
         screenLayout={({ route, children }) => (
           <ScreenBoundary>
             <AccessGate routeName={route.name}>{children}</AccessGate>
@@ -36,6 +41,7 @@ export function RootLayout() {
   return (
     <Stage theme={useSetting('theme')}>
       <Screens />
+      <AlertsHost />
       <ShareCardHost />
       <ToastHost />
     </Stage>

@@ -4,6 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OutlookSegment } from '@/components/outlook/OutlookSegment';
 import { Segmented } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
@@ -22,13 +23,14 @@ const HEADER_LINKS = [
 
 /** The first segment is the default. Each `Content` fills the screen and scrolls by itself. */
 function useSegments() {
-  const { t } = useTranslation(['spots', 'common']);
+  const { t } = useTranslation(['spots', 'outlook', 'common']);
   const format = useFormat();
   const spotCount = useSpots().data?.length;
   const planCount = usePlans().data?.length;
   const appendCount = (label: string, count?: number) =>
     count ? `${label} (${format.number(count)})` : label;
   return [
+    { value: 'outlook', label: t('outlook:title'), Content: OutlookSegment },
     { value: 'spots', label: appendCount(t('common:tabs.spots'), spotCount), Content: SpotList },
     { value: 'plans', label: appendCount(t('tab.plans'), planCount), Content: PlanList },
   ];

@@ -25,7 +25,7 @@ import { MenuSheet } from './MenuSheet';
 import { SearchableList } from './SearchableList';
 import { SpotRow } from './SpotRow';
 
-function AddSpotButton() {
+export function AddSpotButton() {
   const { t } = useTranslation('spots');
   const [isPickerOpen, setPickerOpen] = useState(false);
 

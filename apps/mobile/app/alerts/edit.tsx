@@ -1,0 +1,1 @@
+export { AlertEditScreen as default } from '@/components/alerts/form/AlertEditScreen';

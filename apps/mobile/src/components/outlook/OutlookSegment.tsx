@@ -1,0 +1,124 @@
+import { sortByDistance } from '@fellglow/core/search/proximity';
+import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import LayoutList from 'lucide-react-native/icons/layout-list';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListPlaceholder } from '@/components/spots/list/ListPlaceholder';
+import { EmptyCard } from '@/components/ui/EmptyCard';
+import { IconButton } from '@/components/ui/IconButton';
+import type { Spot } from '@/db/schema/spots';
+import { useFormat } from '@/hooks/useFormat';
+import { useOrigin } from '@/hooks/useOrigin';
+import { useSpots } from '@/hooks/useSpots';
+import { useOutlook } from '@/outlook/useOutlook';
+import { useSpotBadges } from '@/outlook/useSpotBadges';
+import { isFilterActive, resetOutlookFilter, useOutlookFilter } from '@/store/outlookFilter';
+import { links } from '@/utils/links';
+import { FilterSheet } from './FilterSheet';
+import { GridView } from './grid/GridView';
+import { LoadStatus } from './LoadStatus';
+import { INITIAL_SPOT_LIMIT, MoreSpotsCard } from './MoreSpotsCard';
+import { RankingView } from './ranking/RankingView';
+
+/** `spots` must not be empty. */
+function OutlookContent({ spots, onOpenFilter }: { spots: Spot[]; onOpenFilter(): void }) {
+  const { t } = useTranslation('outlook');
+  const filter = useOutlookFilter();
+  const [isGridShown, setGridShown] = useState(false);
+  const [spotLimit, setSpotLimit] = useState(INITIAL_SPOT_LIMIT);
+  const shownSpots = useMemo(() => spots.slice(0, spotLimit), [spots, spotLimit]);
+  const badges = useSpotBadges(shownSpots);
+  const outlook = useOutlook(shownSpots, badges.results, filter.conditions);
+
+  const actions = (
+    <>
+      <IconButton
+        glyph={isGridShown ? LayoutList : Grid3x3}
+        label={t(isGridShown ? 'grid.hide' : 'grid.show')}
+        onPress={() => setGridShown(!isGridShown)}
+      />
+      <IconButton
+        glyph={SlidersHorizontal}
+        label={t(isFilterActive(filter) ? 'filter.active' : 'filter.title')}
+        filled={isFilterActive(filter)}
+        onPress={onOpenFilter}
+      />
+    </>
+  );
+  const OutlookView = isGridShown ? GridView : RankingView;
+  return (
+    <OutlookView
+      outlook={outlook}
+      actions={actions}
+      status={<LoadStatus {...badges} />}
+      footer={
+        <MoreSpotsCard
+          spotLimit={spotLimit}
+          totalCount={spots.length}
+          onChangeLimit={setSpotLimit}
+        />
+      }
+    />
+  );
+}
+
+export function OutlookSegment() {
+  const { t } = useTranslation(['outlook', 'spots']);
+  const format = useFormat();
+  const { data: allSpots, isPending, error } = useSpots();
+  const origin = useOrigin();
+  const radiusKm = useOutlookFilter((filter) => filter.radiusKm ?? Infinity);
+  const [isFilterOpen, setFilterOpen] = useState(false);
+  const spots = useMemo(
+    () => (allSpots && origin ? sortByDistance(allSpots, origin, radiusKm * 1000) : allSpots),
+    [allSpots, origin, radiusKm],
+  );
+  if (error) throw error;
+
+  if (!spots || allSpots?.length === 0) {
+    const mapAction = {
+      label: t('spots:list.findOnMap'),
+      glyph: MapIcon,
+      onPress: () => router.navigate(links.map),
+    };
+    return (
+      <ListPlaceholder isLoading={isPending} scene="colourfulDawn">
+        <EmptyCard
+          glyph={AlarmClock}
+          accent="amber"
+          title={t('empty.title')}
+          text={t('empty.text')}
+          actions={[mapAction]}
+        />
+      </ListPlaceholder>
+    );
+  }
+
+  const openFilter = () => setFilterOpen(true);
+  return (
+    <>
+      {spots.length > 0 ? (
+        <OutlookContent spots={spots} onOpenFilter={openFilter} />
+      ) : (
+        <ListPlaceholder isLoading={false} scene="groundFog">
+          <EmptyCard
+            glyph={MapPinOff}
+            accent="amber"
+            title={t('filter.noSpots', { distance: format.distance(radiusKm) })}
+            text={t('filter.noSpotsText')}
+            actions={[
+              { label: t('filter.reset'), onPress: resetOutlookFilter },
+              { label: t('filter.title'), glyph: SlidersHorizontal, onPress: openFilter },
+            ]}
+          />
+        </ListPlaceholder>
+      )}
+      {isFilterOpen && <FilterSheet onClose={() => setFilterOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ConditionId } from '@fellglow/core/conditions/ids';
+import { listPeriods, type Period } from '@fellglow/core/outlook/periods';
+import {
+  rateSpot,
+  UNKNOWN_RATING,
+  type Rating,
+  type RatingOptions,
+} from '@fellglow/core/outlook/rating';
+import type { Relief } from '@fellglow/core/terrain/surroundings';
+import { memoize } from '@fellglow/core/work/memoize';
+import { useDeferredValue, useMemo } from 'react';
+import type { Spot } from '@/db/schema/spots';
+import { getSpotPlace } from '@/db/spots';
+import { PREDICTION_STEP_MS } from '@/forecast/predictionCache';
+import { useNowMs } from '@/hooks/useNow';
+import type { SpotBadges } from './spotBadgesQuery';
+
+export interface RatedSpot {
+  spot: Spot;
+  relief: Relief | null;
+  isLoading: boolean;
+  /** One for each of `Outlook.periods`. */
+  ratings: Rating[];
+}
+
+export interface Outlook {
+  /** At the first spot. Other spots are matched to them by their own date and sun. */
+  periods: Period[];
+  zone: string;
+  ratedSpots: RatedSpot[];
+}
+
+function createRatedSpot(
+  spot: Spot,
+  result: SpotBadges | undefined,
+  options: RatingOptions,
+): RatedSpot {
+  const ratings = result?.forecast
+    ? rateSpot(
+        { ...result.forecast, place: getSpotPlace(spot), travelMinutes: spot.travelMinutes },
+        options,
+      )
+    : options.periods.map(() => UNKNOWN_RATING);
+  return { spot, relief: result?.surroundings.relief ?? null, isLoading: !result, ratings };
+}
+
+/** `spots` must not be empty. A spot is rated again only when its entry in `results` changes. */
+export function useOutlook(
+  spots: Spot[],
+  results: (SpotBadges | undefined)[],
+  conditions: ConditionId[],
+): Outlook {
+  const nowMs = useNowMs(PREDICTION_STEP_MS);
+  const [firstSpot] = spots;
+  const periods = useMemo(() => listPeriods(getSpotPlace(firstSpot), nowMs), [firstSpot, nowMs]);
+  const getSpotRater = useMemo(
+    () =>
+      memoize((spot: Spot) =>
+        memoize((result: SpotBadges | undefined) =>
+          createRatedSpot(spot, result, { periods, conditions, nowMs }),
+        ),
+      ),
+    [periods, conditions, nowMs],
+  );
+  const outlook = useMemo(() => {
+    const ratedSpots = spots.map((spot, index) => getSpotRater(spot)(results[index]));
+    return { periods, zone: firstSpot.zone, ratedSpots };
+  }, [spots, firstSpot, results, periods, getSpotRater]);
+  // Deferred, so that touches take priority over rows that arrive in quick succession.
+  return useDeferredValue(outlook);
+}
