@@ -1,6 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+const phone = require('./eslint.phone');
 
 const tests = ['**/*.test.*', '**/test/**'];
 
@@ -74,11 +75,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['packages/core/**', 'apps/mobile/**'],
+    ignores: ['**/*.web.*', ...tests],
+    rules: {
+      'no-restricted-globals': ['error', ...phone.restrictedGlobals],
+      'no-restricted-syntax': ['error', ...phone.restrictedSyntax],
+    },
+  },
+  {
     files: ['apps/mobile/{app,src}/**'],
     ignores: ['apps/mobile/src/theme/**', ...tests],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...phone.restrictedSyntax,
         {
           selector: 'Literal[value=/#[0-9a-fA-F]{6}\\b|^#[0-9a-fA-F]{3,8}$|rgba?\\(/]',
           message: 'Colours belong in src/theme.',

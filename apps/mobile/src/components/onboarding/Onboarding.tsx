@@ -48,7 +48,10 @@ export function Onboarding() {
       {STEPS.map(({ scene }, stepIndex) => (
         <Backdrop key={scene} scene={scene} isShown={stepIndex <= index} />
       ))}
-      <ScrollView contentContainerClassName="grow justify-between gap-4 p-4">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow justify-between gap-4 p-4"
+      >
         <View className={`items-center ${isTall ? 'pt-5' : ''}`}>
           <Wordmark onArt stacked={isTall} size={isTall ? 44 : 30} />
           <Text variant="rowTitle" weight="medium" tone="art" className="text-center">

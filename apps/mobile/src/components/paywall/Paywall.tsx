@@ -40,7 +40,10 @@ export function Paywall({ onClose }: { onClose?(): void }) {
   const isSubscribed = summary?.status === 'active';
   return (
     <Screen testID="paywall" scrolls={false}>
-      <ScrollView contentContainerClassName="grow justify-between gap-4 px-4 py-2.5">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow justify-between gap-4 px-4 py-2.5"
+      >
         <View className="flex-row items-center justify-between">
           <Wordmark />
           {onClose ? (

@@ -46,7 +46,7 @@ export function Dialog({
         frameClassName="max-h-full w-full max-w-[340px]"
         className=""
       >
-        <ScrollView contentContainerClassName="gap-3 p-6 pb-3">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-6 pb-3">
           <View className="items-center">
             <IconTile glyph={glyph} accent={accent} size={56} />
           </View>

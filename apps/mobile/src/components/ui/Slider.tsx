@@ -66,7 +66,8 @@ function Thumb({ label, valueText, index, share, trackWidth, drag, accent, onSte
     <Animated.View style={[THUMB_FRAME, position]}>
       <View
         accessible
-        role="slider"
+        // iOS derives no trait from `role="slider"`, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={label}
         aria-valuemin={0}
@@ -130,12 +131,20 @@ export function Slider({ thumbs, min, max, step, accent = 'amber', track }: Slid
     'worklet';
     drag.set(null);
   };
+  // A drag that starts vertically scrolls the screen, and leaves the value unchanged.
   const gesture = Gesture.Race(
-    Gesture.Pan().activeOffsetX([-3, 3]).onStart(follow).onUpdate(follow).onFinalize(release),
-    Gesture.Tap().onEnd((touch) => {
-      follow(touch);
-      release();
-    }),
+    Gesture.Pan()
+      .activeOffsetX([-5, 5])
+      .failOffsetY([-10, 10])
+      .onStart(follow)
+      .onUpdate(follow)
+      .onFinalize(release),
+    Gesture.Tap()
+      .maxDistance(10)
+      .onEnd((touch) => {
+        follow(touch);
+        release();
+      }),
   );
 
   const filledFrom = isRange ? firstShare : 0;

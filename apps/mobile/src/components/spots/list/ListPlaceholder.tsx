@@ -21,7 +21,11 @@ export function ListPlaceholder({ isLoading, scene, children }: ListPlaceholderP
     );
   }
   return (
-    <ScrollView tabIndex={0} contentContainerClassName="grow gap-4 px-4 pb-4 pt-1">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerClassName="grow gap-4 px-4 pb-4 pt-1"
+    >
       <Card contours="none" frameClassName="max-h-60 min-h-20 grow" className="">
         <PaintedSky scene={scene} captionHeight={0} />
       </Card>
