@@ -83,7 +83,7 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.6}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className="max-h-32 min-h-11 min-w-0 flex-1 py-2.5 web:outline-none"
+          className={`min-h-11 min-w-0 flex-1 py-2.5 web:outline-none ${input.scrollEnabled === false ? '' : 'max-h-32'}`}
           style={{
             color: colours.ink,
             fontSize: 15,
@@ -127,6 +127,8 @@ export function FormTextField<Values extends FieldValues, Output>({
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
+      // iOS scrolls a multiline field clear of the keyboard only if the field itself cannot scroll.
+      scrollEnabled={rest.multiline ? false : undefined}
       {...rest}
     />
   );

@@ -15,10 +15,12 @@ export function series<Item>(count: number, make: (share: number, index: number)
 export const merged = (count: number, make: (share: number, index: number) => string) =>
   series(count, make).join('');
 
+/** Empty without `points`: the native path parsers throw on a command that has no coordinates. */
 export const polyline = (points: readonly Point[]) =>
-  `M${points.map(([x, y]) => at(x, y)).join('L')}`;
+  points.length === 0 ? '' : `M${points.map(([x, y]) => at(x, y)).join('L')}`;
 
-export const polygon = (points: readonly Point[]) => `${polyline(points)}z`;
+export const polygon = (points: readonly Point[]) =>
+  points.length === 0 ? '' : `${polyline(points)}z`;
 
 export const box = (x: number, y: number, width: number, height: number) =>
   `M${at(x, y)}h${tenths(width)}v${tenths(height)}h${tenths(-width)}z`;
