@@ -50,10 +50,13 @@ function findPrediction(lines: FactLine[], question: string, context: Context, n
       (!day || fields.day === day) &&
       (!isMorning || (fields.best ?? '') < '12:00'),
   );
-  // A follow-up stays with the event of the last answer.
+  // A follow-up stays with the event of the last answer, if the facts hold its details.
   const lastAnswer = context.earlierTurns.at(-1)?.text ?? '';
   const isFollowUp = !day && !TOPIC_PATTERNS.worth.test(question);
-  return matches.find(({ label }) => isFollowUp && lastAnswer.includes(label)) ?? matches.at(0);
+  return (
+    matches.find(({ label, fields }) => isFollowUp && fields.why && lastAnswer.includes(label)) ??
+    matches.at(0)
+  );
 }
 
 function describePrediction(

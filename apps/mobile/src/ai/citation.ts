@@ -13,6 +13,8 @@ export const citationSchema = z.object({
   confLow: z.number(),
   confHigh: z.number(),
   warnings: z.array(z.enum(WARNING_CODES)),
+  /** Null without a saved travel time, or if it was already too late. */
+  departureMs: z.number().nullable(),
 });
 
 export type Citation = z.infer<typeof citationSchema>;

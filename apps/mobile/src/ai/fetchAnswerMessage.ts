@@ -1,10 +1,12 @@
 import { extractCitation } from '@fellglow/core/ai/citation';
 import type { Prediction } from '@fellglow/core/conditions/prediction';
+import { getDepartureTimeMs } from '@fellglow/core/outlook/departure';
 import { randomUUID } from 'expo-crypto';
 import type { ChatMessage } from '@/db/schema/chatMessages';
+import { findSpot } from '@/db/spots';
 import type { Runtime } from '@/runtime/runtime';
 import { AiError } from '@/services/ai';
-import { citationSchema } from './citation';
+import { citationSchema, type Citation } from './citation';
 import { requestAnswer } from './requestAnswer';
 
 export interface PendingQuestion {
@@ -12,6 +14,17 @@ export interface PendingQuestion {
   /** The predictions that the markers in the question's context refer to. */
   listedPredictions: Prediction[];
   controller: AbortController;
+}
+
+async function createCitation(
+  { db }: Runtime,
+  { place, createdAt }: ChatMessage,
+  prediction: Prediction,
+): Promise<Citation> {
+  const travelMinutes = (await findSpot(db, place))?.travelMinutes ?? null;
+  const departureMs = travelMinutes === null ? null : getDepartureTimeMs(prediction, travelMinutes);
+  const isInTime = departureMs !== null && departureMs > createdAt;
+  return citationSchema.parse({ ...prediction, departureMs: isInTime ? departureMs : null });
 }
 
 /** The model only picks the cited prediction. Its figures come from the app. */
@@ -34,6 +47,6 @@ export async function fetchAnswerMessage(
     text,
     createdAt: runtime.services.clock.nowMs(),
     questionId: question.id,
-    citation: citedItem && citationSchema.parse(citedItem),
+    citation: citedItem && (await createCitation(runtime, question, citedItem)),
   };
 }

@@ -1,7 +1,5 @@
 import type { Place } from '@fellglow/core/geo/place';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -9,26 +7,17 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSelectLinkedPlace } from '@/components/conditions/useSelectLinkedPlace';
 import { PlaceRoute } from '@/components/places/PlaceRoute';
 import { Bone, Skeleton } from '@/components/ui/Loading';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useConditions, type LiveConditions } from '@/hooks/useConditions';
+import { useConditions } from '@/hooks/useConditions';
 import { AskHeader } from './AskHeader';
 import { ChatActions } from './ChatActions';
+import { ContextNotice } from './ContextNotice';
 import { IntroCard } from './IntroCard';
 import { PromptField } from './PromptField';
 import { SuggestionChips, SuggestionRows } from './Suggestions';
 import { Thread } from './thread/Thread';
 import { useChat } from './useChat';
 import { useSuggestions } from './useSuggestions';
-
-function ForecastNotice({ conditions }: { conditions: LiveConditions }) {
-  const { t } = useTranslation(['ask', 'common']);
-  const { failure, predictions, isLoading, refresh } = conditions;
-  if (failure === 'offline') return <Notice glyph={WifiOff} text={t('notice.offline')} />;
-  if (isLoading || (predictions && predictions.reach.state !== 'ended')) return null;
-  const retry = { label: t('common:retry'), onPress: refresh };
-  return <Notice glyph={CloudOff} text={t('notice.noForecast')} action={retry} />;
-}
 
 function PlaceChat({ place }: { place: Place }) {
   const { t } = useTranslation('ask');
@@ -46,10 +35,11 @@ function PlaceChat({ place }: { place: Place }) {
     <Screen
       inTabs
       scrolls={false}
+      isRefreshing={conditions.isRefreshing}
       header={<AskHeader place={place} forecast={conditions.forecast} />}
       footer={
         <>
-          <ForecastNotice conditions={conditions} />
+          <ContextNotice chat={chat} conditions={conditions} />
           {exchanges.length > 0 && conditions.failure !== 'offline' && (
             <SuggestionChips suggestions={suggestions} chat={chat} />
           )}

@@ -1,6 +1,7 @@
 import type { Place } from '@fellglow/core/geo/place';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { buildChatContext } from '@/ai/chatContext';
 import { fetchAnswerMessage, type PendingQuestion } from '@/ai/fetchAnswerMessage';
 import { getAiFailure } from '@/ai/requestAnswer';
@@ -8,6 +9,7 @@ import { saveChatMessage } from '@/db/chatMessages';
 import type { ChatMessage } from '@/db/schema/chatMessages';
 import type { LiveConditions } from '@/hooks/useConditions';
 import { useSetting } from '@/hooks/useSettings';
+import { useSurroundings } from '@/hooks/useSurroundings';
 import { useWrite } from '@/hooks/useWrite';
 import { useRuntime } from '@/runtime/context';
 import { useConsentSheet } from './consent/useConsentSheet';
@@ -28,6 +30,10 @@ export function useChat(place: Place, conditions: LiveConditions) {
   const providerId = useActiveProviderId();
   const history = useExchanges();
   const { requestConsent, consentSheet } = useConsentSheet();
+
+  // Terrain can turn fog into an inversion, and a stored answer is not revised as a screen is.
+  const [skipsTerrain, setSkipsTerrain] = useState(false);
+  const isAwaitingTerrain = useSurroundings(place).isLoading && !skipsTerrain;
 
   const saveMessage = useWrite(
     ({ db }, message: ChatMessage) => saveChatMessage(db, message),
@@ -81,12 +87,14 @@ export function useChat(place: Place, conditions: LiveConditions) {
     history,
     providerId,
     consentSheet,
-    isReady: history.status === 'success' && !conditions.isLoading && !isBusy,
+    isReady: history.status === 'success' && !conditions.isLoading && !isAwaitingTerrain && !isBusy,
+    isAwaitingTerrain,
     isAnswerPending: answer.isPending,
     /** Why the last request failed. */
     failure: answer.error && getAiFailure(answer.error),
     buildContext,
     sendQuestion,
+    skipTerrain: () => setSkipsTerrain(true),
     stopAnswer: () => answer.variables?.controller.abort(),
   };
 }

@@ -4,7 +4,7 @@ import type { ask as english } from '../en/ask';
 export const ask: Catalogue<typeof english> = {
   intro: {
     title: 'Frag nach dem Licht',
-    text: 'Die KI erklärt Fellglows eigene Prognosen für diesen Ort: was wahrscheinlich ist, warum, und wann du da sein solltest.',
+    text: 'Die KI erklärt Fellglows Prognosen für diesen Ort: was wahrscheinlich ist, warum und wann.',
   },
   suggestion: {
     title: 'Frag zum Beispiel',
@@ -24,6 +24,8 @@ export const ask: Catalogue<typeof english> = {
   notice: {
     offline: 'Du bist offline. Frühere Antworten bleiben lesbar.',
     noForecast: 'Keine Vorhersage, daher nur Antworten zu Sonne und Mond.',
+    terrain: 'Das Gelände wird geladen. Es prägt die Antworten.',
+    skipTerrain: 'Nicht warten',
   },
   thread: {
     earlier: 'Frühere Fragen zeigen',

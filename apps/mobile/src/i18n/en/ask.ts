@@ -1,7 +1,7 @@
 export const ask = {
   intro: {
     title: 'Ask about the light',
-    text: 'The AI explains Fellglow’s own predictions for this place: what is likely, why, and when to be there.',
+    text: 'The AI explains Fellglow’s predictions for this place: what is likely, why, and when to go.',
   },
   suggestion: {
     title: 'Try asking',
@@ -21,6 +21,8 @@ export const ask = {
   notice: {
     offline: 'You’re offline. Earlier answers are still here.',
     noForecast: 'No forecast here, so answers cover only sun and moon.',
+    terrain: 'Loading the terrain, which shapes the answers.',
+    skipTerrain: 'Don’t wait',
   },
   thread: {
     earlier: 'Show earlier questions',

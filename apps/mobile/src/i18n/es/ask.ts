@@ -4,7 +4,7 @@ import type { ask as english } from '../en/ask';
 export const ask: Catalogue<typeof english> = {
   intro: {
     title: 'Pregunta por la luz',
-    text: 'La IA explica las predicciones de Fellglow para este lugar: qué es probable, por qué y cuándo estar allí.',
+    text: 'La IA explica las predicciones de Fellglow para este lugar: qué es probable, por qué y cuándo ir.',
   },
   suggestion: {
     title: 'Prueba a preguntar',
@@ -24,6 +24,8 @@ export const ask: Catalogue<typeof english> = {
   notice: {
     offline: 'Estás sin conexión. Las respuestas anteriores siguen aquí.',
     noForecast: 'Sin previsión, las respuestas solo cubren sol y luna.',
+    terrain: 'Cargando el terreno, del que dependen las respuestas.',
+    skipTerrain: 'No esperar',
   },
   thread: {
     earlier: 'Ver preguntas anteriores',

@@ -24,6 +24,8 @@ export const ask: Catalogue<typeof english> = {
   notice: {
     offline: 'Vous êtes hors ligne. Les réponses précédentes restent lisibles.',
     noForecast: 'Sans prévision, les réponses se limitent au soleil et à la lune.',
+    terrain: 'Chargement du relief, dont dépendent les réponses.',
+    skipTerrain: 'Ne pas attendre',
   },
   thread: {
     earlier: 'Voir les questions précédentes',

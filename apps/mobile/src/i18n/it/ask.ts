@@ -24,6 +24,8 @@ export const ask: Catalogue<typeof english> = {
   notice: {
     offline: 'Sei offline. Le risposte precedenti restano qui.',
     noForecast: 'Senza previsione, le risposte riguardano solo sole e luna.',
+    terrain: 'Caricamento del terreno, da cui dipendono le risposte.',
+    skipTerrain: 'Non aspettare',
   },
   thread: {
     earlier: 'Mostra le domande precedenti',

@@ -39,7 +39,7 @@ export interface ForecastFacts {
 
 /** Errs high: byte-pair tokenizers merge most words and some punctuation further than this. */
 function estimateTokenCount(text: string): number {
-  return text.match(/[a-z]{1,6}|\d{1,3}| (?=\d)|[^ ]/gi)?.length ?? 0;
+  return text.match(/[a-z]{1,5}|\d{1,3}| (?=\d)|[^ ]/gi)?.length ?? 0;
 }
 
 function fitsBudget(text: string): boolean {

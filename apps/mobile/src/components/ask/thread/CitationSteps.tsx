@@ -19,16 +19,18 @@ export function CitationSteps({ place, citation }: { place: Place; citation: Cit
   const { paint } = useTheme();
   const format = useFormat(place.zone);
   const sunTrack = createTrack('sun', place);
-  const { window, suggestedTime } = citation;
+  const { window, suggestedTime, departureMs } = citation;
 
-  const allSteps: Step[] = [
+  const eventSteps: Step[] = [
     { kind: 'start', timeMs: window.startMs },
     { kind: 'best', timeMs: suggestedTime },
     { kind: 'end', timeMs: window.endMs },
   ];
-  const steps = allSteps.filter(
+  const steps = eventSteps.filter(
     ({ kind, timeMs }) => kind === 'best' || format.time(timeMs) !== format.time(suggestedTime),
   );
+  if (departureMs !== null) steps.push({ kind: 'leave', timeMs: departureMs });
+  steps.sort((a, b) => a.timeMs - b.timeMs);
 
   return (
     <View className="flex-row">
