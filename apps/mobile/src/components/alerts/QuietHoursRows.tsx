@@ -3,10 +3,10 @@ import { MINUTE_MS } from '@fellglow/core/time/durations';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LabelledSlider } from '@/components/shared/LabelledSlider';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { useFormat } from '@/hooks/useFormat';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
-import { LabelledSlider } from './LabelledSlider';
 
 const DEFAULT_QUIET_HOURS: QuietHours = { startMinute: 22 * 60, endMinute: 6 * 60 };
 const STEP_MINUTES = 30;

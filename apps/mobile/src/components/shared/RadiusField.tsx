@@ -1,10 +1,10 @@
+import { findMinBy } from '@fellglow/core/math/arrays';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips } from '@/components/ui/Choices';
-import { Field } from '@/components/ui/Field';
 import { useFormat } from '@/hooks/useFormat';
+import { LabelledSlider } from './LabelledSlider';
 
-/** In the user's unit of distance. */
-const RADIUS_PRESETS = [25, 50, 100, 250];
+/** In the user's unit of distance. The slider has one more step, for no limit. */
+const RADIUS_STEPS = [10, 25, 50, 75, 100, 150, 250, 500];
 
 interface RadiusFieldProps {
   radiusKm: number | null;
@@ -14,20 +14,22 @@ interface RadiusFieldProps {
 export function RadiusField({ radiusKm, onChange }: RadiusFieldProps) {
   const { t } = useTranslation('outlook');
   const format = useFormat();
-  const radiiKm = RADIUS_PRESETS.map(format.units.distance.toMetric);
-  // A radius that was chosen in the other unit system stays selectable.
-  if (radiusKm !== null && !radiiKm.includes(radiusKm)) radiiKm.push(radiusKm);
-  const choices = radiiKm
-    .sort((a, b) => a - b)
-    .map((value) => ({ value, label: format.distance(value) }));
+  const stepsKm = RADIUS_STEPS.map(format.units.distance.toMetric);
+  // A radius that was chosen in the other unit system lies between two steps.
+  const stepIndex =
+    radiusKm === null
+      ? stepsKm.length
+      : stepsKm.indexOf(findMinBy(stepsKm, (stepKm) => Math.abs(stepKm - radiusKm)));
   return (
-    <Field label={t('radius.label')}>
-      <ChoiceChips<number | null>
-        label={t('radius.label')}
-        choices={[{ value: null, label: t('radius.any') }, ...choices]}
-        value={radiusKm}
-        onChange={onChange}
-      />
-    </Field>
+    <LabelledSlider
+      label={t('radius.label')}
+      value={stepIndex}
+      valueText={radiusKm === null ? t('radius.any') : format.distance(radiusKm)}
+      min={0}
+      max={stepsKm.length}
+      step={1}
+      accent="blue"
+      onChange={(index) => onChange(stepsKm[index] ?? null)}
+    />
   );
 }

@@ -72,8 +72,8 @@ export const outlook: Catalogue<typeof english> = {
     noSpotsText: 'Vergrößere den Umkreis oder miss von einem anderen Ort.',
   },
   radius: {
-    label: 'Entfernung',
-    any: 'Egal',
+    label: 'Maximale Entfernung',
+    any: 'Unbegrenzt',
   },
   origin: {
     label: 'Gemessen ab',

@@ -69,8 +69,8 @@ export const outlook = {
     noSpotsText: 'Widen the distance, or measure from somewhere else.',
   },
   radius: {
-    label: 'Distance',
-    any: 'Any',
+    label: 'Maximum distance',
+    any: 'No limit',
   },
   origin: {
     label: 'Measured from',

@@ -72,8 +72,8 @@ export const outlook: Catalogue<typeof english> = {
     noSpotsText: 'Amplía la distancia o mide desde otro sitio.',
   },
   radius: {
-    label: 'Distancia',
-    any: 'Cualquiera',
+    label: 'Distancia máxima',
+    any: 'Sin límite',
   },
   origin: {
     label: 'Medida desde',

@@ -72,8 +72,8 @@ export const outlook: Catalogue<typeof english> = {
     noSpotsText: 'Élargissez la distance ou mesurez depuis un autre endroit.',
   },
   radius: {
-    label: 'Distance',
-    any: 'Toutes',
+    label: 'Distance maximale',
+    any: 'Sans limite',
   },
   origin: {
     label: 'Mesurée depuis',

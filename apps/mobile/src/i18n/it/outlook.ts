@@ -72,8 +72,8 @@ export const outlook: Catalogue<typeof english> = {
     noSpotsText: 'Aumenta la distanza o misura da un altro punto.',
   },
   radius: {
-    label: 'Distanza',
-    any: 'Qualsiasi',
+    label: 'Distanza massima',
+    any: 'Nessun limite',
   },
   origin: {
     label: 'Misurata da',

@@ -1,3 +1,4 @@
+import { roughDistanceM } from '@fellglow/core/geo/geodesy';
 import type { Period } from '@fellglow/core/outlook/periods';
 import { isRecommended } from '@fellglow/core/outlook/rating';
 import { FlashList } from '@shopify/flash-list';
@@ -5,7 +6,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { roughDistanceM } from '@fellglow/core/geo/geodesy';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Bone } from '@/components/ui/Loading';

@@ -43,10 +43,10 @@ export function EventRow(props: RankedEventProps) {
         </Text>
         {` · ${joinFacts(format.zoneNote(suggestedTime), texts.getReason(prediction))}`}
       </Text>
-      <NoteList notes={notes} />
+      {departure && <NoteList notes={notes} />}
       <WarningLine warnings={prediction.warnings} />
       <View className="flex-row items-center gap-1.5">
-        {departure && (
+        {departure ? (
           <>
             <Icon glyph={Car} size={13} />
             <Text variant="meta" weight="medium" className="flex-1">
@@ -56,6 +56,10 @@ export function EventRow(props: RankedEventProps) {
               </Text>
             </Text>
           </>
+        ) : (
+          <View className="flex-1">
+            <NoteList notes={notes} />
+          </View>
         )}
         <Text variant="meta" weight="medium" mono tone="quiet">
           {format.band(confLow, confHigh)}

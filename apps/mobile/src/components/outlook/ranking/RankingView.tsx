@@ -6,7 +6,7 @@ import {
 import { findNextTwilightIndex, getPeriodKey } from '@fellglow/core/outlook/periods';
 import { rankSpots } from '@fellglow/core/outlook/rating';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, useEffect } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { SectionHeader } from '@/components/ui/Card';
 import { useNowMs } from '@/hooks/useNow';

@@ -33,7 +33,7 @@ export function useRankedEvent({
   const { t } = useTranslation('outlook');
   const { getDeparture, listNotes } = useRatingTexts(spot);
   const badgeProps = useBadgeProps(getSpotPlace(spot), prediction);
-  const departure = getDeparture(prediction);
+  const departure = getDeparture(prediction, rating.verdict);
   const notes = listNotes(rating.viewFit, cloudClearanceM);
   const label = joinFacts(
     spot.name,

@@ -1,5 +1,6 @@
 import type { Prediction } from '@fellglow/core/conditions/prediction';
 import { getDepartureTimeMs, isReachable } from '@fellglow/core/outlook/departure';
+import { isRecommended, type Verdict } from '@fellglow/core/outlook/rating';
 import type { ViewFit } from '@fellglow/core/outlook/viewFit';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Eye from 'lucide-react-native/icons/eye';
@@ -31,11 +32,12 @@ export function useRatingTexts({ zone, travelMinutes }: Spot) {
   const format = useFormat(zone);
   const nowMs = useNowMs();
 
-  /** Null for a spot without a travel time. */
-  function getDeparture(prediction: Prediction): Departure | null {
+  /** Null for a spot without a travel time, and for an event that is not worth the trip. */
+  function getDeparture(prediction: Prediction, verdict: Verdict): Departure | null {
     if (travelMinutes === null) return null;
     if (!isReachable(prediction, travelMinutes, nowMs))
       return { label: t('unreachable'), time: null };
+    if (!isRecommended(verdict)) return null;
     const departureMs = getDepartureTimeMs(prediction, travelMinutes);
     if (departureMs <= nowMs) return { label: t('leaveNow'), time: null };
     return { label: t('leaveBy'), time: format.time(departureMs) };
