@@ -6,6 +6,7 @@ import type { Runtime } from '@/runtime/runtime';
 import { DEMO_PLACE } from '../shared/demoRegion';
 import { SAMPLE_PLANS } from '../shared/samplePlans';
 import { SAMPLE_SPOTS } from '../shared/sampleSpots';
+import { seedHistory } from './seedHistory';
 import { useSwitches, type Seed } from './switches';
 
 export async function seedSpots({ db, services }: Runtime, wanted: Seed['spots'] = []) {
@@ -33,6 +34,7 @@ export async function applySeed(runtime: Runtime): Promise<void> {
   const nowMs = runtime.services.clock.nowMs();
   await seedSpots(runtime, seed.spots);
   await seedPlans(runtime, seed.plans);
+  if (seed.history) await seedHistory(runtime);
   await runtime.settings.update({
     onboardedAt: nowMs,
     selectedPlace: DEMO_PLACE,

@@ -14,6 +14,7 @@ export interface Seed {
   settings?: Partial<Settings>;
   spots?: 'sample' | (Pick<Spot, 'name' | 'lat' | 'lon'> & Partial<Spot>)[];
   plans?: 'sample' | PlanDraft[];
+  history?: 'sample';
 }
 
 /** What the dev panel and the browser tests can change about the stand-ins. */

@@ -4,7 +4,8 @@ import { createPredictionTexts } from './predictionTexts';
 const createTexts = (units = 'metric') =>
   createPredictionTexts({ language: 'en', units, zone: 'Europe/Vienna' });
 
-const createInversion = (value, score) => ({
+const createInversion = (value, score, confHigh = 60) => ({
+  confHigh,
   condition: 'cloudInversion',
   limitingFactor: 'aboveCloud',
   factors: [{ code: 'aboveCloud', quantity: 'height', value, score }],
@@ -24,6 +25,17 @@ test('a summary names the limiting factor when its score is low', () => {
 
 test('a summary quotes no figure for an unmeasured factor', () => {
   expect(createTexts().getSummary(createInversion(null, 0.9))).toBe('Sea of cloud below.');
+});
+
+test('the summary of a prediction without a badge says that it is unlikely', () => {
+  expect(createTexts().getSummary(createInversion(-400, 0.1, 12))).toBe(
+    'Unlikely: not clear of the cloud top.',
+  );
+});
+
+test('a night event is dated by its evening', () => {
+  const label = createTexts().getDateLabel({ condition: 'milkyWay', date: '2027-07-02' });
+  expect(label).toBe('Night of Fri 2 Jul');
 });
 
 test('an event after midnight belongs to tonight', () => {

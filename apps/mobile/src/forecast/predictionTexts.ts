@@ -1,11 +1,16 @@
 import type { FactorCode, WarningCode } from '@fellglow/core/conditions/codes';
 import type { ConditionId } from '@fellglow/core/conditions/ids';
-import { isBadge, type Absence, type Prediction } from '@fellglow/core/conditions/prediction';
+import {
+  isBadge,
+  type Absence,
+  type EventRef,
+  type Prediction,
+} from '@fellglow/core/conditions/prediction';
 import { findMinBy } from '@fellglow/core/math/arrays';
 import { localDateOf } from '@fellglow/core/time/zoned';
 import { createFormatter, joinFacts, type FormatterOptions } from '@/i18n/formatter';
 import { i18n } from '@/i18n/i18n';
-import { formatQuantity } from '@/i18n/quantityFormats';
+import { formatQuantity, formatRoundedHeight } from '@/i18n/quantityFormats';
 
 /** Below this score, the limiting factor replaces the condition's favourable description. */
 const MIN_FAVOURABLE_SCORE = 0.5;
@@ -57,16 +62,18 @@ export function createPredictionTexts(options: FormatterOptions) {
     const { condition, factors } = prediction;
     if (!isBadge(prediction)) {
       const { code } = findMinBy(factors, ({ score }) => score);
-      return t('summaryUnlikely', { reason: t(`limit.${code}`) });
+      return `${t('absence.unlikely', { reason: t(`limit.${code}`) })}.`;
     }
     const reason = getReason(prediction);
     if (findUnfavourableFactor(prediction)) return t('summaryLimited', { reason });
 
     const factor = factors.find(({ code }) => code === SUMMARY_FACTORS[condition]);
     if (!factor || factor.value === null) return `${reason[0].toUpperCase()}${reason.slice(1)}.`;
-    return t(`summary.${condition}`, {
-      value: formatQuantity(format, factor.quantity, factor.value),
-    });
+    const value =
+      factor.quantity === 'height'
+        ? formatRoundedHeight(format, factor.value, 10)
+        : formatQuantity(format, factor.quantity, factor.value);
+    return t(`summary.${condition}`, { value });
   }
 
   function getAbsenceReason(absence: Absence): string {
@@ -85,6 +92,12 @@ export function createPredictionTexts(options: FormatterOptions) {
     const isTonight =
       NIGHT_CONDITIONS.includes(condition) && date === localDateOf(nowMs, options.zone);
     return isTonight ? t('tonight') : format.day(suggestedTime, nowMs);
+  }
+
+  /** "Thu 21 Oct", or "Night of Thu 21 Oct" for an event that is dated by its evening. */
+  function getDateLabel({ condition, date }: EventRef, style?: 'full'): string {
+    const label = format.date(date, style);
+    return NIGHT_CONDITIONS.includes(condition) ? t('nightOf', { date: label }) : label;
   }
 
   /** The whole badge in one line, for screen readers. */
@@ -117,6 +130,7 @@ export function createPredictionTexts(options: FormatterOptions) {
     getSummary,
     getAbsenceReason,
     getDayLabel,
+    getDateLabel,
     getBadgeLabel,
     getSafetyLabel,
     getAsOfLabel,

@@ -48,7 +48,13 @@ const cloudTopSchema = z.object({
   kind: z.literal('cloudTop'),
   spotM: z.number(),
   valleyFloorM: z.number(),
-  models: z.array(z.object({ model: z.enum(MODEL_IDS), top: topRangeSchema.nullable() })),
+  models: z.array(
+    z.object({
+      model: z.enum(MODEL_IDS),
+      top: topRangeSchema.nullable(),
+      isTopBorrowed: z.boolean(),
+    }),
+  ),
   range: topRangeSchema.nullable(),
   climbAboveM: nullableNumber,
 });

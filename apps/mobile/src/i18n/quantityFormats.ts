@@ -33,3 +33,9 @@ export function convertQuantity({ units }: Formatter, quantity: Quantity, value:
   const quantityUnits: Partial<Record<Quantity, Unit>> = { ...units, waveHeight: units.height };
   return quantityUnits[quantity]?.fromMetric(value) ?? value;
 }
+
+/** An estimated height, rounded to a multiple of `step` in the user's unit. */
+export function formatRoundedHeight(format: Formatter, heightM: number, step: number): string {
+  const { fromMetric, toMetric } = format.units.height;
+  return format.height(toMetric(Math.round(fromMetric(heightM) / step) * step));
+}

@@ -4,7 +4,7 @@ export const VIEWER_COLOUR = '#5B9BD5';
 
 export const RAY_PATH_COLOURS = {
   twilight: { zenith: '#221D4D', horizon: '#43305F', halo: '#B8485F', sun: '#FFBC62' },
-  daylight: { zenith: '#27406A', horizon: '#57607F', halo: '#C2822E', sun: '#FFE3A0' },
+  daylight: { zenith: '#274678', horizon: '#4C527F', halo: '#E8905C', sun: '#FFE3A0' },
   layer: '#D9C8F0',
   ridge: '#33193A',
   ground: '#1B1124',
@@ -41,7 +41,8 @@ export const CLOUD_TOP_COLOURS = {
 
 export const NIGHT_COLOURS = {
   darkSky: '#0B1030',
-  twilightSky: '#46559A',
+  twilightSky: '#3C4486',
+  duskSky: '#6E4A7E',
   ground: '#07081A',
   core: '#FFD2B4',
   moon: '#C9D6F2',

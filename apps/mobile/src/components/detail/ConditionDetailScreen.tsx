@@ -11,7 +11,6 @@ import { NotFoundScreen } from '@/components/shell/RouteTrouble';
 import { IconButton } from '@/components/ui/IconButton';
 import { Bone, Skeleton } from '@/components/ui/Loading';
 import { useConditions } from '@/hooks/useConditions';
-import { useFormat } from '@/hooks/useFormat';
 import { useNowMs } from '@/hooks/useNow';
 import { usePlaceName } from '@/hooks/usePlaceName';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
@@ -28,7 +27,7 @@ import { useEventDetail } from './useEventDetail';
 
 function PlaceConditionDetail({ place, condition }: { place: Place; condition: ConditionId }) {
   const { t } = useTranslation('detail');
-  const format = useFormat(place.zone);
+  const texts = usePredictionTexts(place.zone);
   const placeName = usePlaceName(place);
   const nowMs = useNowMs();
   const { date, part } = useLocalSearchParams();
@@ -41,7 +40,7 @@ function PlaceConditionDetail({ place, condition }: { place: Place; condition: C
 
   const event = 'snapshot' in detail ? detail : undefined;
   const prediction = event?.snapshot.prediction;
-  const hasBegun = prediction !== undefined && prediction.window.startMs <= nowMs;
+  const isDue = prediction !== undefined && prediction.suggestedTime <= nowMs;
   const { relief } = conditions.surroundings;
 
   return (
@@ -49,7 +48,7 @@ function PlaceConditionDetail({ place, condition }: { place: Place; condition: C
       condition={condition}
       prediction={prediction}
       relief={relief}
-      subtitle={joinFacts(placeName, prediction && format.date(prediction.suggestedTime))}
+      subtitle={joinFacts(placeName, prediction && texts.getDateLabel(prediction))}
       isRefreshing={conditions.isRefreshing && detail.status === 'live'}
       onRefresh={conditions.refresh}
       action={
@@ -64,7 +63,7 @@ function PlaceConditionDetail({ place, condition }: { place: Place; condition: C
       }
       footer={
         event &&
-        (hasBegun ? (
+        (isDue ? (
           <JudgementControl event={event} />
         ) : (
           <PlanningActions place={place} prediction={event.snapshot.prediction} relief={relief} />
@@ -83,7 +82,7 @@ function PlaceConditionDetail({ place, condition }: { place: Place; condition: C
       {detail.status === 'excluded' && (
         <ExclusionCard place={place} exclusion={detail.exclusion} onRetry={conditions.refresh} />
       )}
-      {event && <PredictionDetail place={place} event={event} hasBegun={hasBegun} />}
+      {event && <PredictionDetail place={place} event={event} showsJudgementControl={!isDue} />}
       <AdviceCard condition={condition} prediction={prediction} />
       <SourceCredits forecast={conditions.forecast} />
     </DetailLayout>

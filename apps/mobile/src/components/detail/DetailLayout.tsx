@@ -20,8 +20,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { goBack } from '@/utils/navigation';
 
 /** The painted sky between the status bar and the title. */
-const SKY_HEIGHT = 112;
-const MIN_HEADER_HEIGHT = 184;
+const SKY_HEIGHT = 100;
+const MIN_TITLE_OFFSET = 134;
 /** Where the title starts to slide under the buttons. */
 const COLLAPSE_OFFSET = 64;
 
@@ -78,14 +78,12 @@ export function DetailLayout({ condition, prediction, relief, ...props }: Detail
       <ScrollView
         tabIndex={0}
         className="flex-1"
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
         refreshControl={<RefreshControl refreshing={false} onRefresh={props.onRefresh} />}
       >
-        <View
-          className="justify-end"
-          style={{ minHeight: MIN_HEADER_HEIGHT, paddingTop: insets.top + SKY_HEIGHT }}
-        >
+        <View style={{ paddingTop: Math.max(MIN_TITLE_OFFSET, insets.top + SKY_HEIGHT) }}>
           <PaintedSky
             scene={condition}
             relief={relief}
@@ -95,7 +93,7 @@ export function DetailLayout({ condition, prediction, relief, ...props }: Detail
           />
           <View
             onLayout={onCaptionLayout}
-            className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-4 pb-2.5"
+            className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-4 pb-2.5 pt-1"
           >
             <Text role="heading" variant="display" tone="art" className="shrink">
               {title}

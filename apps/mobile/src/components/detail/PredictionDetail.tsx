@@ -1,3 +1,4 @@
+import { isBadge } from '@fellglow/core/conditions/prediction';
 import type { Place } from '@fellglow/core/geo/place';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -21,11 +22,11 @@ import type { ShownEvent } from './useEventDetail';
 interface PredictionDetailProps {
   place: Place;
   event: ShownEvent;
-  /** Once the event has begun, the screen's footer holds the judgement control. */
-  hasBegun: boolean;
+  /** False while the screen's footer holds it. */
+  showsJudgementControl: boolean;
 }
 
-export function PredictionDetail({ place, event, hasBegun }: PredictionDetailProps) {
+export function PredictionDetail({ place, event, showsJudgementControl }: PredictionDetailProps) {
   const { t } = useTranslation('detail');
   const format = useFormat(place.zone);
   const texts = usePredictionTexts(place.zone);
@@ -46,9 +47,9 @@ export function PredictionDetail({ place, event, hasBegun }: PredictionDetailPro
             }),
           },
           {
-            value: format.band(confLow, confHigh),
+            value: confLow === confHigh ? format.percent(confLow) : format.band(confLow, confHigh),
             caption: t('chance'),
-            accent: bandAccent(prediction),
+            accent: isBadge(prediction) ? bandAccent(prediction) : undefined,
             testID: 'band',
           },
           { value: format.bearing(direction.azimuthDeg), caption: t('face') },
@@ -67,17 +68,19 @@ export function PredictionDetail({ place, event, hasBegun }: PredictionDetailPro
           </Text>
         </View>
       </View>
-      <WarningNotices warnings={prediction.warnings} />
+      <WarningNotices warnings={event.liveWarnings ?? prediction.warnings} />
       <EvidencePicture snapshot={event.snapshot} />
       <FactorsCard place={place} prediction={prediction} />
       <ModelsCard prediction={prediction} />
       <BandNotices prediction={prediction} />
-      {!hasBegun && (
+      {showsJudgementControl && (
         <Card className="gap-2 px-3.5 py-3">
           <JudgementControl event={event} />
-          <Text variant="meta" tone="quiet">
-            {t('earlyJudgement')}
-          </Text>
+          {nowMs < window.startMs && (
+            <Text variant="meta" tone="quiet">
+              {t('earlyJudgement')}
+            </Text>
+          )}
         </Card>
       )}
     </>

@@ -1,7 +1,9 @@
+import type { WarningCode } from '@fellglow/core/conditions/codes';
 import type { ConditionId } from '@fellglow/core/conditions/ids';
 import { predictEvent } from '@fellglow/core/conditions/predict';
 import { isExclusion, type EventRef, type Exclusion } from '@fellglow/core/conditions/prediction';
 import type { Place } from '@fellglow/core/geo/place';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { recordSnapshot } from '@/history/mutations';
 import type { JudgedEntry } from '@/history/queries';
@@ -16,6 +18,8 @@ export interface ShownEvent {
   status: 'live' | 'stored';
   snapshot: Snapshot;
   judgedEntry: JudgedEntry | null;
+  /** From the current forecast while the event has not ended, even if `snapshot` is frozen. */
+  liveWarnings?: WarningCode[];
 }
 
 export type EventDetail =
@@ -23,10 +27,12 @@ export type EventDetail =
 
 function useRecordAsOpened(snapshot: Snapshot | null): void {
   const runtime = useRuntime();
+  const isFocused = useIsFocused();
   useEffect(() => {
+    if (!snapshot || !isFocused) return;
     // The user did not ask for this write, so its failure is not reported. Judging writes again.
-    if (snapshot) recordSnapshot(runtime, snapshot, 'opened').catch(() => undefined);
-  }, [runtime, snapshot]);
+    recordSnapshot(runtime, snapshot, 'opened').catch(() => undefined);
+  }, [runtime, snapshot, isFocused]);
 }
 
 /** The event that `linkedRef` names, or else the best one of `condition`. */
@@ -60,7 +66,10 @@ export function useEventDetail(
 
   if (recordQuery.isLoading) return { status: 'loading' };
   const judgedEntry = record?.judgement ? { ...record, judgement: record.judgement } : null;
-  if (storedSnapshot) return { status: 'stored', snapshot: storedSnapshot, judgedEntry };
+  if (storedSnapshot) {
+    const liveWarnings = hasEnded ? undefined : liveSnapshot?.prediction.warnings;
+    return { status: 'stored', snapshot: storedSnapshot, judgedEntry, liveWarnings };
+  }
   if (liveSnapshot) return { status: 'live', snapshot: liveSnapshot, judgedEntry };
   if (!liveResult || !isExclusion(liveResult)) {
     return { status: isLoading ? 'loading' : 'noForecast' };

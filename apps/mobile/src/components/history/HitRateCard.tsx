@@ -16,7 +16,7 @@ function Segment({ outcome, style = UNIT_SEGMENT }: { outcome: Outcome; style?: 
   return (
     <View
       className={`h-2.5 overflow-hidden rounded border-[1.5px] ${
-        outcome === 'no' ? 'border-earth-fill' : 'border-green-fill'
+        outcome === 'no' ? 'border-quiet' : 'border-green-fill'
       } ${outcome === 'yes' ? 'bg-green-fill' : ''}`}
       style={style}
     >

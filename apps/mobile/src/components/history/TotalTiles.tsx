@@ -32,7 +32,11 @@ export function TotalTiles({ hitRate }: { hitRate: HitRate }) {
           className="px-2.5 pb-3 pt-2.5"
         >
           <View className="flex-row items-center justify-between">
-            <Text variant="screenTitle" tone={accent} maxFontSizeMultiplier={1.1}>
+            <Text
+              variant={value.length > 4 ? 'title' : 'screenTitle'}
+              tone={accent}
+              maxFontSizeMultiplier={1.1}
+            >
               {value}
             </Text>
             <Icon glyph={glyph} size={18} tone={accent} />

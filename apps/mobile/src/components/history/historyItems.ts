@@ -1,4 +1,4 @@
-import { localDateOf, type LocalDate } from '@fellglow/core/time/zoned';
+import type { LocalDate } from '@fellglow/core/time/zoned';
 import {
   getHitRate,
   listConditionHitRates,
@@ -46,7 +46,7 @@ function listUnjudgedItems(predictions: PredictionSummary[], nowMs: number): His
 function listJudgedItems(entries: JudgedEntry[]): HistoryItem[] {
   const entriesByMonth = new Map<string, JudgedEntry[]>();
   for (const entry of entries) {
-    const month = localDateOf(entry.prediction.suggestedTime, entry.prediction.zone).slice(0, 7);
+    const month = entry.prediction.date.slice(0, 7);
     const monthEntries = entriesByMonth.get(month) ?? [];
     monthEntries.push(entry);
     entriesByMonth.set(month, monthEntries);

@@ -7,11 +7,12 @@ import { usePredictionTexts } from '@/hooks/usePredictionTexts';
 export function useEventLabels(prediction: PredictionSummary) {
   const { condition, suggestedTime, confLow, confHigh, zone } = prediction;
   const format = useFormat(zone);
+  const texts = usePredictionTexts(zone);
   return {
-    title: usePredictionTexts(zone).getName(condition),
+    title: texts.getName(condition),
     placeName: usePlaceName(getRowPlace(prediction)),
-    day: format.date(suggestedTime, 'weekdayDay'),
-    fullDate: format.date(suggestedTime, 'full'),
+    day: format.date(prediction.date, 'weekdayDay'),
+    fullDate: texts.getDateLabel(prediction, 'full'),
     time: format.time(suggestedTime),
     band: format.band(confLow, confHigh),
   };

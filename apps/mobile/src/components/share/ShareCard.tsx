@@ -63,13 +63,13 @@ export function ShareCard({ content, placeName, relief, width }: ShareCardProps)
         </Svg>
       </View>
       <LinearGradient
-        colors={[withAlpha(shade, 0.45), withAlpha(shade, 0)]}
+        colors={[withAlpha(shade, 0.6), withAlpha(shade, 0)]}
         style={{ position: 'absolute', top: 0, left: 0, width, height: 130 * scale }}
       />
       <View className="flex-row items-center justify-between">
         <Wordmark size={20 * scale} onArt />
         <Text mono weight="medium" {...getTextProps(13)}>
-          {format.date(suggestedTime, 'full')}
+          {texts.getDateLabel(prediction, 'full')}
         </Text>
       </View>
       <View style={{ gap: 6 * scale }}>

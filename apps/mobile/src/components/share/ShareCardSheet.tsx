@@ -61,7 +61,8 @@ export default function ShareCardSheet({ content, onClose }: ShareCardSheetProps
         {imageUri !== null && (
           <Image
             source={imageUri}
-            alt={t('share.image', { name })}
+            accessible
+            accessibilityLabel={t('share.image', { name })}
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
           />

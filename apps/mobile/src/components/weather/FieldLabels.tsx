@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { HEADER_HEIGHT, MAX_FONT_SCALE, ROW_HEIGHT } from './HourColumn';
 import { isFieldUnavailable, type WeatherField } from './weatherFields';
 
-export const LABEL_WIDTH = 122;
+export const LABEL_WIDTH = 128;
 
 /** The table's fixed layer: each field's label, and "unavailable" across a field without values. */
 export function FieldLabels({ groups }: { groups: WeatherField[][] }) {

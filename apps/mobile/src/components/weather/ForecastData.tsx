@@ -62,7 +62,7 @@ export function ForecastData({ inputs, linkedMs }: ForecastDataProps) {
         day={day}
         focusMs={findFocusMs(place, day.date, [targetMs, nowMs])}
       />
-      <TwilightPaths inputs={inputs} date={day.date} />
+      <TwilightPaths inputs={inputs} day={day} />
     </>
   );
 }

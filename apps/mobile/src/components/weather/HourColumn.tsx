@@ -2,29 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { joinFacts, UNKNOWN_FIGURE } from '@/i18n/formatter';
-import { mixColours } from '@/theme/colour';
+import { getCellColour, type CellAccent } from '@/theme/cellColours';
 import { useTheme } from '@/theme/ThemeProvider';
-import type { AccentName } from '@/theme/tokens';
 import { isFieldUnavailable, type WeatherCell, type WeatherField } from './weatherFields';
 
 export const COLUMN_WIDTH = 42;
 export const HEADER_HEIGHT = 38;
 export const ROW_HEIGHT = 38;
 export const MAX_FONT_SCALE = 1.15;
-/** The strongest shade on which the text keeps a contrast of 4.5 in every theme. */
-const MAX_SHADE = { light: 0.45, dark: 0.45, red: 0.18 };
 
-function Cell({ cell, accent }: { cell: WeatherCell | null; accent: AccentName }) {
-  const { colours, name } = useTheme();
-  const shade = (cell?.intensity ?? 0) * MAX_SHADE[name];
+function Cell({ cell, accent }: { cell: WeatherCell | null; accent: CellAccent }) {
+  const backgroundColor = getCellColour(useTheme().name, accent, cell?.intensity ?? 0);
   const textProps = { variant: 'meta', mono: true, maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
   return (
     <View
       className="m-px flex-row items-center justify-center gap-0.5 rounded-md"
-      style={{
-        height: ROW_HEIGHT - 2,
-        backgroundColor: mixColours(colours.card, colours[accent].fill, shade),
-      }}
+      style={{ height: ROW_HEIGHT - 2, backgroundColor }}
     >
       {cell?.windFromDeg !== undefined && (
         <View style={{ transform: [{ rotate: `${cell.windFromDeg}deg` }] }}>

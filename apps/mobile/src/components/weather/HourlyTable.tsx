@@ -72,7 +72,7 @@ export const HourlyTable = memo(function HourlyTable(props: HourlyTableProps) {
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) => (scrollX.current = nativeEvent.contentOffset.x)}
           onContentSizeChange={scrollToFocus}
-          className="absolute inset-y-0 right-0"
+          className="absolute inset-y-0 right-0 border-l border-outline"
           style={{ left: LABEL_WIDTH }}
         >
           <View className="absolute inset-x-0 top-[22px] h-2.5 overflow-hidden rounded-full">

@@ -3,6 +3,7 @@ import { DAY_PARTS, type DayPart } from '@fellglow/core/conditions/codes';
 import { explainTwilight } from '@fellglow/core/conditions/explain';
 import { predictEvent } from '@fellglow/core/conditions/predict';
 import { isExclusion, type PredictInputs } from '@fellglow/core/conditions/prediction';
+import { HOUR_MS } from '@fellglow/core/time/durations';
 import type { LocalDate } from '@fellglow/core/time/zoned';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { Segmented } from '@/components/ui/Choices';
 import { MODEL_NAMES } from '@/forecast/modelNames';
 import { useFormat } from '@/hooks/useFormat';
 import { joinFacts } from '@/i18n/formatter';
+import type { ForecastDay } from './forecastDays';
 
 /** Tells polar day and night from missing data, since `explainTwilight` is null for both. */
 function isTwilightImpossible(inputs: PredictInputs, date: LocalDate, part: DayPart): boolean {
@@ -21,23 +23,23 @@ function isTwilightImpossible(inputs: PredictInputs, date: LocalDate, part: DayP
   return isExclusion(result) && result.reason === 'impossible';
 }
 
+/** A twilight that passed before the forecast's first hour is left out. */
+function listTwilights(inputs: PredictInputs, { date, timesMs }: ForecastDay) {
+  return DAY_PARTS.flatMap((part) => {
+    const evidence = explainTwilight(inputs, date, part);
+    if (evidence && evidence.timeMs < timesMs[0] - HOUR_MS) return [];
+    return { part, evidence, isImpossible: !evidence && isTwilightImpossible(inputs, date, part) };
+  });
+}
+
 /** The ray paths of one day's dawn and dusk, in the model that the user picks. */
-export function TwilightPaths({ inputs, date }: { inputs: PredictInputs; date: LocalDate }) {
+export function TwilightPaths({ inputs, day }: { inputs: PredictInputs; day: ForecastDay }) {
   const { t } = useTranslation(['weather', 'common']);
   const format = useFormat(inputs.place.zone);
   const [pickedModel, setPickedModel] = useState<ModelId | null>(null);
-  const twilights = useMemo(
-    () =>
-      DAY_PARTS.map((part) => {
-        const evidence = explainTwilight(inputs, date, part);
-        return {
-          part,
-          evidence,
-          isImpossible: !evidence && isTwilightImpossible(inputs, date, part),
-        };
-      }),
-    [inputs, date],
-  );
+  const twilights = useMemo(() => listTwilights(inputs, day), [inputs, day]);
+  if (twilights.length === 0) return null;
+
   const paths = twilights.flatMap(({ evidence }) => evidence?.models ?? []);
   const models = MODEL_IDS.filter((id) => paths.some(({ model }) => model === id));
   const shownModel = models.find((id) => id === pickedModel) ?? models[0];

@@ -7,7 +7,8 @@ import {
 } from '@fellglow/core/weather/series';
 import type { TFunction } from 'i18next';
 import { joinFacts, type Formatter } from '@/i18n/formatter';
-import type { AccentName } from '@/theme/tokens';
+import { formatRoundedHeight } from '@/i18n/quantityFormats';
+import type { CellAccent } from '@/theme/cellColours';
 
 export interface WeatherCell {
   text: string;
@@ -22,7 +23,7 @@ export interface WeatherField {
   key: string;
   label: string;
   unit: string;
-  accent: AccentName;
+  accent: CellAccent;
   /** One for each hour. Null is missing. */
   cells: (WeatherCell | null)[];
 }
@@ -94,7 +95,7 @@ export function listFieldGroups(
       label:
         heightM === null
           ? t('field.windsAloft')
-          : t('field.wind', { height: format.height(Math.round(heightM / 100) * 100) }),
+          : t('field.wind', { height: formatRoundedHeight(format, heightM, 100) }),
       unit: joinFacts(speed.symbol, level && `${level.pressureHpa} hPa`),
       accent: 'amber',
       cells: createCells(level?.windMps, (speedMps, timeMs) => {

@@ -88,13 +88,16 @@ export const detail: Catalogue<typeof english> = {
   },
   cloudTop: {
     title: 'Obergrenze und du',
-    above_one: 'Darüber in {{above}} von {{count}} Modell',
-    above_other: 'Darüber in {{above}} von {{count}} Modellen',
-    none: 'Keine Wolken im Tal',
     range: 'Obergrenze zwischen {{low}} und {{high}}',
     margin: 'über den Wolken',
     climbAbove: 'Steig höher als',
     floor: 'Talboden {{height}}',
+    position: {
+      above: 'Du stehst darüber',
+      uncertain: 'Es wird knapp',
+      below: 'Du stehst zu tief',
+      noCloud: 'Keine Wolken im Tal',
+    },
   },
   night: {
     title: 'Durch die Nacht',
@@ -108,7 +111,7 @@ export const detail: Catalogue<typeof english> = {
     title: 'Kp-Index',
     finding: '{{forecast}} erwartet, {{needed}} nötig',
     forecast: 'Vorhersage',
-    needed: 'Nötig für Sicht',
+    needed: 'Nötig',
     overhead: 'Im Zenit',
   },
   curves: {
@@ -116,7 +119,6 @@ export const detail: Catalogue<typeof english> = {
     valuesAt: 'Werte um {{time}}',
     above: 'gut über {{value}}',
     below: 'gut unter {{value}}',
-    mean: 'Mittel',
     range: 'Modellspanne',
     favourable: 'Günstig',
   },
@@ -226,4 +228,5 @@ export const detail: Catalogue<typeof english> = {
     aurora:
       'Genug geomagnetische Aktivität, damit das Polarlichtoval nahe rückt, und ein dunkler, klarer Himmel.',
   },
+  windowLegend: 'Zeitfenster',
 };

@@ -62,7 +62,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'Geomagnetische Breite',
     substormHours: 'Abstand zum Nachtmaximum',
     valleyView: 'Tiefster sichtbarer Punkt',
-    lastingSaturation: 'Differenz nach Sonnenaufgang',
+    lastingSaturation: 'Anhaltende Feuchte',
   },
   limit: {
     lightPath: 'Wolken im Lichtweg',
@@ -235,5 +235,5 @@ export const forecast: Catalogue<typeof english> = {
       text: 'Die gespeicherte Vorhersage deckt die kommenden Stunden nicht mehr ab. Geh online, um eine neue zu laden.',
     },
   },
-  summaryUnlikely: 'Unwahrscheinlich, vor allem aus einem Grund: {{reason}}.',
+  nightOf: 'Nacht vom {{date}}',
 };

@@ -85,13 +85,16 @@ export const detail = {
   },
   cloudTop: {
     title: 'Cloud top and you',
-    above_one: 'Above it in {{above}} of {{count}} model',
-    above_other: 'Above it in {{above}} of {{count}} models',
-    none: 'No cloud in the valley',
     range: 'Cloud top between {{low}} and {{high}}',
     margin: 'above the cloud',
     climbAbove: 'Climb above',
     floor: 'Valley floor {{height}}',
+    position: {
+      above: 'You stand above it',
+      uncertain: 'Too close to call',
+      below: 'You stand too low',
+      noCloud: 'No cloud in the valley',
+    },
   },
   night: {
     title: 'Through the night',
@@ -105,7 +108,7 @@ export const detail = {
     title: 'Kp index',
     finding: '{{forecast}} forecast, {{needed}} needed',
     forecast: 'Forecast',
-    needed: 'Needed to see it',
+    needed: 'Needed',
     overhead: 'Overhead',
   },
   curves: {
@@ -113,7 +116,6 @@ export const detail = {
     valuesAt: 'Values at {{time}}',
     above: 'best above {{value}}',
     below: 'best below {{value}}',
-    mean: 'Mean',
     range: 'Range of models',
     favourable: 'Favourable',
   },
@@ -217,4 +219,5 @@ export const detail = {
     milkyWay: 'The galactic core above the skyline on a clear, moonless night, far from towns.',
     aurora: 'Enough geomagnetic activity to bring the auroral oval near, and a dark, clear sky.',
   },
+  windowLegend: 'Window',
 } as const;

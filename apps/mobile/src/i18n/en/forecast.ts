@@ -59,7 +59,7 @@ export const forecast = {
     polarCap: 'Geomagnetic latitude',
     substormHours: 'Time from the nightly peak',
     valleyView: 'Lowest ground in sight',
-    lastingSaturation: 'Spread after sunrise',
+    lastingSaturation: 'Lasting dampness',
   },
   limit: {
     lightPath: 'cloud toward the sun',
@@ -188,8 +188,8 @@ export const forecast = {
     aurora: 'the oval within reach',
   },
   summary: {
-    colourfulDawn: 'Cloud overhead, and {{value}} of the first light reaches it.',
-    afterglow: 'Cloud overhead, and {{value}} of the last light reaches it.',
+    colourfulDawn: 'Cloud overhead catches {{value}} of the first light.',
+    afterglow: 'Cloud overhead catches {{value}} of the last light.',
     goldenLight: 'Warm, direct light from a sun {{value}} high.',
     alpenglow: '{{value}} of the red light reaches the summit.',
     cloudInversion: 'Cloud fills the valley, about {{value}} below you.',
@@ -232,5 +232,5 @@ export const forecast = {
       text: 'The stored forecast no longer covers the coming hours. Connect to get a new one.',
     },
   },
-  summaryUnlikely: 'Unlikely, mainly for one reason: {{reason}}.',
+  nightOf: 'Night of {{date}}',
 } as const;

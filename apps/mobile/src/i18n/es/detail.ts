@@ -89,13 +89,16 @@ export const detail: Catalogue<typeof english> = {
   },
   cloudTop: {
     title: 'Techo de nubes',
-    above_one: 'Encima en {{above}} de {{count}} modelo',
-    above_other: 'Encima en {{above}} de {{count}} modelos',
-    none: 'Sin nubes en el valle',
     range: 'Techo de nubes entre {{low}} y {{high}}',
     margin: 'sobre las nubes',
     climbAbove: 'Sube por encima de',
     floor: 'Fondo del valle {{height}}',
+    position: {
+      above: 'Estás por encima',
+      uncertain: 'Va a estar justo',
+      below: 'Estás demasiado abajo',
+      noCloud: 'Sin nubes en el valle',
+    },
   },
   night: {
     title: 'Durante la noche',
@@ -109,7 +112,7 @@ export const detail: Catalogue<typeof english> = {
     title: 'Índice Kp',
     finding: '{{forecast}} previsto, {{needed}} necesario',
     forecast: 'Previsión',
-    needed: 'Para verla',
+    needed: 'Necesario',
     overhead: 'En el cénit',
   },
   curves: {
@@ -117,7 +120,6 @@ export const detail: Catalogue<typeof english> = {
     valuesAt: 'Valores a las {{time}}',
     above: 'mejor > {{value}}',
     below: 'mejor < {{value}}',
-    mean: 'Media',
     range: 'Rango de modelos',
     favourable: 'Favorable',
   },
@@ -224,4 +226,5 @@ export const detail: Catalogue<typeof english> = {
     aurora:
       'Actividad geomagnética suficiente para acercar el óvalo auroral, y un cielo oscuro y despejado.',
   },
+  windowLegend: 'Franja',
 };

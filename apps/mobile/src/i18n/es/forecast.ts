@@ -62,7 +62,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'Latitud geomagnética',
     substormHours: 'Tiempo hasta el pico nocturno',
     valleyView: 'Punto visible más bajo',
-    lastingSaturation: 'Diferencia tras el amanecer',
+    lastingSaturation: 'Humedad persistente',
   },
   limit: {
     lightPath: 'nubes hacia el sol',
@@ -235,5 +235,5 @@ export const forecast: Catalogue<typeof english> = {
       text: 'La previsión guardada ya no cubre las próximas horas. Conéctate para obtener una nueva.',
     },
   },
-  summaryUnlikely: 'Poco probable, sobre todo por un motivo: {{reason}}.',
+  nightOf: 'Noche del {{date}}',
 };

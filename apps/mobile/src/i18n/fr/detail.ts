@@ -90,13 +90,16 @@ export const detail: Catalogue<typeof english> = {
   },
   cloudTop: {
     title: 'Sommet des nuages',
-    above_one: 'Au-dessus pour {{above}} sur {{count}} modèle',
-    above_other: 'Au-dessus pour {{above}} sur {{count}} modèles',
-    none: 'Pas de nuages en vallée',
     range: 'Sommet des nuages entre {{low}} et {{high}}',
     margin: 'au-dessus',
     climbAbove: 'Montez au-dessus de',
     floor: 'Fond de vallée {{height}}',
+    position: {
+      above: 'Vous êtes au-dessus',
+      uncertain: 'Ce sera juste',
+      below: 'Vous êtes trop bas',
+      noCloud: 'Pas de nuages en vallée',
+    },
   },
   night: {
     title: 'Au fil de la nuit',
@@ -110,7 +113,7 @@ export const detail: Catalogue<typeof english> = {
     title: 'Indice Kp',
     finding: '{{forecast}} prévu, {{needed}} requis',
     forecast: 'Prévision',
-    needed: 'Requis pour la voir',
+    needed: 'Requis',
     overhead: 'Au zénith',
   },
   curves: {
@@ -118,7 +121,6 @@ export const detail: Catalogue<typeof english> = {
     valuesAt: 'Valeurs à {{time}}',
     above: 'idéal > {{value}}',
     below: 'idéal < {{value}}',
-    mean: 'Moyenne',
     range: 'Écart des modèles',
     favourable: 'Favorable',
   },
@@ -229,4 +231,5 @@ export const detail: Catalogue<typeof english> = {
     aurora:
       'Assez d’activité géomagnétique pour rapprocher l’ovale auroral, et un ciel noir et dégagé.',
   },
+  windowLegend: 'Créneau',
 };

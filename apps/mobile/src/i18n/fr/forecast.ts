@@ -62,7 +62,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'Latitude géomagnétique',
     substormHours: 'Écart au pic de la nuit',
     valleyView: 'Point visible le plus bas',
-    lastingSaturation: 'Écart après le lever',
+    lastingSaturation: 'Humidité persistante',
   },
   limit: {
     lightPath: 'nuages côté soleil',
@@ -235,5 +235,5 @@ export const forecast: Catalogue<typeof english> = {
       text: 'La prévision enregistrée ne couvre plus les heures à venir. Connectez-vous pour en obtenir une nouvelle.',
     },
   },
-  summaryUnlikely: 'Peu probable, surtout pour une raison : {{reason}}.',
+  nightOf: 'Nuit du {{date}}',
 };

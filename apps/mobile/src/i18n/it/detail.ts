@@ -88,13 +88,16 @@ export const detail: Catalogue<typeof english> = {
   },
   cloudTop: {
     title: 'Sommità delle nubi',
-    above_one: 'Sopra in {{above}} su {{count}} modello',
-    above_other: 'Sopra in {{above}} su {{count}} modelli',
-    none: 'Nessuna nube in valle',
     range: 'Sommità delle nubi tra {{low}} e {{high}}',
     margin: 'sopra le nubi',
     climbAbove: 'Sali oltre',
     floor: 'Fondovalle {{height}}',
+    position: {
+      above: 'Sei al di sopra',
+      uncertain: 'Sei al limite',
+      below: 'Sei troppo in basso',
+      noCloud: 'Nessuna nube in valle',
+    },
   },
   night: {
     title: 'Durante la notte',
@@ -108,7 +111,7 @@ export const detail: Catalogue<typeof english> = {
     title: 'Indice Kp',
     finding: '{{forecast}} previsto, {{needed}} necessario',
     forecast: 'Previsione',
-    needed: 'Per vederla',
+    needed: 'Necessario',
     overhead: 'Allo zenit',
   },
   curves: {
@@ -116,7 +119,6 @@ export const detail: Catalogue<typeof english> = {
     valuesAt: 'Valori alle {{time}}',
     above: 'meglio > {{value}}',
     below: 'meglio < {{value}}',
-    mean: 'Media',
     range: 'Gamma dei modelli',
     favourable: 'Favorevole',
   },
@@ -222,4 +224,5 @@ export const detail: Catalogue<typeof english> = {
     aurora:
       'Attività geomagnetica sufficiente ad avvicinare l’ovale aurorale, e un cielo buio e sereno.',
   },
+  windowLegend: 'Finestra',
 };

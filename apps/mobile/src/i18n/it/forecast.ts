@@ -62,7 +62,7 @@ export const forecast: Catalogue<typeof english> = {
     polarCap: 'Latitudine geomagnetica',
     substormHours: 'Distanza dal picco notturno',
     valleyView: 'Punto visibile più basso',
-    lastingSaturation: 'Scarto dopo l’alba',
+    lastingSaturation: 'Umidità persistente',
   },
   limit: {
     lightPath: 'nubi verso il sole',
@@ -235,5 +235,5 @@ export const forecast: Catalogue<typeof english> = {
       text: 'La previsione salvata non copre più le prossime ore. Collegati per averne una nuova.',
     },
   },
-  summaryUnlikely: 'Improbabile, soprattutto per un motivo: {{reason}}.',
+  nightOf: 'Notte di {{date}}',
 };

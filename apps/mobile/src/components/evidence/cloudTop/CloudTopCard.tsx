@@ -11,6 +11,12 @@ import { CloudTopLabels } from './CloudTopLabels';
 import { createLayout, SCENE_HEIGHT } from './layout';
 import { paintCloudTop } from './paintCloudTop';
 
+function getSpotPosition({ range, spotM, climbAboveM }: CloudTopEvidence) {
+  if (!range) return 'noCloud';
+  if (climbAboveM === null) return 'above';
+  return spotM < range.lowM ? 'below' : 'uncertain';
+}
+
 /** The models' range for the top of the valley cloud, against the height of the spot. */
 export function CloudTopCard({ evidence }: { evidence: CloudTopEvidence }) {
   const { t } = useTranslation('detail');
@@ -18,9 +24,7 @@ export function CloudTopCard({ evidence }: { evidence: CloudTopEvidence }) {
   const format = useFormat();
   const { range, spotM, climbAboveM } = evidence;
 
-  const topsM = evidence.models.flatMap(({ top }) => top?.topM ?? []);
-  const above = topsM.filter((topM) => topM < spotM).length;
-  const finding = range ? t('cloudTop.above', { above, count: topsM.length }) : t('cloudTop.none');
+  const finding = t(`cloudTop.position.${getSpotPosition(evidence)}`);
   const summary = joinFacts(
     finding,
     range &&

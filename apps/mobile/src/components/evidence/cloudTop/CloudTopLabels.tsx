@@ -17,6 +17,13 @@ interface LabelsProps {
   layout: Layout;
 }
 
+/** The models that resolve the cloud top themselves. A borrowed top is no independent answer. */
+function listOwnTops({ models }: CloudTopEvidence) {
+  return models.flatMap(({ model, top, isTopBorrowed }) =>
+    top && !isTopBorrowed ? { model, topM: top.topM } : [],
+  );
+}
+
 function useSkyColours() {
   const { colours, isDark, name } = useTheme();
   const { range, ground } = CLOUD_TOP_COLOURS[isDark ? 'dark' : 'light'];
@@ -30,7 +37,6 @@ function RangeLabels({ evidence, range, layout }: LabelsProps & { range: CloudTo
   const { width, getY } = layout;
   const [highY, lowY] = [getY(range.highM), getY(range.lowM)];
   const heightProps = { mono: true, weight: 'semibold', fill: skyColours.range, x: 12 } as const;
-  const tops = evidence.models.flatMap(({ model, top }) => (top ? { model, ...top } : []));
   return (
     <>
       <Rect
@@ -52,7 +58,7 @@ function RangeLabels({ evidence, range, layout }: LabelsProps & { range: CloudTo
       <ChartText {...heightProps} y={lowY + 14}>
         {format.height(range.lowM)}
       </ChartText>
-      {tops.map(({ model, topM }, index) => (
+      {listOwnTops(evidence).map(({ model, topM }, index) => (
         <G key={model} transform={`translate(${MODEL_X[index]} ${getY(topM)})`}>
           <Circle r={4.5} fill={skyColours.range} stroke={colours.art} strokeWidth={1.5} />
           <ChartText weight="bold" fill={skyColours.text} x={9} y={4}>

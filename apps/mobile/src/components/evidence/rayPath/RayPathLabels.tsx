@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 import { ChartText } from '@/components/ui/Chart';
 import { useFormat } from '@/hooks/useFormat';
+import { formatRoundedHeight } from '@/i18n/quantityFormats';
 import { useTheme } from '@/theme/ThemeProvider';
 import { ViewerMarker } from '../ViewerMarker';
 import { SCENE_HEIGHT, type Projection } from './projection';
 
 const TITLE_Y = 24;
 const CAPTION_Y = SCENE_HEIGHT - 23;
-const CAPTION_HALF_WIDTH = 100;
+const CAPTION_INSET = 110;
 const LAYER_LABEL_X = 8;
 const LABEL_PROPS = { tone: 'art', weight: 'semibold' } as const;
 
@@ -48,10 +49,10 @@ function LayerLabels({ projection }: { projection: Projection }) {
 
 function Caption({ caption, projection }: Pick<RayPathLabelsProps, 'caption' | 'projection'>) {
   const { colours } = useTheme();
-  const { getTerrainKm, project, spanKm, width } = projection;
+  const { getTerrainKm, project, spanKm, width, isDirect } = projection;
   const distanceKm = Math.min(spanKm, caption.distanceKm ?? spanKm / 2);
   const [obstacleX, groundY] = project(distanceKm, getTerrainKm(distanceKm));
-  const x = clamp(obstacleX, width / 2, width - CAPTION_HALF_WIDTH - 10);
+  const x = isDirect ? 0.46 * width : clamp(obstacleX, width / 2, width - CAPTION_INSET);
   const hasLeader = caption.distanceKm !== undefined && Math.abs(obstacleX - x) < 50;
   return (
     <>
@@ -90,7 +91,7 @@ export function RayPathLabels({ path, spotKm, projection, caption }: RayPathLabe
         <>
           <ChartText {...LABEL_PROPS} x={12} y={TITLE_Y}>
             {t(`rayPath.target.${kind}`, {
-              height: format.height(Math.round(heightKm * 10) * 100),
+              height: formatRoundedHeight(format, 1000 * heightKm, kind === 'summit' ? 10 : 100),
             })}
           </ChartText>
           <Path d={`M${x} ${TITLE_Y + 7}V${targetY - 12}`} {...leaderProps} />
@@ -102,7 +103,7 @@ export function RayPathLabels({ path, spotKm, projection, caption }: RayPathLabe
       <ChartText
         {...LABEL_PROPS}
         x={width - 10}
-        y={kind === 'ground' ? 100 : TITLE_Y}
+        y={kind === 'ground' ? CAPTION_Y : TITLE_Y}
         textAnchor="end"
       >
         {t('rayPath.toSun')}

@@ -1,19 +1,14 @@
 import { PATH_STEP_KM } from '@fellglow/core/api/forecast';
-import {
-  CLOUD_LAYERS,
-  type CloudLayer,
-  type ModelRayPath,
-  type PathColumn,
-} from '@fellglow/core/conditions/evidence/evidence';
+import { CLOUD_LAYERS, type ModelRayPath } from '@fellglow/core/conditions/evidence/evidence';
 import { DEG_PER_RAD } from '@fellglow/core/math/angles';
 import { mix } from '@fellglow/core/math/scalar';
 import { glow, soft, type Mark } from '@/components/art/paint/marks';
 import { at, lens, polygon } from '@/components/art/paint/shapes';
 import { mixColours } from '@/theme/colour';
 import { RAY_PATH_COLOURS } from '@/theme/evidenceColours';
+import { getLayerBoundsKm } from './findings';
 import type { Projection } from './projection';
 
-export const HIGH_TOP_KM = 13;
 const MIN_DRAWN_COVER_PCT = 12;
 
 /** Both are centred on the origin and about 26 wide. */
@@ -23,11 +18,6 @@ const CIRRUS_PATH = lens(1, 0, 14, 2.6) + lens(6, -3, 9, 1.4) + lens(-5, 2.8, 9,
 
 /** Varies the heights of neighbouring clouds, as shares of their layer's depth. */
 const HEIGHT_SHARES = [0.5, 0.36, 0.6, 0.42, 0.66];
-
-function getLayerBoundsKm(column: PathColumn, layer: CloudLayer): [base: number, top: number] {
-  if (layer === 'low') return [column.terrainKm, column.lowTopKm];
-  return layer === 'mid' ? [column.midBaseKm, column.midTopKm] : [column.midTopKm, HIGH_TOP_KM];
-}
 
 /** Places a shape level with the curved ground. */
 function getTransform({ project }: Projection, distanceKm: number, heightKm: number, size: number) {
@@ -55,13 +45,13 @@ export function paintPathClouds({ columns }: ModelRayPath, projection: Projectio
       const [x, y] = project(column.distanceKm, (baseKm + topKm) / 2);
       const radiusY = 0.8 * (topKm - baseKm) * pointsPerKm;
       const heightKm = mix(baseKm, topKm, HEIGHT_SHARES[index % HEIGHT_SHARES.length]);
-      const size = mix(0.35, 1.05, cover) * (isDirect ? 1.4 : 1);
+      const size = mix(0.45, 1.15, cover) * (isDirect ? 1.4 : 1);
       return [
         glow(haze, 0.34 * cover, { x, y, radiusX: 1.7 * columnWidth, radiusY }),
         {
           path: layer === 'high' ? CIRRUS_PATH : CUMULUS_PATH,
           ink: mixColours(colour, RAY_PATH_COLOURS.unlitTarget, 0.3 * (index % 2)),
-          opacity: mix(0.55, 1, cover),
+          opacity: mix(0.6, 0.85, cover),
           transform: getTransform(projection, column.distanceKm, heightKm, size),
         },
       ];

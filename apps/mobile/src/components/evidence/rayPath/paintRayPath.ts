@@ -1,4 +1,5 @@
 import type { DrawnRay, ModelRayPath } from '@fellglow/core/conditions/evidence/evidence';
+import { HIGH_TOP_KM } from '@fellglow/core/conditions/light/transmission';
 import { seededRandom } from '@fellglow/core/math/random';
 import { glow, soft, vertical, type Mark } from '@/components/art/paint/marks';
 import { cragNoise } from '@/components/art/paint/noise';
@@ -6,8 +7,8 @@ import { box, merged, polygon, polyline, series, speck } from '@/components/art/
 import { colourOnScale } from '@/theme/colour';
 import { RAY_PATH_COLOURS } from '@/theme/evidenceColours';
 import { createScale } from '../scale';
-import { isArriving } from './findings';
-import { HIGH_TOP_KM, paintPathClouds, paintTarget } from './paintClouds';
+import { findObstacleKm, isArriving } from './findings';
+import { paintPathClouds, paintTarget } from './paintClouds';
 import { interpolateAlongPath, SCENE_HEIGHT, type Projection } from './projection';
 
 const SAMPLE_SPACING = 4;
@@ -59,7 +60,7 @@ function paintLayers(projection: Projection): Mark[] {
 }
 
 /** Bright from the sun to its obstacle. From there it is dimmed, or dotted if it is stopped. */
-function paintRay(ray: DrawnRay, ink: string, projection: Projection): Mark[] {
+function paintRay(ray: DrawnRay, obstacleKm: number, ink: string, projection: Projection): Mark[] {
   const { project, getX, spanKm, width } = projection;
   const [startX, startY] = project(0, ray.heightsKm[0]);
   const [endX, endY] = project(spanKm, interpolateAlongPath(ray.heightsKm, spanKm));
@@ -72,7 +73,6 @@ function paintRay(ray: DrawnRay, ink: string, projection: Projection): Mark[] {
     ];
   };
 
-  const obstacleKm = ray.groundedAtKm ?? ray.thickest?.distanceKm ?? 0;
   const obstacleX = ray.timeMs === null ? width : Math.min(width, getX(obstacleKm));
   const sunlitBeam = obstacleX < width ? paintBeam(obstacleX, width, 1) : [];
   if (isArriving(ray)) return [...sunlitBeam, ...paintBeam(startX, obstacleX, ray.transmission)];
@@ -113,9 +113,10 @@ export function paintRayPath(path: ModelRayPath, spotKm: number, projection: Pro
     ...paintSky(projection),
     ...paintLayers(projection),
     ...paintPathClouds(path, projection),
-    ...path.rays.flatMap((ray, index) =>
-      paintRay(ray, colourOnScale(RAY_PATH_COLOURS.rays, getRayShare(index)), projection),
-    ),
+    ...path.rays.flatMap((ray, index) => {
+      const ink = colourOnScale(RAY_PATH_COLOURS.rays, getRayShare(index));
+      return paintRay(ray, findObstacleKm(ray, path.columns), ink, projection);
+    }),
     ...paintGround(path, spotKm, projection),
     ...paintTarget(path, projection),
   ];

@@ -27,6 +27,8 @@ export function CurvesCard({ evidence, prediction, zone }: TimeCardProps<CurvesE
   const { suggestedTime, condition } = prediction;
   if (evidence.curves.length === 0) return null;
 
+  const formatTick = (tick: number) => format.number(tick, tick > 0 && tick < 1 ? 2 : 0);
+
   function addLabels(curve: Curve): LabelledCurve {
     const { code, quantity, good, points } = curve;
     const series = { startMs: timesMs[0], values: points.map((point) => point?.mean ?? null) };
@@ -40,8 +42,7 @@ export function CurvesCard({ evidence, prediction, zone }: TimeCardProps<CurvesE
       value,
       valueLabel:
         value === null ? t('common:unavailable') : formatQuantity(format, quantity, value),
-      formatTick: (tick) =>
-        format.typed(convertQuantity(format, quantity, tick), quantity === 'rain' ? 2 : 0),
+      formatTick: (tick) => formatTick(convertQuantity(format, quantity, tick)),
     };
   }
 
@@ -63,7 +64,7 @@ export function CurvesCard({ evidence, prediction, zone }: TimeCardProps<CurvesE
     >
       <TimeChart
         summary={curves.map(({ title, valueLabel }) => `${title}: ${valueLabel}`).join('. ')}
-        leftX={40}
+        leftX={42}
         {...{ prediction, zone, timesMs, plotHeight }}
       >
         {(plot) => (
@@ -79,7 +80,6 @@ export function CurvesCard({ evidence, prediction, zone }: TimeCardProps<CurvesE
       </TimeChart>
       <Legend
         items={[
-          { label: t('curves.mean'), colour: line, stroke: 'solid' },
           { label: t('curves.range'), colour: line, stroke: 'area' },
           { label: t('curves.favourable'), colour: favourable, stroke: 'area' },
         ]}

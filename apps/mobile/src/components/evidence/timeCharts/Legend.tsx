@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +19,7 @@ interface LegendItem {
 }
 
 export function Legend({ items }: { items: LegendItem[] }) {
+  const { t } = useTranslation('detail');
   const { paint } = useTheme();
   return (
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3.5 gap-y-1 px-3 pb-2.5">
@@ -32,6 +34,12 @@ export function Legend({ items }: { items: LegendItem[] }) {
           </Text>
         </View>
       ))}
+      <View className="flex-row items-center gap-1.5">
+        <View className="h-1 w-4 bg-green-fill" />
+        <Text variant="caption" tone="quiet">
+          {t('windowLegend')}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -27,6 +27,15 @@ export function NightBackdrop({ plot, height, samples, gridLines }: NightBackdro
   const { width, leftX, getX } = plot;
   const random = seededRandom('night');
   const sampleWidth = (plot.rightX - leftX) / samples.length;
+  const { duskSky, twilightSky, darkSky } = NIGHT_COLOURS;
+  const stops = [
+    { offset: 0, colour: duskSky },
+    ...samples.map(({ timeMs, darkness }) => ({
+      offset: getX(timeMs) / width,
+      colour: mixColours(twilightSky, darkSky, darkness),
+    })),
+    { offset: 1, colour: duskSky },
+  ];
 
   function createStar(): string {
     const { timeMs, darkness } = samples[Math.floor(random() * samples.length)];
@@ -38,14 +47,8 @@ export function NightBackdrop({ plot, height, samples, gridLines }: NightBackdro
     <>
       <Defs>
         <LinearGradient id={gradientId}>
-          {samples.map(({ timeMs, darkness }) => (
-            <Stop
-              key={timeMs}
-              offset={getX(timeMs) / width}
-              stopColor={paint(
-                mixColours(NIGHT_COLOURS.twilightSky, NIGHT_COLOURS.darkSky, darkness),
-              )}
-            />
+          {stops.map(({ offset, colour }) => (
+            <Stop key={offset} offset={offset} stopColor={paint(colour)} />
           ))}
         </LinearGradient>
       </Defs>

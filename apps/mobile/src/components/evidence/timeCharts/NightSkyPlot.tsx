@@ -2,7 +2,7 @@ import type { NightSkyEvidence } from '@fellglow/core/conditions/evidence/eviden
 import { findMaxBy } from '@fellglow/core/math/arrays';
 import { clamp } from '@fellglow/core/math/scalar';
 import { moonPhaseAt } from '@fellglow/core/sky/moonPhase';
-import { Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { glow, soft, vertical, type Mark } from '@/components/art/paint/marks';
 import { polyline, type Point } from '@/components/art/paint/shapes';
 import { Painting } from '@/components/art/Painting';
@@ -19,6 +19,7 @@ import type { Plot } from './TimeChart';
 import { TimeMarker } from './TimeMarker';
 
 export const SKY_HEIGHT = 160;
+const MOON_RADIUS = 9;
 const TOP_Y = 22;
 const HORIZON_Y = SKY_HEIGHT - 6;
 const FULL_NIGHT_SUN_DEG = -18;
@@ -86,13 +87,22 @@ export function NightSkyPlot({ evidence: { samples }, suggestedSample, plot }: N
       />
       <Painting marks={[...coreMarks, ground]} />
       {highestMoon.moonElevationDeg > 0 && (
-        <MoonShape
-          x={moonX}
-          y={moonY}
-          radius={9}
-          {...moonPhaseAt(highestMoon.timeMs)}
-          darkOpacity={1}
-        />
+        <>
+          <Circle
+            cx={moonX}
+            cy={moonY}
+            r={MOON_RADIUS + 1}
+            fill={paint(NIGHT_COLOURS.moon)}
+            fillOpacity={0.6}
+          />
+          <MoonShape
+            x={moonX}
+            y={moonY}
+            radius={MOON_RADIUS}
+            darkOpacity={1}
+            {...moonPhaseAt(highestMoon.timeMs)}
+          />
+        </>
       )}
       <TimeMarker x={x} y={y} bottomY={SKY_HEIGHT} />
     </>
