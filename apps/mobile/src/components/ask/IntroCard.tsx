@@ -12,7 +12,7 @@ export function IntroCard({ conditions }: { conditions: LiveConditions }) {
   const bestBadge = rankPredictions(conditions.predictions?.badges ?? []).at(0);
   return (
     <Card rank="prompt" contours="none" className="">
-      <View className="justify-end px-3.5 pb-2.5 pt-28">
+      <View className="min-h-[178px] justify-end px-3.5 pb-2">
         <PaintedSky
           scene={bestBadge?.condition ?? 'colourfulDawn'}
           relief={conditions.surroundings.relief}

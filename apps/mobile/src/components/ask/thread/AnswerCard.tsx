@@ -24,7 +24,7 @@ export const AnswerCard = memo(function AnswerCard({ answer, questionText }: Ans
   const [showsContext, setShowsContext] = useState(false);
   const { text, place, citation } = answer;
   return (
-    <Card testID="answer" className="gap-2.5 px-3.5 pt-3.5">
+    <Card testID="answer" className="gap-2.5 px-3.5 pt-3">
       <AnswerText text={text} />
       {citation && <CitationBanner place={place} citation={citation} />}
       {citation && <CitationSteps place={place} citation={citation} />}

@@ -14,6 +14,8 @@ import { useSize } from '@/hooks/useSize';
 import { useSurroundings } from '@/hooks/useSurroundings';
 import { joinFacts } from '@/i18n/formatter';
 
+const MIN_BANNER_HEIGHT = 120;
+
 /** The prediction that an answer recommends. Its safety warnings show whatever the model wrote. */
 export function CitationBanner({ place, citation }: { place: Place; citation: Citation }) {
   const format = useFormat(place.zone);
@@ -27,7 +29,8 @@ export function CitationBanner({ place, citation }: { place: Place; citation: Ci
       <Touchable
         label={joinFacts(name, day, band)}
         onPress={() => openPrediction(place, citation)}
-        className="min-h-[116px] justify-between gap-10 overflow-hidden rounded-[10px]"
+        style={{ minHeight: MIN_BANNER_HEIGHT }}
+        className="justify-between overflow-hidden rounded-[10px]"
       >
         <PaintedSky
           scene={citation.condition}

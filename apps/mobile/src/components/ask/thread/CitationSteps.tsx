@@ -36,10 +36,10 @@ export function CitationSteps({ place, citation }: { place: Place; citation: Cit
     <View className="flex-row">
       {steps.map(({ kind, timeMs }, index) => (
         <View key={kind} accessible className="flex-1 items-center">
-          <View className="mb-1 h-4 flex-row items-center gap-1 self-stretch">
+          <View className="mb-1 h-4 w-full flex-row items-center gap-1">
             <View className={`h-0.5 flex-1 ${index > 0 ? 'bg-track' : ''}`} />
             <View
-              className={`rounded-full border border-inactive ${kind === 'best' ? 'h-4 w-4' : 'h-2.5 w-2.5'}`}
+              className={`rounded-full border border-inactive ${kind === 'best' ? 'h-4 w-4' : 'p-1'}`}
               style={{ backgroundColor: paint(skyColourAt(sunTrack.at(timeMs).airlessDeg)) }}
             />
             <View className={`h-0.5 flex-1 ${index < steps.length - 1 ? 'bg-track' : ''}`} />

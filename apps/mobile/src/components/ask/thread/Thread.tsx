@@ -75,8 +75,10 @@ export function Thread({ chat, place, onReveal }: ThreadProps) {
             className="gap-3"
           >
             {startsConversation && <ConversationDivider question={question} />}
-            <View className="max-w-[85%] self-end rounded-2xl rounded-br border border-green-line bg-green-tint px-3.5 py-2.5">
-              <Text selectable>{question.text}</Text>
+            <View className="flex-row justify-end pl-10">
+              <View className="shrink rounded-2xl rounded-br border border-green-line bg-green-tint px-3.5 py-2.5">
+                <Text selectable>{question.text}</Text>
+              </View>
             </View>
             {renderAnswer(exchange)}
           </View>
