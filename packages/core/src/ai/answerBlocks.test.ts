@@ -25,9 +25,13 @@ test('marks times, bands and angles as readings, but not temperatures', () => {
   const spans = listSpans('06:40–09:10, 54–78 %, at 2.5° and 3°C');
   expect(listTexts(spans.filter(({ isReading }) => isReading))).toEqual([
     '06:40–09:10',
-    '54–78 %',
+    '54–78\u00A0%',
     '2.5°',
   ]);
+});
+
+test('joins a number to its unit with a no-break space', () => {
+  expect(listTexts(listSpans('200 m in 5 minutes'))).toEqual(['200\u00A0m in 5 minutes']);
 });
 
 test('drops italic and code delimiters', () => {
@@ -36,7 +40,7 @@ test('drops italic and code delimiters', () => {
 
 test.each([
   '<img src=x> [map](page) <b>bold</b>',
-  '-5 °C at dawn',
+  '-5 degrees at dawn',
   '2 * 3 * 4',
   'An **open marker',
 ])('keeps %j as literal text', (answer) =>

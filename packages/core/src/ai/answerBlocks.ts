@@ -19,6 +19,7 @@ const BOLD_PATTERN = /\*\*(.+?)\*\*/;
 const ITALIC_OR_CODE_PATTERN = /([*`])(\S(?:[^*`]*\S)?)\1/g;
 const READING_PATTERN =
   /(\d\d?:\d\d(?:[–-]\d\d?:\d\d)?|(?:\d+[–-])?\d+(?:[.,]\d+)?(?:\s?%|°(?![CF])))/;
+const SPACE_BEFORE_UNIT_PATTERN = /(\d) (?=%|°|(?:km|mm|m|ft|mi|mph)\b)/g;
 
 /** `split` puts the text of the pattern's one capture group at the odd indexes. */
 function splitByCapture(text: string, pattern: RegExp) {
@@ -49,6 +50,7 @@ function parseBlock(line: string): AnswerBlock {
 /** Reads the Markdown subset that the prompt allows. Links, images and HTML remain literal text. */
 export function parseAnswerBlocks(answer: string): AnswerBlock[] {
   return answer
+    .replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00A0')
     .split('\n')
     .map((line) => line.trim())
     .filter((line) => line !== '' && !RULE_OR_FENCE_PATTERN.test(line))

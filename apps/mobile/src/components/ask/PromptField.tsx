@@ -1,10 +1,12 @@
 import { MAX_QUESTION_CHARS } from '@fellglow/core/api/ai';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { TextField } from '@/components/ui/Field';
 import type { Glyph } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+
+const CHARS_PER_ROW = 32;
 
 interface PromptFieldProps {
   label: string;
@@ -31,6 +33,8 @@ export function PromptField({
   const { t } = useTranslation('ask');
   const trimmedText = field.value.trim();
   const canSubmit = isReady && !isPending && trimmedText !== '';
+  // A phone's field grows with its text. A browser's needs a row count.
+  const rowCount = Math.ceil((field.value || field.placeholder).length / CHARS_PER_ROW);
 
   function submitText(): void {
     if (!canSubmit) return;
@@ -44,14 +48,15 @@ export function PromptField({
         {...field}
         hideLabel
         multiline
+        numberOfLines={Platform.select({ web: rowCount })}
         maxLength={MAX_QUESTION_CHARS}
         returnKeyType="send"
         blurOnSubmit
         onSubmitEditing={submitText}
-        className="flex-1 web:[&_textarea]:[field-sizing:content]"
+        className="flex-1"
       />
       {isPending ? (
-        <IconButton glyph={Square} label={t('composer.stop')} onPress={onStop} />
+        <IconButton glyph={CircleStop} label={t('composer.stop')} onPress={onStop} />
       ) : (
         <IconButton {...submitButton} disabled={!canSubmit} onPress={submitText} />
       )}
