@@ -1,6 +1,11 @@
 import { findMatches, hasCollapsed } from '@fellglow/core/alerts/rules';
 import { predictEvent } from '@fellglow/core/conditions/predict';
-import { isExclusion, type PredictInputs } from '@fellglow/core/conditions/prediction';
+import {
+  isExclusion,
+  type PredictInputs,
+  type Predictions,
+} from '@fellglow/core/conditions/prediction';
+import type { Place } from '@fellglow/core/geo/place';
 import { hashText } from '@fellglow/core/math/random';
 import type { Surroundings } from '@fellglow/core/terrain/surroundings';
 import { upsertAlertCheck } from '@/db/alertChecks';
@@ -16,21 +21,16 @@ import type { AlertCheck } from '@/db/schema/alertChecks';
 import type { AlertEvent } from '@/db/schema/alertEvents';
 import { findSpot, getSpotPlace } from '@/db/spots';
 import { loadForecastInBatch, readFreshForecastTimeMs } from '@/forecast/batchLoading';
-import { getPredictions, PREDICTION_STEP_MS } from '@/forecast/predictionCache';
 import { loadCalibration } from '@/history/calibration';
-import { createSnapshot, type Snapshot } from '@/history/snapshot';
+import { createSnapshot } from '@/history/snapshot';
 import type { Runtime } from '@/runtime/runtime';
 import type { Notifier } from '@/services/notifier';
 import type { WatchedSpot } from './watchedSpots';
 
-function createMatchSnapshots(
-  { spot, alerts }: WatchedSpot,
-  inputs: PredictInputs,
-): Map<string, Snapshot> {
-  const roundedNowMs = Math.floor(inputs.nowMs / PREDICTION_STEP_MS) * PREDICTION_STEP_MS;
-  const { badges } = getPredictions({ ...inputs, nowMs: roundedNowMs });
-  const matches = [...findMatches(alerts, spot.id, badges, inputs.nowMs)];
-  return new Map(matches.map(([key, prediction]) => [key, createSnapshot(inputs, prediction)]));
+/** What differs between a foreground and a background check. */
+export interface CheckStrategy {
+  getSurroundings(runtime: Runtime, place: Place): Promise<Surroundings>;
+  predictBadges(inputs: PredictInputs): Promise<Pick<Predictions, 'badges'>>;
 }
 
 /** Stores the event's latest prediction, and withdraws the event if it has collapsed. */
@@ -58,13 +58,13 @@ async function reviewAnnouncedEvent(
  */
 export async function checkSpot(
   runtime: Runtime,
-  watchedSpot: WatchedSpot,
-  surroundings: Surroundings,
+  { spot, alerts }: WatchedSpot,
   previousCheck: AlertCheck | undefined,
+  { getSurroundings, predictBadges }: CheckStrategy,
 ): Promise<boolean> {
   const { db, services } = runtime;
-  const { spot, alerts } = watchedSpot;
   const place = getSpotPlace(spot);
+  const surroundings = await getSurroundings(runtime, place);
   const calibration = await loadCalibration(runtime);
   const criteria = alerts.map(({ conditions, minConfidence }) => ({ conditions, minConfidence }));
   const createCheck = (forecastTimeMs: number): AlertCheck => ({
@@ -86,7 +86,9 @@ export async function checkSpot(
   if (!forecast || failure) return false;
 
   const inputs = { place, forecast, surroundings, calibration, nowMs: services.clock.nowMs() };
-  const snapshots = createMatchSnapshots(watchedSpot, inputs);
+  const { badges } = await predictBadges(inputs);
+  const matches = [...findMatches(alerts, spot.id, badges, inputs.nowMs)];
+  const snapshots = new Map(matches.map(([key, match]) => [key, createSnapshot(inputs, match)]));
   await db.transaction(async (transaction) => {
     // The spot may have been deleted while its forecast was loading.
     if (!(await findSpot(transaction, place))) return;

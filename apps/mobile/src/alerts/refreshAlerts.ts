@@ -5,9 +5,11 @@ import { deleteExpiredEvents } from '@/db/alertEvents';
 import { listAlerts } from '@/db/alerts';
 import { hasAccess } from '@/entitlement/checkEntitlement';
 import { MAX_CONCURRENT_FORECAST_COUNT } from '@/forecast/batchLoading';
+import { predictBadgesInSlices } from '@/forecast/predictBadgesInSlices';
+import { getPredictions } from '@/forecast/predictionCache';
 import type { Runtime } from '@/runtime/runtime';
 import { loadSurroundings, readStoredSurroundings } from '@/terrain/surroundings';
-import { checkSpot } from './checkSpot';
+import { checkSpot, type CheckStrategy } from './checkSpot';
 import { deliverPendingEvents, requeueDeferredEvents } from './deliverEvents';
 import { updateLastPosition } from './origin';
 import { ALERTS_KEY } from './queryKeys';
@@ -16,8 +18,7 @@ import { listWatchedSpots, type WatchedSpot } from './watchedSpots';
 /** Leaves time for the requests in flight and for delivery before the system ends the task. */
 export const BACKGROUND_TIME_LIMIT_MS = 20 * SECOND_MS;
 
-interface RefreshOptions {
-  getSurroundings: typeof loadSurroundings;
+interface RefreshOptions extends CheckStrategy {
   /** No spot's check starts after this time. The events found until then are delivered. */
   deadlineMs?: number;
   /** Ends the refresh without delivering. The events found so far stay pending. */
@@ -35,7 +36,7 @@ const runExclusively = pLimit(1);
 /** Checks the least recently checked spots first. Returns the number that it could not check. */
 async function checkWatchedSpots(
   runtime: Runtime,
-  { getSurroundings, deadlineMs = Infinity, signal }: RefreshOptions,
+  { deadlineMs = Infinity, signal, ...strategy }: RefreshOptions,
 ): Promise<number> {
   const checks = new Map((await listAlertChecks(runtime.db)).map((check) => [check.spotId, check]));
   const getCheckedAt = ({ spot }: WatchedSpot) => checks.get(spot.id)?.checkedAt ?? 0;
@@ -43,8 +44,7 @@ async function checkWatchedSpots(
 
   async function runCheck(watched: WatchedSpot): Promise<boolean> {
     if (signal?.aborted || runtime.services.clock.nowMs() > deadlineMs) return false;
-    const surroundings = await getSurroundings(runtime, watched.spot);
-    return checkSpot(runtime, watched, surroundings, checks.get(watched.spot.id));
+    return checkSpot(runtime, watched, checks.get(watched.spot.id), strategy);
   }
 
   const limitConcurrency = pLimit(MAX_CONCURRENT_FORECAST_COUNT);
@@ -73,7 +73,11 @@ function refreshAlerts(runtime: Runtime, options: RefreshOptions): Promise<Refre
 /** Needs no mounted screen. It reads no position and downloads no terrain. */
 export function refreshAlertsInBackground(runtime: Runtime): Promise<RefreshResult> {
   const deadlineMs = runtime.services.clock.nowMs() + BACKGROUND_TIME_LIMIT_MS;
-  return refreshAlerts(runtime, { getSurroundings: readStoredSurroundings, deadlineMs });
+  return refreshAlerts(runtime, {
+    getSurroundings: readStoredSurroundings,
+    predictBadges: async (inputs) => getPredictions(inputs),
+    deadlineMs,
+  });
 }
 
 /** Also updates the position that radii are measured from, and surveys spots without surroundings. */
@@ -85,5 +89,9 @@ export async function refreshAlertsInForeground(
     ({ enabled, radiusKm }) => enabled && radiusKm !== null,
   );
   if (hasRadius && !runtime.settings.getState().home) await updateLastPosition(runtime);
-  return refreshAlerts(runtime, { getSurroundings: loadSurroundings, signal });
+  return refreshAlerts(runtime, {
+    getSurroundings: loadSurroundings,
+    predictBadges: predictBadgesInSlices,
+    signal,
+  });
 }

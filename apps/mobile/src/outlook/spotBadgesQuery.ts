@@ -1,4 +1,4 @@
-import { getPredictedPeriod, predictBadgesInSteps } from '@fellglow/core/conditions/predict';
+import { getPredictedPeriod } from '@fellglow/core/conditions/predict';
 import type { Calibration, Prediction } from '@fellglow/core/conditions/prediction';
 import type { Place } from '@fellglow/core/geo/place';
 import type { Surroundings } from '@fellglow/core/terrain/surroundings';
@@ -12,10 +12,10 @@ import {
 } from '@/forecast/batchLoading';
 import { freshForMs } from '@/forecast/forecastQuery';
 import { FORECAST_LIFETIME_MS, FORECASTS_KEY } from '@/forecast/forecastRows';
+import { predictBadgesInSlices } from '@/forecast/predictBadgesInSlices';
 import type { Runtime } from '@/runtime/runtime';
 import type { BackendFailure } from '@/services/backend';
 import { loadSurroundings, readStoredSurroundings } from '@/terrain/surroundings';
-import { runInSlices } from '@/utils/runInSlices';
 
 const RETRY_INTERVAL_MS = 2 * MINUTE_MS;
 
@@ -36,8 +36,6 @@ interface BadgeInputs {
 
 const enqueueLoad = pLimit(MAX_CONCURRENT_FORECAST_COUNT);
 const enqueueSurvey = pLimit(1);
-/** Concurrent predictions would each take a slice of the same frame. */
-const enqueuePrediction = pLimit(1);
 
 function assertNotAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('The query was aborted while it was queued.');
@@ -67,9 +65,7 @@ async function loadBadges(
     return { forecast: reusable, failure, surroundings };
   }
 
-  const { badges, reach } = await enqueuePrediction(() =>
-    runInSlices(predictBadgesInSteps({ ...inputs, forecast, nowMs })),
-  );
+  const { badges, reach } = await predictBadgesInSlices({ ...inputs, forecast, nowMs });
   if (reach.untilMs === null || reach.state === 'ended')
     return { forecast: null, failure, surroundings };
   const untilMs = Math.min(reach.untilMs, getPredictedPeriod(nowMs).endMs);

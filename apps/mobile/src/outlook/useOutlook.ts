@@ -8,7 +8,7 @@ import {
 } from '@fellglow/core/outlook/rating';
 import type { Relief } from '@fellglow/core/terrain/surroundings';
 import { memoize } from '@fellglow/core/work/memoize';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Spot } from '@/db/schema/spots';
 import { getSpotPlace } from '@/db/spots';
 import { PREDICTION_STEP_MS } from '@/forecast/predictionCache';
@@ -62,10 +62,9 @@ export function useOutlook(
       ),
     [periods, conditions, nowMs],
   );
-  const outlook = useMemo(() => {
+  // Not deferred: after an interrupted render of longer data, FlashList passes undefined items.
+  return useMemo(() => {
     const ratedSpots = spots.map((spot, index) => getSpotRater(spot)(results[index]));
     return { periods, zone: firstSpot.zone, ratedSpots };
   }, [spots, firstSpot, results, periods, getSpotRater]);
-  // Deferred, so that touches take priority over rows that arrive in quick succession.
-  return useDeferredValue(outlook);
 }

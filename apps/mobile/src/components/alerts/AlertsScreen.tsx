@@ -62,7 +62,7 @@ export function AlertsScreen() {
           <AlertCard key={alert.id} alert={alert} allSpots={spots} />
         ))}
       </View>
-      <AnnouncedEvents />
+      <AnnouncedEvents spots={spots} />
       <QuietHoursRows />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAnnouncedEvents } from '@/alerts/useAlerts';
 import { SectionHeader } from '@/components/ui/Card';
 import type { AlertEvent } from '@/db/schema/alertEvents';
+import type { Spot } from '@/db/schema/spots';
 import { useFormat } from '@/hooks/useFormat';
 import { useNowMs } from '@/hooks/useNow';
 import { AlertEventList, type ListedEvent } from './AlertEventList';
@@ -18,12 +19,13 @@ function getNote({ status, firedAt }: AlertEvent, nowMs: number): ListedEvent['n
 }
 
 /** The events that notifications named and that have not ended, with their latest prediction. */
-export function AnnouncedEvents() {
+export function AnnouncedEvents({ spots }: { spots: Spot[] }) {
   const { t } = useTranslation('alerts');
   const format = useFormat();
   const nowMs = useNowMs();
+  const spotIds = new Set(spots.map(({ id }) => id));
   const events = (useAnnouncedEvents().data ?? [])
-    .filter(({ windowEnd }) => windowEnd >= nowMs)
+    .filter(({ spotId, windowEnd }) => spotIds.has(spotId) && windowEnd >= nowMs)
     .map((event) => ({ ...event.snapshot, key: event.key, note: getNote(event, nowMs) }))
     .sort((a, b) => compareByTime(a.prediction, b.prediction));
   if (events.length === 0) return null;

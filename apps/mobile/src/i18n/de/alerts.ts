@@ -31,7 +31,7 @@ export const alerts: Catalogue<typeof english> = {
     allow: 'Erlauben',
   },
   status: {
-    lastChecked: 'Zuletzt geprüft {{ago}}',
+    lastChecked: 'Zuletzt {{ago}} geprüft',
     never: 'Noch nicht geprüft',
     off: 'Alle Alarme sind aus',
     checkNow: 'Jetzt prüfen',

@@ -25,7 +25,7 @@ export const outlook: Catalogue<typeof english> = {
   verdict: {
     go: 'Los',
     maybe: 'Vielleicht',
-    sleepIn: 'Ausschlafen',
+    sleepIn: 'Schlafen',
     stayIn: 'Auslassen',
     unknown: 'Keine Daten',
   },

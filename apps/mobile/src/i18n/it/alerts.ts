@@ -31,7 +31,7 @@ export const alerts: Catalogue<typeof english> = {
     allow: 'Consenti',
   },
   status: {
-    lastChecked: 'Ultimo controllo {{ago}}',
+    lastChecked: 'Ultimo controllo: {{ago}}',
     never: 'Non ancora controllato',
     off: 'Tutti gli avvisi sono disattivati',
     checkNow: 'Controlla ora',
