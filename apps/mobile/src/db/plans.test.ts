@@ -11,7 +11,11 @@ const SHOT = {
   camera: { focalMm: 400, sensor: 'apsC', orientation: 'portrait' },
   aim: { azimuthDeg: 0, elevationDeg: -0.5 },
 };
-const PLAN = { ...createPlanDraft(SHOT, { name: 'Sunrise', note: null }), id: 'a', createdAt: 0 };
+const PLAN = {
+  ...createPlanDraft(SHOT, { name: 'Sunrise', note: null, orbit: null }),
+  id: 'a',
+  createdAt: 0,
+};
 
 test('a stored plan restores its shot', async () => {
   const { db } = await memoryDatabase();
