@@ -19,7 +19,7 @@ interface Frame {
   scene: Scene;
   /** Of the canvas, in points. */
   size: ScreenSize;
-  paint: Theme['paint'];
+  theme: Theme;
 }
 
 /** A phone has no canvas element. These are the members of one that three uses. */
@@ -72,9 +72,9 @@ export function createRenderer(gl: ExpoWebGLRenderingContext) {
   let latestFrame: Frame;
   let requestId: number | null = null;
 
-  function drawFrame({ scene, size, paint }: Frame): void {
+  function drawFrame({ scene, size, theme }: Frame): void {
     const values = {
-      ...getUniformValues(scene, size, paint),
+      ...getUniformValues(scene, size, theme),
       ...maskTextures.getUniformValues(scene),
       pixelRatio: gl.drawingBufferWidth / size.width,
     };

@@ -6,6 +6,7 @@ import type { SkyMoment } from '@fellglow/core/diorama/skyMoment';
 import type { Surface } from '@fellglow/core/diorama/surface';
 import { addScaled, scaleVector, ZERO_VECTOR } from '@fellglow/core/diorama/vectors';
 import { RAD_PER_DEG } from '@fellglow/core/math/angles';
+import { clamp, mix } from '@fellglow/core/math/scalar';
 import { unitVectorOf, type LocalVector } from '@fellglow/core/sky/direction';
 import { seaHorizonDeg } from '@fellglow/core/terrain/curvature';
 import { getMercatorScale } from '@fellglow/core/terrain/ray';
@@ -21,8 +22,12 @@ import type { Theme } from '@/theme/ThemeProvider';
 import type { Scene } from './scene';
 import { UNKNOWN_HEIGHT_M } from './shaders/terrain';
 
-/** Lower hills stay green to the top. */
-const MIN_TINT_RANGE_M = 1700;
+/** A region with less relief gets only the lower, green part of the colour scale. */
+const MOUNTAIN_RELIEF_M = 1700;
+const MIN_TINT_RANGE_M = 150;
+const CONTOURS_PER_RADIUS = 60;
+/** The red theme keeps only brightness, of which a night scene has too little to be read. */
+const RED_NIGHT_EXPOSURE = 2.6;
 
 export function toVectorArray({ east, north, up }: LocalVector): number[] {
   return [east, north, up];
@@ -67,7 +72,7 @@ function getLightValues(moment: SkyMoment) {
     ...Object.fromEntries(colours.map(([name, hex]) => [`${name}Colour`, toColourArray(hex)])),
     sunDirection: toVectorArray(unitVectorOf(sun)),
     lightDirection: toVectorArray(unitVectorOf(moonlight > 0 ? moment[lightSource] : sun)),
-    lightStrength: lightSource === 'sun' ? sunlight : 0.8 * moonlight,
+    lightStrength: lightSource === 'sun' ? sunlight : Math.sqrt(moonlight),
     starStrength: Math.max(
       rampDown(sun.airlessDeg, -16, -4) * (1 - 0.25 * moonlight),
       0.35 * eclipseDarkness ** 8,
@@ -79,31 +84,39 @@ function getLightValues(moment: SkyMoment) {
   };
 }
 
-function getSurfaceValues({ ground, cut, datumM, heightScale, fallPerM2 }: Surface) {
+function getSurfaceValues({ ground, cut, datumM, heightScale, slopeScale, fallPerM2 }: Surface) {
   const { minM, maxM } = ground.regionRange;
+  const reliefM = maxM - minM;
+  const tintRangeM = Math.max(reliefM, clamp(2 * reliefM, MIN_TINT_RANGE_M, MOUNTAIN_RELIEF_M));
   const cutCentre = cut ? getCutCentre(cut) : ZERO_VECTOR;
   return {
     datumM,
     heightScale,
+    slopeScale,
     fallPerM2,
     isOrbitView: cut !== null,
     cutCircle: [cutCentre.east, cutCentre.north, cut?.radiusM ?? 0],
     mapGrowthPerM: cut ? 0 : getMercatorScale(ground.eye).growth,
     horizonSine: Math.sin(seaHorizonDeg(ground.eye.altitudeM) * RAD_PER_DEG),
-    tintRangeM: [minM, Math.max(maxM, minM + MIN_TINT_RANGE_M)],
+    tintRangeM: [minM, minM + tintRangeM],
+    contourIntervalM: (cut?.radiusM ?? 1) / slopeScale / CONTOURS_PER_RADIUS,
     hasSea: !ground.isLevel,
   };
 }
 
 /** The values of the uniforms that all shaders share, apart from the masks. */
-export function getUniformValues(scene: Scene, size: ScreenSize, paint: Theme['paint']) {
+export function getUniformValues(scene: Scene, size: ScreenSize, theme: Theme) {
   const { picture, lensSector, viewport } = scene;
   const clipToSky = getClipToSky(picture.skyCamera, size);
   const lensAxis = unitVectorOf({ azimuthDeg: lensSector.azimuthDeg, elevationDeg: 0 });
   return {
     ...getLightValues(scene.moment),
     ...getSurfaceValues(scene.surface),
-    paintMatrix: getPaintMatrix(paint),
+    paintMatrix: getPaintMatrix(theme.paint),
+    exposure:
+      theme.name === 'red'
+        ? mix(1, RED_NIGHT_EXPOSURE, rampDown(scene.moment.sun.airlessDeg, -12, 0))
+        : 1,
     clipToSky,
     skyToClip: clipToSky.clone().invert(),
     viewportClipY: [viewport.y + viewport.height, viewport.y].map((y) => 1 - (2 * y) / size.height),

@@ -3,7 +3,9 @@ import { separationDeg, unitVectorOf } from '../sky/direction';
 import { EARTH_SPIN_RAD_PER_MS } from '../sky/ephemeris';
 import { apparentElevationDeg } from '../sky/refraction';
 import type { SkyPosition } from '../sky/track';
+import { traceSector } from '../terrain/skyline';
 import { SECOND_MS } from '../time/durations';
+import { runToEnd } from '../work/steps';
 import {
   createAnchors,
   isMoonVisible,
@@ -50,8 +52,29 @@ function listPathDots({ sky, moment, body }: PictureInputs, camera: SceneCamera)
     }));
 }
 
+/** Marks where the body stands while its whole disc is behind the skyline. */
+function listHiddenBodyAnchors({ surface, moment, body }: PictureInputs, camera: SceneCamera) {
+  const { terrain, eye } = surface.ground;
+  const { azimuthDeg, elevationDeg, diameterDeg } = moment[body];
+  const sector = { azimuthDeg, widthDeg: diameterDeg, rayCount: 3 };
+  const { horizonDeg } = runToEnd(traceSector(terrain, eye, sector));
+  if (elevationDeg + diameterDeg / 2 > Math.min(...horizonDeg)) return [];
+  const radiusPx = (camera.focalPx * diameterDeg * RAD_PER_DEG) / 2;
+  return createAnchors(camera, unitVectorOf(moment[body]), {
+    id: body,
+    kind: 'hiddenBody',
+    radiusPx,
+  });
+}
+
+function listLandmarkAnchors({ surface, landmarks }: PictureInputs, camera: SceneCamera) {
+  return landmarks
+    .filter(({ kind }) => kind !== 'photographer')
+    .flatMap((landmark) => createAnchors(camera, toScenePoint(surface, landmark), landmark));
+}
+
 export function composeLensPicture(inputs: PictureInputs, camera: SceneCamera): Picture {
-  const { surface, sky, moment, landmarks } = inputs;
+  const { sky, moment } = inputs;
   const { airDensity } = sky.tracks.sun;
   return {
     camera,
@@ -62,8 +85,6 @@ export function composeLensPicture(inputs: PictureInputs, camera: SceneCamera): 
     },
     eclipsePhases: [],
     dots: listPathDots(inputs, camera),
-    anchors: landmarks
-      .filter(({ kind }) => kind !== 'photographer')
-      .flatMap((landmark) => createAnchors(camera, toScenePoint(surface, landmark), landmark)),
+    anchors: [...listLandmarkAnchors(inputs, camera), ...listHiddenBodyAnchors(inputs, camera)],
   };
 }

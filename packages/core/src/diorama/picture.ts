@@ -3,17 +3,11 @@ import type { Body } from '../sky/bodies';
 import type { LocalVector } from '../sky/direction';
 import type { EclipseMoment } from '../sky/eclipses';
 import type { SkyPosition, Track } from '../sky/track';
+import type { Landmark } from './landmarks';
 import { projectPoint, type SceneCamera } from './sceneCamera';
 import type { SceneSky, SkyMoment } from './skyMoment';
-import type { PolarPoint, Surface } from './surface';
+import type { Surface } from './surface';
 import { addScaled } from './vectors';
-
-/** A named point on the terrain. */
-export interface Landmark extends PolarPoint {
-  id: string;
-  kind: 'photographer' | 'subject' | 'peak';
-  name: string;
-}
 
 export interface PictureInputs {
   surface: Surface;
@@ -41,7 +35,8 @@ export type AnchorContent =
   | Pick<Landmark, 'id' | 'kind' | 'name'>
   | { id: string; kind: 'compass'; azimuthDeg: number }
   | { id: string; kind: 'time'; timeMs: number; radiusPx: number }
-  | { id: string; kind: 'body'; position: SkyPosition; radiusPx: number };
+  | { id: Body; kind: 'hiddenBody'; radiusPx: number }
+  | { id: Body; kind: 'body'; position: SkyPosition; radiusPx: number };
 
 /** The screen position of something to label. */
 export type Anchor = AnchorContent & { screenPoint: ScreenPoint };
@@ -96,6 +91,7 @@ export function projectDisc(camera: SceneCamera, disc: Disc): ScreenRect | null 
   return createCentredRect(centre, { width: getDiameter(right), height: getDiameter(top) });
 }
 
-export function listDiscRects({ camera, discs }: Picture): ScreenRect[] {
-  return Object.values(discs).flatMap((disc) => (disc && projectDisc(camera, disc)) ?? []);
+export function listDiscRects({ camera, discs, eclipsePhases }: Picture): ScreenRect[] {
+  const allDiscs = [discs.sun, discs.moon, ...eclipsePhases.map(({ disc }) => disc)];
+  return allDiscs.flatMap((disc) => (disc && projectDisc(camera, disc)) ?? []);
 }

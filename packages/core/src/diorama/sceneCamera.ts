@@ -25,6 +25,16 @@ export function getDepthM(camera: SceneCamera, point: LocalVector): number {
   return toViewSpace(camera, subtractVectors(point, camera.position)).forward;
 }
 
+/** The screen distance between two points, if both lay at the depth of `from`. */
+export function estimateDistancePx(
+  camera: SceneCamera,
+  from: LocalVector,
+  to: LocalVector,
+): number {
+  const { right, up } = toViewSpace(camera, subtractVectors(to, from));
+  return (Math.hypot(right, up) * camera.focalPx) / getDepthM(camera, from);
+}
+
 /** Null if `point` is behind the camera. */
 export function projectPoint(camera: SceneCamera, point: LocalVector): ScreenPoint | null {
   const { right, up, forward } = toViewSpace(camera, subtractVectors(point, camera.position));

@@ -3,6 +3,7 @@ import { RAD_PER_DEG } from '../math/angles';
 import type { Body, Observer } from '../sky/bodies';
 import { unitVectorOf, type Direction, type LocalVector } from '../sky/direction';
 import { createEclipseSampler, type EclipseMoment } from '../sky/eclipses';
+import { SUNRISE_AIRLESS_DEG } from '../sky/light';
 import { createPreciseEphemeris } from '../sky/sources';
 import { trackFrom, type SkyPosition, type Track } from '../sky/track';
 import { getViewAxes, toViewSpace } from './vectors';
@@ -52,6 +53,10 @@ export function getMoonSilhouette({ sun, moon, separationDeg }: EclipseMoment) {
     up: distance * Math.cos(positionAngleRad),
     radius: moon.diameterDeg / sun.diameterDeg,
   };
+}
+
+export function isEclipseInSky({ coverage, sun }: EclipseMoment): boolean {
+  return coverage > 0 && sun.airlessDeg >= SUNRISE_AIRLESS_DEG;
 }
 
 export function createSceneSky(observer: Observer): SceneSky {

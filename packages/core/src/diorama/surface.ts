@@ -14,8 +14,9 @@ const CUT_CELL_COUNT = 321;
 /** Covers the map projection's distortion of the circle, and the cells that slopes are read from. */
 const CUT_MARGIN = 1.04;
 /** Heights are exaggerated until the relief is this fraction of the cut's radius. */
-const TARGET_RELIEF = 0.46;
-const MAX_HEIGHT_SCALE = 3;
+const TARGET_RELIEF = 0.5;
+const MIN_SLOPE_SCALE = 1.25;
+const MAX_HEIGHT_SCALE = 2.6;
 /** The exaggeration's limit grows by 1 for each such radius, so a village keeps its proportions. */
 const RADIUS_PER_HEIGHT_SCALE_M = 6000;
 /** The odd cell count puts a vertex under the lens, so no coarse triangle can rise above it. */
@@ -31,6 +32,8 @@ export interface Surface {
   /** The altitude at which scene space has `up` = 0. */
   datumM: number;
   heightScale: number;
+  /** The exaggeration of slopes in the shading, which makes gentle relief visible. */
+  slopeScale: number;
   /** The curvature term. The model is flat. */
   fallPerM2: number;
 }
@@ -44,8 +47,16 @@ export function* buildOrbitSurface(ground: Ground, cut: Cut): Steps<Surface> {
   const grid = yield* resample(ground.terrain, getCutFrame(ground.eye, cut));
   const { minM, maxM } = findHeightRange(grid);
   const maxScale = Math.min(MAX_HEIGHT_SCALE, 1 + cut.radiusM / RADIUS_PER_HEIGHT_SCALE_M);
-  const heightScale = clamp((TARGET_RELIEF * cut.radiusM) / (maxM - minM), 1, maxScale);
-  return { ground, grids: [grid], cut, datumM: minM, heightScale, fallPerM2: 0 };
+  const targetScale = (TARGET_RELIEF * cut.radiusM) / (maxM - minM);
+  return {
+    ground,
+    grids: [grid],
+    cut,
+    datumM: minM,
+    heightScale: clamp(targetScale, 1, maxScale),
+    slopeScale: clamp(targetScale, MIN_SLOPE_SCALE, 1.8 * maxScale),
+    fallPerM2: 0,
+  };
 }
 
 export function* buildLensSurface(ground: Ground): Steps<Surface> {
@@ -57,6 +68,7 @@ export function* buildLensSurface(ground: Ground): Steps<Surface> {
     cut: null,
     datumM: eye.altitudeM,
     heightScale: 1,
+    slopeScale: MIN_SLOPE_SCALE,
     fallPerM2: FALL_PER_M2,
   };
 }

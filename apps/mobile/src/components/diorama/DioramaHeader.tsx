@@ -24,6 +24,8 @@ const SCRIM_STYLE = [StyleSheet.absoluteFill, { bottom: -40, pointerEvents: 'non
 interface DioramaHeaderProps {
   photographer: Endpoint;
   view: DioramaView;
+  /** True if the scene shows a level plain for lack of terrain. */
+  isLevel: boolean;
   hasMoveButtons: boolean;
   onToggleMoveButtons(): void;
   onChangeMode(mode: DioramaView['mode']): void;
@@ -32,6 +34,7 @@ interface DioramaHeaderProps {
 export function DioramaHeader({
   photographer,
   view,
+  isLevel,
   hasMoveButtons,
   onToggleMoveButtons,
   onChangeMode,
@@ -61,8 +64,8 @@ export function DioramaHeader({
           <Text role="heading" variant="title" tone="art" numberOfLines={1}>
             {t('terrain:screen.diorama')}
           </Text>
-          <Text variant="meta" tone="art" numberOfLines={1}>
-            {joinFacts(placeName, scale)}
+          <Text variant="meta" tone="art" numberOfLines={2}>
+            {joinFacts(placeName, isLevel ? t('terrain:levelHorizon') : scale)}
           </Text>
         </View>
         <IconButton

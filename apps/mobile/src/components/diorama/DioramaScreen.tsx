@@ -2,10 +2,12 @@ import { composeShot } from '@fellglow/core/alignment/composeShot';
 import type { Pass } from '@fellglow/core/alignment/passes';
 import type { Shot } from '@fellglow/core/alignment/shot';
 import { getMaximumMs } from '@fellglow/core/diorama/eclipseContacts';
+import { isEclipseInSky } from '@fellglow/core/diorama/skyMoment';
 import { frameEclipse } from '@fellglow/core/diorama/view';
 import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SavePlanSheet } from '@/components/alignment/SavePlanSheet';
+import { getTerrainNoticeId } from '@/components/terrain/notices';
 import { usePlaceName } from '@/hooks/usePlaceName';
 import { useSharedTime } from '@/hooks/useSharedTime';
 import { joinFacts } from '@/i18n/formatter';
@@ -28,11 +30,11 @@ export function DioramaScreen({ initialSetup }: { initialSetup: DioramaSetup }) 
   const cloudTop = useCloudTop(setup.endpoints.photographer, timeMs);
   const moment = useMemo(() => sky.getMoment(timeMs), [sky, timeMs]);
 
-  const isEclipsed = moment.coverage > 0;
+  const isEclipsed = isEclipseInSky(moment);
   const [view, setView] = useState(setup.view);
   const [tab, setTab] = useState<PanelTab>(() => {
     if (setup.search) return 'alignments';
-    return isEclipsed && moment.sun.elevationDeg > 0 ? 'eclipse' : 'time';
+    return isEclipsed ? 'eclipse' : 'time';
   });
   const [isSaving, setIsSaving] = useState(false);
 
@@ -79,8 +81,9 @@ export function DioramaScreen({ initialSetup }: { initialSetup: DioramaSetup }) 
       />
       <DioramaPanel
         {...{ tab, endpoints, sky, moment, isNow, setTime, panorama, terrain, buildings, eclipses }}
+        terrainNoticeId={getTerrainNoticeId(location.terrain, panorama?.hasTerrain ?? true)}
         initialSearch={setup.search}
-        isEclipseActive={activeEclipse !== null}
+
         onChangeTab={setTab}
         onShowEclipse={showEclipse}
         onShowPass={showPass}

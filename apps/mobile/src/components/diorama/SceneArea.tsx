@@ -12,7 +12,7 @@ import {
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { LensControls } from '@/components/alignment/frame/LensControls';
-import { CachingProgress, TerrainNotice } from '@/components/terrain/TerrainNotices';
+import { CachingProgress } from '@/components/terrain/TerrainNotices';
 import { Card } from '@/components/ui/Card';
 import { useSize } from '@/hooks/useSize';
 import { DioramaHeader } from './DioramaHeader';
@@ -36,6 +36,8 @@ export function SceneArea({ cloudTop, updateView, ...inputs }: SceneAreaProps) {
   const [isCloudOn, setIsCloudOn] = useState(true);
   const [headerSize, onHeaderLayout] = useSize();
   const [viewportSize, onViewportLayout] = useSize();
+  const [controlsSize, onControlsLayout] = useSize();
+  const controlsHeight = controlsSize?.height ?? 0;
   const viewport = useMemo(
     () => headerSize && viewportSize && { x: 0, y: headerSize.height, ...viewportSize },
     [headerSize, viewportSize],
@@ -70,38 +72,35 @@ export function SceneArea({ cloudTop, updateView, ...inputs }: SceneAreaProps) {
   return (
     <>
       <View className="absolute inset-x-0 top-0" style={{ bottom: CANVAS_BOTTOM_INSET }}>
-        <SceneView {...{ scene, shot, moment, summary, isPending }} {...gestures} />
+        <SceneView {...{ scene, shot, moment, controlsHeight, summary, isPending }} {...gestures} />
       </View>
       <View onLayout={onHeaderLayout}>
         <DioramaHeader
           photographer={shot.photographer}
           view={view}
+          isLevel={scene?.surface.ground.isLevel ?? false}
           hasMoveButtons={hasMoveButtons}
           onToggleMoveButtons={() => setHasMoveButtons(!hasMoveButtons)}
           onChangeMode={(mode) => updateView((current) => ({ ...current, mode }))}
         />
       </View>
-      <View
-        pointerEvents="box-none"
-        className="min-h-32 flex-1 gap-1.5 px-4"
-        onLayout={onViewportLayout}
-      >
-        {hasMoveButtons && <MoveButtons {...gestures} />}
-        <View pointerEvents="box-none" className="flex-row items-start gap-1.5">
-          {cloudTop && (
-            <CloudSwitch {...{ cloudTop, clearanceM }} isOn={isCloudOn} onChange={setIsCloudOn} />
-          )}
-          {isLens && (
-            <AimButtons
-              aim={view.aim}
-              hasSubject={shot.subject !== null}
-              onFollow={(target) => updateView((current) => followTarget(current, target))}
-            />
-          )}
+      <View pointerEvents="box-none" className="min-h-32 flex-1 px-4" onLayout={onViewportLayout}>
+        <View pointerEvents="box-none" className="gap-1.5" onLayout={onControlsLayout}>
+          {hasMoveButtons && <MoveButtons {...gestures} />}
+          <View pointerEvents="box-none" className="flex-row items-start gap-1.5">
+            {cloudTop && (
+              <CloudSwitch {...{ cloudTop, clearanceM }} isOn={isCloudOn} onChange={setIsCloudOn} />
+            )}
+            {isLens && (
+              <AimButtons
+                aim={view.aim}
+                hasSubject={shot.subject !== null}
+                onFollow={(target) => updateView((current) => followTarget(current, target))}
+              />
+            )}
+          </View>
         </View>
-        {scene ? (
-          <TerrainNotice terrain={location.terrain} hasGround={!scene.surface.ground.isLevel} />
-        ) : (
+        {location.terrain.isLoading && (
           <Card rank="prompt" contours="none" frameClassName="my-auto">
             <CachingProgress share={location.terrain.progress} />
           </Card>

@@ -15,7 +15,7 @@ function createStarGeometry(): BufferGeometry {
     const latitudeDeg = Math.asin(2 * random() - 1) * DEG_PER_RAD;
     return createGalacticVector(360 * random(), index % 3 === 0 ? latitudeDeg / 5 : latitudeDeg);
   });
-  const brightnesses = directions.map(() => random() ** 9);
+  const brightnesses = directions.map(() => random() ** 16);
   return new BufferGeometry()
     .setAttribute('position', new Float32BufferAttribute(directions.flat(), 3))
     .setAttribute('brightness', new Float32BufferAttribute(brightnesses, 1));

@@ -38,7 +38,8 @@ export const BUILDING_FRAGMENT_GLSL = /* glsl */ `
     float roofLight = getUnshadowedFraction(vPoint.xy - SHADOW_PROBE_M * normal.xy, vec2(0));
     float light = mix(footLight, roofLight, smoothstep(0.3, 1.0, vHeights.x / vHeights.y));
     vec3 albedo = mix(buildingColour, roofColour, step(0.5, normal.z));
-    vec3 colour = shadeSurface(albedo, normal, light) * (1.0 - 0.2 * getHatching());
+    vec3 groundBounce = 0.14 * lightStrength * directColour;
+    vec3 colour = blendScreen(shadeSurface(albedo, normal, light), groundBounce) * (1.0 - 0.17 * getHatching());
     gl_FragColor = paint(applyHaze(colour, vPoint), 1.0);
   }
 `;

@@ -4,10 +4,11 @@ import { SCENE_COLOUR_NAMES } from '@/theme/dioramaColours';
 export const COLOUR_GLSL = /* glsl */ `
   ${SCENE_COLOUR_NAMES.map((name) => `uniform vec3 ${name}Colour;`).join('\n')}
   uniform mat4 paintMatrix;
+  uniform float exposure;
 
   // Applies the theme to a colour with premultiplied alpha.
   vec4 paint(vec3 colour, float alpha) {
-    return paintMatrix * vec4(min(colour, 1.0), alpha);
+    return paintMatrix * vec4(min(exposure * colour, alpha), alpha);
   }
 
   vec3 blendScreen(vec3 base, vec3 light) {
@@ -54,9 +55,10 @@ export const SKY_COLOUR_GLSL = /* glsl */ `
   }
 
   // The light that the air scatters forward around the sun.
-  vec3 getAureole(vec3 direction) {
+  vec3 applyAureole(vec3 colour, vec3 direction, float strength) {
     float angleDeg = degrees(length(direction - sunDirection));
-    return glowColour * (0.22 * exp(-angleDeg / 22.0) + 0.34 * exp(-angleDeg / 3.5));
+    float weight = strength * (0.2 * exp(-angleDeg / 20.0) + 0.62 * exp(-angleDeg / 4.0));
+    return colour * (1.0 - weight * glowColour.r) + weight * glowColour;
   }
 `;
 

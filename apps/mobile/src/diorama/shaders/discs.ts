@@ -110,6 +110,7 @@ export const MOON_FRAGMENT_GLSL = /* glsl */ `
   uniform vec3 moonLight;
   uniform float moonNorthRad;
   uniform float starStrength;
+  uniform vec3 sunDirection;
 
   // A sea is a centre and two half-axes, in hundredths of the radius with y down.
   float getSeaDensity(vec2 point, vec4 sea) {
@@ -117,13 +118,14 @@ export const MOON_FRAGMENT_GLSL = /* glsl */ `
     return exp(-1.9 * dot(offset, offset));
   }
 
-  vec3 getAlbedo() {
+  // From 0 in the highlands to 1 in the seas.
+  float getDarkness() {
     float sine = sin(moonNorthRad);
     float cosine = cos(moonNorthRad);
     vec2 point = mat2(cosine, sine, -sine, cosine) * vOffset;
     float mottling = sampleNoise(7.0 * point).z + 0.6 * sampleNoise(17.0 * point).z;
     float sea = smoothstep(0.12, 0.7, ${SEA_TERMS} + 0.22 * mottling);
-    return mix(moonLitColour, moonSeaColour, 0.6 * sea + 0.1 * mottling + 0.04);
+    return 0.85 * sea + 0.14 * mottling + 0.06;
   }
 
   void main() {
@@ -135,6 +137,11 @@ export const MOON_FRAGMENT_GLSL = /* glsl */ `
     float glow = litFraction * (0.35 + 0.65 * starStrength) * (0.16 * getGlow(0.5) + 0.2 * getGlow(2.4));
     vec4 colour = blendOver(vec4(0), mix(moonLitColour, coronaColour, starStrength), glow);
     colour = blendOver(colour, 1.35 * moonDarkColour, disc * max(0.85 * starStrength, isOrbitView ? 0.3 : 0.0));
-    gl_FragColor = paintAboveHorizon(blendOver(colour, getAlbedo(), disc * lit));
+    
+    // By day the moon only adds to the sky's light, so the sky shows through its seas.
+    float daylight = smoothstep(-0.02, 0.15, sunDirection.z);
+    float darkness = getDarkness();
+    vec3 face = mix(mix(moonLitColour, moonSeaColour, 0.7 * darkness), markColour, daylight);
+    gl_FragColor = paintAboveHorizon(blendOver(colour, face, disc * lit * (1.0 - 0.55 * daylight * darkness)));
   }
 `;

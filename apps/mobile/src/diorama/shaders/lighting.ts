@@ -40,14 +40,23 @@ export const LIGHTING_GLSL = /* glsl */ `
     return light;
   }
 
+  // Light from the viewer's right, which models the relief inside shadows.
+  const float FILL_LIGHT = 0.24;
+
   vec3 shadeSurface(vec3 albedo, vec3 normal, float unshadowedFraction) {
     // The exposure rises as the light sinks, as a photographer's would.
-    float incidence = max(0.0, dot(normal, lightDirection)) / (0.2 + 0.8 * max(0.0, lightDirection.z));
-    float direct = lightStrength * unshadowedFraction * (1.0 - exp(-1.5 * pow(incidence, 1.3)));
+    float cosine = max(0.0, dot(normal, lightDirection));
+    float incidence = cosine / (0.16 + 0.84 * max(0.0, lightDirection.z));
+    float direct = lightStrength * unshadowedFraction * (1.0 - exp(-1.9 * pow(incidence, 1.2)));
     vec2 brightSide = normalize(lightDirection.xy + 1e-6);
-    float skylight = 0.72 + 0.26 * normal.z + 0.3 * dot(normal.xy, brightSide);
-    vec3 shade = ambientColour * skylight * mix(vec3(0.78), albedo, 0.55);
-    return mix(shade, 1.1 * directColour * albedo, direct);
+    float skylight = 0.92 + 0.22 * normal.z + 0.2 * dot(normal.xy, brightSide) + FILL_LIGHT * (viewMatrix * vec4(normal, 0.0)).x;
+    vec3 horizonGlow = 0.22 * sunwardHorizonColour * max(0.0, dot(normal.xy, brightSide));
+    // A photograph at low sun is exposed for the sky, so its shadows are darker than the model's.
+    float shadeGain = isOrbitView ? 1.0 : mix(0.56, 0.95, smoothstep(0.1, 0.35, sunDirection.z));
+    vec3 shade = shadeGain * (ambientColour * skylight + horizonGlow) * mix(vec3(0.8), albedo, 0.42);
+    // Red light on green ground would be brown, so strongly coloured light fades the ground's hue.
+    vec3 litAlbedo = mix(albedo, vec3(0.2 + 0.8 * albedo.g), min(0.85, 1.7 * abs(directColour.r - directColour.b)));
+    return mix(shade, (0.94 + 0.22 * cosine) * directColour * litAlbedo, direct);
   }
 
   vec3 applyHaze(vec3 colour, vec3 point) {
@@ -55,10 +64,10 @@ export const LIGHTING_GLSL = /* glsl */ `
     float distanceKm = length(point) / 1000.0;
     vec3 direction = normalize(point);
     // Haze thins with height, which separates a ridge from the foot of the next.
-    float depth = distanceKm / 42.0 * exp(-clamp(point.z, -800.0, 4000.0) / 2600.0);
+    float depth = distanceKm / 52.0 * exp(-clamp(point.z, -800.0, 4000.0) / 2600.0);
     vec3 haze = mix(hazeColour, getSkyGradient(direction), 0.75 * (1.0 - exp(-depth / 1.6)));
-    haze = blendScreen(haze, 0.8 * getAureole(direction));
-    float foregroundShade = mix(0.62, 1.0, smoothstep(-6.0, 1.0, log2(distanceKm)));
+    haze = applyAureole(haze, direction, 0.7);
+    float foregroundShade = mix(0.75, 1.0, smoothstep(-6.0, 1.0, log2(distanceKm)));
     return mix(haze, colour * foregroundShade, exp(-depth));
   }
 `;

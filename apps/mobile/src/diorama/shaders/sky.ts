@@ -19,6 +19,7 @@ export const SKY_FRAGMENT_GLSL = /* glsl */ `
   uniform mat3 galacticAxes;
   uniform float milkyWayStrength;
   uniform float horizonSine;
+  uniform float focalPx;
   // The viewport's bottom and top in clip space.
   uniform vec2 viewportClipY;
   varying vec3 vDirection;
@@ -44,18 +45,21 @@ export const SKY_FRAGMENT_GLSL = /* glsl */ `
       vec3 level = normalize(vec3(normalize(direction.xy), vDirection.z));
       colour = getSkyGradient(level);
       float depth = max(0.0, -vDirection.z);
-      colour = mix(colour, 0.62 * hazeColour, 1.0 - exp(-pow(depth / 0.13, 1.4)));
-      colour = mix(colour, backdropColour, smoothstep(0.05, 0.62, depth));
+      colour = mix(colour, 0.62 * hazeColour, 1.0 - exp(-pow(depth / 0.17, 1.5)));
+      colour = mix(colour, backdropColour, smoothstep(0.05, 0.7, depth));
     } else {
       // A graduated filter keeps some depth in a telephoto's sliver of sky.
       float height = smoothstep(viewportClipY.x, viewportClipY.y + 0.3, vClipY);
       colour = mix(getSkyGradient(direction), upperSkyColour * 0.9, 0.6 * height * height * (1.0 - smoothstep(0.1, 0.6, direction.z)));
-      colour = blendScreen(colour, getAureole(direction));
+      colour = applyAureole(colour, direction, 1.0);
+      // Lens bloom, without which a wide lens's sun of 2 pixels would be hard to find.
+      float bloom = exp(-focalPx * length(direction - sunDirection) / 9.0) * step(horizonSine, sunDirection.z);
+      colour = blendScreen(colour, sunDiscColour * bloom * glowColour.r * glowColour.r);
       if (direction.z < horizonSine) colour = mix(colour, hazeColour, 0.4);
     }
     if (milkyWayStrength > 0.0) {
       float glow = milkyWayStrength * getMilkyWay(direction) * smoothstep(0.0, 0.2, direction.z);
-      colour = blendScreen(colour, 0.24 * glow * mix(coronaColour, moonLitColour, min(glow, 1.0)));
+      colour = blendScreen(colour, 0.36 * glow * mix(coronaColour, moonLitColour, min(glow, 1.0)));
     }
     float dither = (hashCell(gl_FragCoord.xy) - 0.5) / 255.0;
     gl_FragColor = paint(colour, 1.0) + vec4(vec3(dither), 0.0);
@@ -75,9 +79,9 @@ export const STAR_VERTEX_GLSL = /* glsl */ `
   void main() {
     vec3 direction = galacticAxes * position;
     vec3 clip = skyToClip * direction;
-    float visibility = smoothstep(0.0, 0.5, brightness - 1.0 + 1.25 * starStrength);
+    float visibility = smoothstep(0.0, 0.3, brightness - 1.0 + 1.7 * starStrength) * (0.3 + 0.65 * brightness);
     vColour = vec4(coronaColour, visibility * smoothstep(0.02, 0.2, direction.z));
-    vSizePx = pixelRatio * (1.1 + 1.5 * brightness) + 1.0;
+    vSizePx = pixelRatio * (0.9 + 1.2 * brightness) + 1.0;
     gl_PointSize = vSizePx;
     gl_Position = clip.xyzz;
   }

@@ -38,6 +38,7 @@ const VARYINGS_GLSL = /* glsl */ `
   varying vec2 vMapPoint;
   varying vec2 vSlope;
   varying float vAltitudeM;
+  varying float vConvexity;
   varying float vKnown;
 `;
 
@@ -72,11 +73,11 @@ export const TERRAIN_VERTEX_GLSL = /* glsl */ `
 
     ivec2 before = max(cell - slopeRadius, 0);
     ivec2 after = min(cell + slopeRadius, lastCell);
-    vec2 riseM = vec2(
-      readHeightM(ivec2(after.x, cell.y)) - readHeightM(ivec2(before.x, cell.y)),
-      readHeightM(ivec2(cell.x, after.y)) - readHeightM(ivec2(cell.x, before.y))
-    );
-    vSlope = riseM / (vec2(after - before) * cellSizeM);
+    vec2 beforeM = vec2(readHeightM(ivec2(before.x, cell.y)), readHeightM(ivec2(cell.x, before.y)));
+    vec2 afterM = vec2(readHeightM(ivec2(after.x, cell.y)), readHeightM(ivec2(cell.x, after.y)));
+    vec2 spanM = vec2(after - before) * cellSizeM;
+    vSlope = (afterM - beforeM) / spanM;
+    vConvexity = dot(2.0 * vAltitudeM - beforeM - afterM, 1.0 / abs(spanM));
 
     vec2 fromCentre = vMapPoint - cutCircle.xy;
     if (isOrbitView && length(fromCentre) > cutCircle.z) {
@@ -96,8 +97,10 @@ export const TERRAIN_FRAGMENT_GLSL = /* glsl */ `
   ${LIGHTING_GLSL}
   ${NOISE_GLSL}
   ${VARYINGS_GLSL}
-  uniform float heightScale;
+  uniform float slopeScale;
+  uniform float contourIntervalM;
   uniform float cloudTopM;
+  uniform float pixelRatio;
   uniform vec2 tintRangeM;
   uniform bool hasSea;
   uniform sampler2D waterMask;
@@ -124,13 +127,29 @@ export const TERRAIN_FRAGMENT_GLSL = /* glsl */ `
     return sum;
   }
 
+  // Between a pixel's width and its length on the ground, which is greater at a grazing angle.
+  float getFootprintM(float pixelM, vec2 slope) {
+    float cosine = dot(normalize(vec3(-slope, 1.0)), normalize(cameraPosition - vPoint));
+    return pixelM * inversesqrt(0.02 + abs(cosine));
+  }
+
   vec3 getGroundAlbedo(float steepness, float noise) {
     float height = (vAltitudeM - tintRangeM.x) / (tintRangeM.y - tintRangeM.x) + 0.07 * noise;
     vec3 albedo = mix(lowlandColour, foothillColour, smoothstep(0.02, 0.3, height + 0.3 * steepness));
     albedo = mix(albedo, uplandColour, smoothstep(0.28, 0.5, height));
     albedo = mix(albedo, rockColour, smoothstep(0.62, 0.86, height + 0.3 * steepness));
     albedo = mix(albedo, summitColour, smoothstep(0.72, 0.98, height));
-    return albedo * (1.0 + 0.09 * noise);
+    if (!isOrbitView) albedo *= mix(vec3(1.0), albedo, 0.5);
+    // Pale crests and dark gullies keep the relief legible in frontal light.
+    return albedo * (1.0 + 0.09 * noise + clamp(0.45 * vConvexity, -0.22, 0.1));
+  }
+
+  // Contours show the shape of gentle ground, and fade out where the shading does.
+  float getContour() {
+    float level = vAltitudeM / contourIntervalM;
+    float levelsPerPixel = max(1e-5, length(vec2(dFdx(level), dFdy(level))));
+    float line = clamp(0.5 + 0.4 * pixelRatio - abs(fract(level) - 0.5) / levelsPerPixel, 0.0, 1.0);
+    return isOrbitView ? line * (1.0 - smoothstep(0.12, 0.35, levelsPerPixel * pixelRatio)) : 0.0;
   }
 
   vec3 shadeWater(vec3 detail, float light) {
@@ -138,17 +157,21 @@ export const TERRAIN_FRAGMENT_GLSL = /* glsl */ `
     vec3 reflection = reflect(view, normalize(vec3(0.012 * detail.xy, 1.0)));
     reflection.z = abs(reflection.z) + 0.04;
     float fresnel = 0.3 + 0.55 * pow(1.0 - abs(view.z), 4.0);
-    vec3 colour = mix(shadeSurface(waterColour, vec3(0, 0, 1), light), getSkyGradient(reflection), fresnel);
+    vec3 depths = waterColour * (1.5 * ambientColour.g + 0.3 * lightStrength * light * directColour.r);
+    vec3 colour = mix(depths, getSkyGradient(reflection), fresnel);
     vec3 offAxis = (reflection - lightDirection) * vec3(14.0, 14.0, 4.0);
     return blendScreen(colour, 0.7 * directColour * lightStrength * light * exp(-dot(offAxis, offAxis)));
   }
 
   vec3 applyCloud(vec3 colour, float pixelM, float light) {
-    vec3 billow = sampleDetail(10.0 * pixelM, 2000.0);
-    float opacity = smoothstep(-35.0, 45.0, cloudTopM - vAltitudeM + 40.0 * billow.z);
-    vec3 cloud = shadeSurface(cloudColour, normalize(vec3(-0.075 * billow.xy, 1.0)), light);
-    vec3 skylight = mix(sunwardSkyColour, oppositeSkyColour, 0.5);
-    return mix(colour, blendScreen(cloud, skylight * (0.46 + 0.14 * billow.z)), opacity);
+    vec3 billow = sampleDetail(9.0 * getFootprintM(pixelM, vec2(0)), 4000.0);
+    float opacity = smoothstep(-70.0, 70.0, cloudTopM - vAltitudeM + 50.0 * billow.z);
+    // Cloud scatters light through its billows, so it is bright even under a grazing sun.
+    float relief = 0.3 * billow.z - 0.13 * dot(billow.xy, lightDirection.xy);
+    vec3 shade = blendScreen(0.85 * ambientColour, (0.44 + 0.2 * relief) * oppositeSkyColour);
+    vec3 lit = mix(directColour, cloudColour, 0.35 * directColour.r);
+    float direct = lightStrength * light * clamp(0.55 + 0.5 * lightDirection.z + relief, 0.0, 1.0);
+    return mix(colour, mix(shade, lit, direct), opacity);
   }
 
   vec3 applyLensSector(vec3 colour, float pixelM) {
@@ -165,17 +188,18 @@ export const TERRAIN_FRAGMENT_GLSL = /* glsl */ `
       if (vKnown < 0.999) discard;
     #endif
     float pixelM = distance(vPoint, cameraPosition) / focalPx;
-    vec3 detail = sampleDetail(3.0 * pixelM, 90.0);
+    vec3 detail = sampleDetail(2.4 * getFootprintM(pixelM, vSlope), 90.0);
     float steepness = length(vSlope);
-    vec2 slope = vSlope * max(1.25, heightScale) + detail.xy * (0.012 + 0.24 * min(steepness, 1.0));
+    vec2 slope = vSlope * slopeScale + detail.xy * (0.012 + 0.24 * min(steepness, 1.0));
     float light = getUnshadowedFraction(vMapPoint, 0.3 * detail.xy);
     vec3 colour = shadeSurface(getGroundAlbedo(steepness, detail.z), normalize(vec3(-slope, 1.0)), light);
+    colour *= 1.0 - 0.16 * getContour();
 
     // The server replaces the sea floor with a height of exactly 0.
     float sea = hasSea ? 1.0 - smoothstep(0.1, 0.4, abs(vAltitudeM)) : 0.0;
     float water = max(sea, smoothstep(0.4, 0.6, textureLod(waterMask, getRectUv(waterRect, vMapPoint), 0.0).r));
     if (water > 0.0) colour = mix(colour, shadeWater(detail, light), water);
-    if (vAltitudeM < cloudTopM + 100.0) colour = applyCloud(colour, pixelM, light);
+    if (vAltitudeM < cloudTopM + 150.0) colour = applyCloud(colour, pixelM, light);
     if (isOrbitView) colour = applyLensSector(colour, pixelM);
     gl_FragColor = paint(applyHaze(colour, vPoint), 1.0);
   }

@@ -4,7 +4,6 @@ import type { diorama as english } from '../en/diorama';
 export const diorama: Catalogue<typeof english> = {
   diameter: '{{distance}} breit',
   trueScale: 'maßstabsgetreu',
-  viewpoint: 'Standpunkt',
   showPlans: 'Meine Pläne zeigen',
   guessedHeights: 'Schraffierte Gebäude: Höhe geschätzt.',
   timeStep: 'Zeitschritt',
@@ -96,5 +95,13 @@ export const diorama: Catalogue<typeof english> = {
     next: 'Nächster Treffer',
     show: 'Zu diesem Treffer',
     clear: 'Neue Suche',
+  },
+  hidden: {
+    sun: 'Sonne, verdeckt',
+    moon: 'Mond, verdeckt',
+  },
+  unnamed: {
+    photographer: 'Standpunkt',
+    subject: 'Motiv',
   },
 };

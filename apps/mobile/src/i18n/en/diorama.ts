@@ -1,7 +1,6 @@
 export const diorama = {
   diameter: '{{distance}} across',
   trueScale: 'true scale',
-  viewpoint: 'Viewpoint',
   showPlans: 'Show my plans',
   guessedHeights: 'Hatched buildings have a guessed height.',
   timeStep: 'Time step',
@@ -92,5 +91,13 @@ export const diorama = {
     next: 'Next match',
     show: 'Go to this match',
     clear: 'New search',
+  },
+  hidden: {
+    sun: 'Sun, hidden',
+    moon: 'Moon, hidden',
+  },
+  unnamed: {
+    photographer: 'Viewpoint',
+    subject: 'Subject',
   },
 } as const;

@@ -4,7 +4,6 @@ import type { diorama as english } from '../en/diorama';
 export const diorama: Catalogue<typeof english> = {
   diameter: '{{distance}} de ancho',
   trueScale: 'escala real',
-  viewpoint: 'Punto de vista',
   showPlans: 'Ver mis planes',
   guessedHeights: 'Edificios rayados: altura estimada.',
   timeStep: 'Paso de tiempo',
@@ -95,5 +94,13 @@ export const diorama: Catalogue<typeof english> = {
     next: 'Resultado siguiente',
     show: 'Ir a este resultado',
     clear: 'Nueva búsqueda',
+  },
+  hidden: {
+    sun: 'Sol, oculto',
+    moon: 'Luna, oculta',
+  },
+  unnamed: {
+    photographer: 'Punto de vista',
+    subject: 'Motivo',
   },
 };

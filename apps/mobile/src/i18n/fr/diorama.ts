@@ -4,7 +4,6 @@ import type { diorama as english } from '../en/diorama';
 export const diorama: Catalogue<typeof english> = {
   diameter: '{{distance}} de large',
   trueScale: 'échelle réelle',
-  viewpoint: 'Point de vue',
   showPlans: 'Voir mes plans',
   guessedHeights: 'Bâtiments hachurés : hauteur estimée.',
   timeStep: 'Pas de temps',
@@ -96,5 +95,13 @@ export const diorama: Catalogue<typeof english> = {
     next: 'Résultat suivant',
     show: 'Aller à ce résultat',
     clear: 'Nouvelle recherche',
+  },
+  hidden: {
+    sun: 'Soleil, masqué',
+    moon: 'Lune, masquée',
+  },
+  unnamed: {
+    photographer: 'Point de vue',
+    subject: 'Sujet',
   },
 };

@@ -4,7 +4,6 @@ import type { diorama as english } from '../en/diorama';
 export const diorama: Catalogue<typeof english> = {
   diameter: 'largo {{distance}}',
   trueScale: 'scala reale',
-  viewpoint: 'Punto di ripresa',
   showPlans: 'Mostra i miei piani',
   guessedHeights: 'Edifici tratteggiati: altezza stimata.',
   timeStep: 'Passo temporale',
@@ -95,5 +94,13 @@ export const diorama: Catalogue<typeof english> = {
     next: 'Risultato successivo',
     show: 'Vai a questo risultato',
     clear: 'Nuova ricerca',
+  },
+  hidden: {
+    sun: 'Sole, nascosto',
+    moon: 'Luna, nascosta',
+  },
+  unnamed: {
+    photographer: 'Punto di ripresa',
+    subject: 'Soggetto',
   },
 };

@@ -48,7 +48,7 @@ export function useScene(inputs: SceneInputs): { scene: Scene | null; isPending:
   const { sky, subjectCourse } = location;
   const { photographer, camera, aim } = shot;
   const { orbit } = view;
-  const body = shot.body ?? moment.lightSource;
+  const body = shot.body ?? (moment.moon.elevationDeg > 0 ? moment.lightSource : 'sun');
 
   const lensSector = useMemo(
     () => ({ azimuthDeg: aim.azimuthDeg, widthDeg: fieldOfView(camera).widthDeg }),
@@ -62,10 +62,10 @@ export function useScene(inputs: SceneInputs): { scene: Scene | null; isPending:
   const region = view.mode === 'orbit' ? orbitRegion : lensRegion;
   const light = moment[moment.lightSource];
   const { scenery, isPending } = useScenery(photographer, region, light, cloudTopM);
-  const landmarks = useLandmarks(location, scenery?.surface.ground);
+  const surface = scenery?.surface ?? null;
+  const landmarks = useLandmarks(location.endpoints, surface);
 
   // After a switch of view, the previous one stays until the next one's surface is built.
-  const surface = scenery?.surface;
   const picture = useMemo(() => {
     if (!surface || !viewport) return null;
     const pictureInputs = { surface, sky, moment, body, landmarks };

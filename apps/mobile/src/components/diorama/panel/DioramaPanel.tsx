@@ -1,16 +1,20 @@
 import type { Pass } from '@fellglow/core/alignment/passes';
 import type { AlignmentSearch, Endpoints } from '@fellglow/core/alignment/shot';
-import type { SceneSky, SkyMoment } from '@fellglow/core/diorama/skyMoment';
+import { isEclipseInSky, type SceneSky, type SkyMoment } from '@fellglow/core/diorama/skyMoment';
 import type { Place } from '@fellglow/core/geo/place';
 import type { Eclipse } from '@fellglow/core/sky/eclipses';
 import type { Panorama } from '@fellglow/core/terrain/panorama/panorama';
+import { profileAt } from '@fellglow/core/terrain/profile';
 import type { Terrain } from '@fellglow/core/terrain/terrain';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GlyphLabel } from '@/components/alignment/LightLabel';
+import type { getTerrainNoticeId } from '@/components/terrain/notices';
 import { PlaceButton } from '@/components/terrain/PlaceButton';
 import { TerrainLinks } from '@/components/terrain/TerrainLinks';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +25,7 @@ import { links } from '@/utils/links';
 import type { VisibleEclipse } from '../hooks/useEclipses';
 import { AlignmentTab } from './AlignmentTab';
 import { EclipseTab } from './EclipseTab';
-import { DataNote, EclipseWarning } from './PanelNotes';
+import { DataNote, EclipseNotes } from './PanelNotes';
 import { TimeTab } from './TimeTab';
 
 const PANEL_TABS = ['time', 'eclipse', 'alignments'] as const;
@@ -34,9 +38,10 @@ interface DioramaPanelProps extends Omit<SharedTime, 'timeMs'> {
   moment: SkyMoment;
   panorama: Panorama | null;
   terrain: Terrain | null;
+  terrainNoticeId: ReturnType<typeof getTerrainNoticeId>;
   buildings: LiveBuildings;
   eclipses: Eclipse[] | undefined;
-  isEclipseActive: boolean;
+
   initialSearch: AlignmentSearch | null;
   onChangeTab(tab: PanelTab): void;
   onShowEclipse(eclipse: VisibleEclipse): void;
@@ -52,10 +57,15 @@ function openPlace(place: Place): void {
 /** Memoized, because it does not depend on the view, which a gesture changes on every frame. */
 export const DioramaPanel = memo(function DioramaPanel(props: DioramaPanelProps) {
   const { tab, endpoints, sky, moment, isNow, setTime, panorama, eclipses } = props;
-  const { t } = useTranslation(['diorama', 'alignment']);
+  const { t } = useTranslation(['diorama', 'alignment', 'terrain']);
   const insets = useSafeAreaInsets();
   const [search, setSearch] = useState(props.initialSearch);
   const { photographer } = endpoints;
+  const { sun } = moment;
+  const isEclipsed = isEclipseInSky(moment);
+  const isSunHidden =
+    panorama !== null &&
+    sun.elevationDeg + sun.diameterDeg / 2 < profileAt(panorama.horizonDeg, sun.azimuthDeg);
   const time = { timeMs: moment.timeMs, isNow, setTime };
 
   return (
@@ -73,11 +83,12 @@ export const DioramaPanel = memo(function DioramaPanel(props: DioramaPanelProps)
       </View>
       <ScrollView
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
         className="grow-0"
         contentContainerClassName="gap-2 px-4"
       >
         <View className="min-h-36 justify-center">
-          {tab === 'time' && <TimeTab {...{ photographer, time, panorama }} sun={moment.sun} />}
+          {tab === 'time' && <TimeTab {...{ photographer, time, panorama, sun }} />}
           {tab === 'eclipse' && (
             <EclipseTab
               {...{ photographer, sky, moment, eclipses, setTime }}
@@ -92,8 +103,15 @@ export const DioramaPanel = memo(function DioramaPanel(props: DioramaPanelProps)
             />
           )}
         </View>
-        {tab === 'eclipse' || props.isEclipseActive ? (
-          <EclipseWarning />
+        {props.terrainNoticeId && (
+          <GlyphLabel
+            glyph={MountainSnow}
+            tone="amber"
+            label={t(`terrain:notice.${props.terrainNoticeId}`)}
+          />
+        )}
+        {tab === 'eclipse' || isEclipsed ? (
+          <EclipseNotes isSunHidden={isEclipsed && isSunHidden} />
         ) : (
           <DataNote endpoints={endpoints} terrain={props.terrain} buildings={props.buildings} />
         )}

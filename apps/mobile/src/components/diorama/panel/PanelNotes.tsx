@@ -10,9 +10,16 @@ import { GlyphLabel } from '@/components/alignment/LightLabel';
 import { getBuildingsNoticeId } from '@/components/terrain/notices';
 import type { LiveBuildings } from '@/hooks/useFeatures';
 
-export function EclipseWarning() {
-  const { t } = useTranslation('diorama');
-  return <GlyphLabel glyph={TriangleAlert} tone="amber" label={t('eclipse.shortWarning')} />;
+export function EclipseNotes({ isSunHidden }: { isSunHidden: boolean }) {
+  const { t } = useTranslation(['diorama', 'alignment']);
+  return (
+    <>
+      {isSunHidden && (
+        <GlyphLabel glyph={EyeOff} tone="red" label={t('alignment:visibility.bodyHidden')} />
+      )}
+      <GlyphLabel glyph={TriangleAlert} tone="amber" label={t('eclipse.shortWarning')} />
+    </>
+  );
 }
 
 interface DataNoteProps {

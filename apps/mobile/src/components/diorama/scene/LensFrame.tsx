@@ -28,7 +28,7 @@ interface LensFrameProps {
 
 /** Outlines what the sensor records, and dims the rest of the view. */
 export function LensFrame({ shot: { aim, camera }, frame, canvasSize }: LensFrameProps) {
-  const { t } = useTranslation('alignment');
+  const { t } = useTranslation('terrain');
   const { colours } = useTheme();
   const format = useFormat();
   const outline = box(frame.x, frame.y, frame.width, frame.height);
@@ -52,7 +52,7 @@ export function LensFrame({ shot: { aim, camera }, frame, canvasSize }: LensFram
           format.focalLength(camera.focalMm),
           joinFacts(
             format.azimuth(aim.azimuthDeg, 1),
-            t('form.up', { angle: format.degrees(aim.elevationDeg, 1) }),
+            t('hub.elevation', { angle: format.degrees(aim.elevationDeg, 1) }),
           ),
         ].map((text, index) => (
           <View key={index} className="rounded-full bg-glass px-2 py-px">

@@ -14,7 +14,7 @@ interface SceneCanvasProps {
 
 /** Draws one frame for each change of `scene`, and none in between. */
 export default function SceneCanvas({ scene, size }: SceneCanvasProps) {
-  const { paint } = useTheme();
+  const theme = useTheme();
   const isActive = useIsScreenActive();
   // Android creates a new context each time that the screen returns to the top.
   const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
@@ -23,8 +23,8 @@ export default function SceneCanvas({ scene, size }: SceneCanvasProps) {
   const renderer = useMemo(() => gl && createRenderer(gl), [gl]);
 
   useEffect(() => {
-    if (isActive) renderer?.requestFrame({ scene, size, paint });
-  }, [renderer, isActive, layoutCount, scene, size, paint]);
+    if (isActive) renderer?.requestFrame({ scene, size, theme });
+  }, [renderer, isActive, layoutCount, scene, size, theme]);
   useEffect(() => renderer?.cancelFrame, [renderer]);
 
   return <GLView style={size} onContextCreate={setGl} onLayout={countLayout} />;

@@ -2,29 +2,26 @@ import { createLabelLayout, type LabelSizes } from '@fellglow/core/ar/overlay/la
 import {
   containsPoint,
   createCentredRect,
-  type ScreenPoint,
   type ScreenRect,
 } from '@fellglow/core/ar/overlay/screen';
 import type { LabelSide } from '@fellglow/core/ar/scene/scene';
 import type { Anchor } from '@fellglow/core/diorama/picture';
-import { Fragment, memo, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
-import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { joinFacts } from '@/i18n/formatter';
-import { DIORAMA_MARK_COLOURS } from '@/theme/dioramaColours';
-import { useTheme } from '@/theme/ThemeProvider';
+import { DiscOutline, getPositionStyle, Label, Pin, PIN_DIAMETERS } from './SceneMarks';
 
 const MAX_PEAK_COUNT = 3;
-const PIN_DIAMETERS = { photographer: 16, subject: 10, peak: 6 };
 const PLACEMENTS: Record<Anchor['kind'], { sides: LabelSide[]; gapPx: number }> = {
-  body: { sides: ['above', 'right', 'left', 'below'], gapPx: 6 },
+  body: { sides: ['above', 'right', 'left', 'below'], gapPx: 14 },
+  hiddenBody: { sides: ['below', 'right', 'left'], gapPx: 8 },
   photographer: { sides: ['below', 'above', 'left', 'right'], gapPx: 12 },
   subject: { sides: ['left', 'right', 'above', 'below'], gapPx: 10 },
   peak: { sides: ['above'], gapPx: 5 },
   compass: { sides: ['below'], gapPx: 5 },
-  time: { sides: ['above'], gapPx: 4 },
+  time: { sides: ['above', 'right', 'left'], gapPx: 4 },
 };
 
 function getMarkDiameter(anchor: Anchor): number {
@@ -54,60 +51,6 @@ function layOutLabels(anchors: Anchor[], sizes: LabelSizes, { bounds, obstacles 
   return layout.positions;
 }
 
-function getPositionStyle({ x, y }: ScreenPoint) {
-  return { position: 'absolute', transform: [{ translateX: x }, { translateY: y }] } as const;
-}
-
-function Pin({ kind, point }: { kind: keyof typeof PIN_DIAMETERS; point: ScreenPoint }) {
-  const { colours, paint } = useTheme();
-  const diameter = PIN_DIAMETERS[kind];
-  const appearance = {
-    width: diameter,
-    height: diameter,
-    margin: -diameter / 2,
-    borderRadius: diameter / 2,
-    borderWidth: Math.max(1, diameter / 7),
-    borderColor: colours.art,
-    backgroundColor: paint(DIORAMA_MARK_COLOURS[kind]),
-  };
-  return <View style={[getPositionStyle(point), appearance]} />;
-}
-
-const Label = memo(function Label({ kind, text }: { kind: Anchor['kind']; text: string }) {
-  const { colours } = useTheme();
-  if (kind === 'compass' || kind === 'time') {
-    const halo = { textShadowColor: colours.glass, textShadowRadius: 3 };
-    return (
-      <Text
-        variant="caption"
-        weight="medium"
-        tone="art"
-        mono={kind === 'time'}
-        className="px-1"
-        style={halo}
-      >
-        {text}
-      </Text>
-    );
-  }
-  const isEndpoint = kind === 'photographer' || kind === 'subject';
-  return (
-    <View
-      className={`max-w-44 rounded-full bg-glass ${isEndpoint ? 'px-2.5 py-0.5' : 'px-2 py-px'}`}
-    >
-      <Text
-        variant={isEndpoint ? 'meta' : 'caption'}
-        weight={isEndpoint ? 'semibold' : 'medium'}
-        tone="art"
-        mono={kind === 'body'}
-        numberOfLines={1}
-      >
-        {text}
-      </Text>
-    </View>
-  );
-});
-
 interface LabelArea {
   bounds: ScreenRect;
   /** Areas inside `bounds` that no label may cover. */
@@ -119,14 +62,19 @@ export function SceneLabels({
   zone,
   ...area
 }: LabelArea & { anchors: Anchor[]; zone: string }) {
-  const { t } = useTranslation('alignment');
+  const { t } = useTranslation(['alignment', 'diorama']);
   const format = useFormat(zone);
   const [sizes, setSizes] = useState<LabelSizes>({});
   const selectedAnchors = selectAnchors(anchors, area.bounds);
   const positions = layOutLabels(selectedAnchors, sizes, area);
 
   function getText(anchor: Anchor): string {
-    if ('name' in anchor) return anchor.name;
+    if ('name' in anchor)
+      return (
+        anchor.name ??
+        t(`diorama:unnamed.${anchor.kind === 'photographer' ? 'photographer' : 'subject'}`)
+      );
+    if (anchor.kind === 'hiddenBody') return t(`diorama:hidden.${anchor.id}`);
     if (anchor.kind === 'time') return format.time(anchor.timeMs);
     if (anchor.kind === 'compass') return format.compassPoint(anchor.azimuthDeg);
     const { azimuthDeg, elevationDeg } = anchor.position;
@@ -147,6 +95,9 @@ export function SceneLabels({
         const hasPin = 'name' in anchor && (anchor.kind !== 'peak' || position !== undefined);
         return (
           <Fragment key={anchor.id}>
+            {anchor.kind === 'hiddenBody' && (
+              <DiscOutline point={anchor.screenPoint} radiusPx={anchor.radiusPx} />
+            )}
             {hasPin && <Pin kind={anchor.kind} point={anchor.screenPoint} />}
             <View
               onLayout={({ nativeEvent }) => storeSize(anchor.id, nativeEvent.layout)}

@@ -37,7 +37,12 @@ function Backdrop({ moment }: { moment: SkyMoment }) {
   );
 }
 
-function DrawnScene({ scene, shot, size }: { scene: Scene; shot: Shot; size: Size }) {
+interface DrawnSceneProps extends Pick<SceneViewProps, 'shot' | 'controlsHeight'> {
+  scene: Scene;
+  size: Size;
+}
+
+function DrawnScene({ scene, shot, size, controlsHeight }: DrawnSceneProps) {
   const { picture, surface, viewport } = scene;
   return (
     <>
@@ -48,7 +53,7 @@ function DrawnScene({ scene, shot, size }: { scene: Scene; shot: Shot; size: Siz
       <SceneLabels
         anchors={picture.anchors}
         bounds={viewport}
-        obstacles={listDiscRects(picture)}
+        obstacles={[...listDiscRects(picture), { ...viewport, height: controlsHeight }]}
         zone={shot.photographer.zone}
       />
     </>
@@ -60,6 +65,8 @@ interface SceneViewProps extends ViewGestures {
   scene: Scene | null;
   shot: Shot;
   moment: SkyMoment;
+  /** Of the controls that cover the top of the viewport. */
+  controlsHeight: number;
   summary: string;
   isPending: boolean;
 }
@@ -69,6 +76,7 @@ export function SceneView({
   scene,
   shot,
   moment,
+  controlsHeight,
   summary,
   isPending,
   ...gestures
@@ -105,7 +113,7 @@ export function SceneView({
               collapsable={false}
               className="flex-1"
             >
-              {scene && size && <DrawnScene scene={scene} shot={shot} size={size} />}
+              {scene && size && <DrawnScene {...{ scene, shot, size, controlsHeight }} />}
             </View>
           </GestureDetector>
         </Suspense>
