@@ -2,7 +2,7 @@ import { clamp } from '@fellglow/core/math/scalar';
 import type { Relief } from '@fellglow/core/terrain/surroundings';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { View, type TextStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { paintScene } from '@/components/art/paint/paintScene';
 import { Painting } from '@/components/art/Painting';
@@ -54,6 +54,7 @@ export function ShareCard({ content, placeName, relief, width }: ShareCardProps)
   const view = { relief, azimuthDeg: direction.azimuthDeg, seed: prediction.date };
   const safetyLabel = texts.getSafetyLabel(prediction.warnings);
   const { shade, accent } = SHARE_CARD_COLOURS;
+  const clear = withAlpha(shade, 0);
 
   return (
     <View className="justify-between" style={{ width, height, padding: MARGIN * scale }}>
@@ -63,8 +64,15 @@ export function ShareCard({ content, placeName, relief, width }: ShareCardProps)
         </Svg>
       </View>
       <LinearGradient
-        colors={[withAlpha(shade, 0.6), withAlpha(shade, 0)]}
-        style={{ position: 'absolute', top: 0, left: 0, width, height: 130 * scale }}
+        colors={[
+          withAlpha(shade, 0.6),
+          clear,
+          clear,
+          withAlpha(shade, 0.62),
+          withAlpha(shade, 0.7),
+        ]}
+        locations={[0, 0.24, 0.5, 0.7, 1]}
+        style={StyleSheet.absoluteFill}
       />
       <View className="flex-row items-center justify-between">
         <Wordmark size={20 * scale} onArt />

@@ -85,6 +85,7 @@ export const detail: Catalogue<typeof english> = {
       high: 'Zirren über dir, {{height}}',
       summit: 'Der Gipfel, {{height}}',
     },
+    noTarget: 'Kaum Wolken zum Anleuchten',
   },
   cloudTop: {
     title: 'Obergrenze und du',

@@ -82,6 +82,7 @@ export const detail = {
       high: 'Cirrus above you, {{height}}',
       summit: 'The summit, {{height}}',
     },
+    noTarget: 'Hardly any cloud to light',
   },
   cloudTop: {
     title: 'Cloud top and you',

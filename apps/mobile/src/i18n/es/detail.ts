@@ -86,6 +86,7 @@ export const detail: Catalogue<typeof english> = {
       high: 'Tus cirros, {{height}}',
       summit: 'La cumbre, {{height}}',
     },
+    noTarget: 'Casi sin nubes que iluminar',
   },
   cloudTop: {
     title: 'Techo de nubes',

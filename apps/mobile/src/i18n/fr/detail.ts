@@ -87,6 +87,7 @@ export const detail: Catalogue<typeof english> = {
       high: 'Vos cirrus, {{height}}',
       summit: 'Le sommet, {{height}}',
     },
+    noTarget: 'Presque aucun nuage à éclairer',
   },
   cloudTop: {
     title: 'Sommet des nuages',

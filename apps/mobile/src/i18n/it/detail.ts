@@ -85,6 +85,7 @@ export const detail: Catalogue<typeof english> = {
       high: 'I tuoi cirri, {{height}}',
       summit: 'La cima, {{height}}',
     },
+    noTarget: 'Quasi nessuna nube da illuminare',
   },
   cloudTop: {
     title: 'Sommità delle nubi',

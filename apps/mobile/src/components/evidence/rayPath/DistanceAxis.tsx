@@ -3,6 +3,7 @@ import { Path } from 'react-native-svg';
 import { ChartText } from '@/components/ui/Chart';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/theme/ThemeProvider';
+import { hasPathData } from './findings';
 import { SCENE_HEIGHT, type Projection } from './projection';
 
 export const AXIS_HEIGHT = 25;
@@ -20,7 +21,7 @@ export function DistanceAxis({ path, projection }: { path: ModelRayPath; project
       .map((distanceKm) => `M${getX(distanceKm)} ${SCENE_HEIGHT}v${length}`)
       .join('');
   const sampledKm = path.columns.map(({ distanceKm }) => distanceKm);
-  const blockedKm = path.rays.flatMap(({ blockedAtKm }) => blockedAtKm);
+  const blockedKm = hasPathData(path) ? path.rays.flatMap(({ blockedAtKm }) => blockedAtKm) : [];
 
   return (
     <>

@@ -19,7 +19,8 @@ function usePathCaption(path: ModelRayPath): PathCaption {
   const obstacle = findMainObstacle(path);
   if (!obstacle) return { title: t('rayPath.clear'), text: t('rayPath.clearText') };
 
-  const { distanceKm, stoppedRayCount: count } = obstacle;
+  const { kind, stoppedRayCount: count } = obstacle;
+  const distanceKm = kind === 'low' || kind === 'terrain' ? obstacle.distanceKm : undefined;
   const title =
     obstacle.kind === 'terrain'
       ? t('rayPath.terrain')

@@ -7,6 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { formatRoundedHeight } from '@/i18n/quantityFormats';
 import { useTheme } from '@/theme/ThemeProvider';
 import { ViewerMarker } from '../ViewerMarker';
+import { isTargetLayerEmpty } from './findings';
 import { SCENE_HEIGHT, type Projection } from './projection';
 
 const TITLE_Y = 24;
@@ -18,7 +19,7 @@ const LABEL_PROPS = { tone: 'art', weight: 'semibold' } as const;
 export interface PathCaption {
   title: string;
   text: string;
-  /** Of the obstacle that the caption points to. */
+  /** Of the obstacle that the caption points to, if that lies on or near the ground. */
   distanceKm?: number;
 }
 
@@ -90,9 +91,15 @@ export function RayPathLabels({ path, spotKm, projection, caption }: RayPathLabe
       {kind !== 'ground' && (
         <>
           <ChartText {...LABEL_PROPS} x={12} y={TITLE_Y}>
-            {t(`rayPath.target.${kind}`, {
-              height: formatRoundedHeight(format, 1000 * heightKm, kind === 'summit' ? 10 : 100),
-            })}
+            {isTargetLayerEmpty(path)
+              ? t('rayPath.noTarget')
+              : t(`rayPath.target.${kind}`, {
+                  height: formatRoundedHeight(
+                    format,
+                    1000 * heightKm,
+                    kind === 'summit' ? 10 : 100,
+                  ),
+                })}
           </ChartText>
           <Path d={`M${x} ${TITLE_Y + 7}V${targetY - 12}`} {...leaderProps} />
           {kind !== 'summit' && (

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findMainObstacle, findObstacleKm } from './findings';
+import { findMainObstacle, findObstacleKm, isTargetLayerEmpty } from './findings';
 
 const CLEAR_RAY = { timeMs: 0, transmission: 1, groundedAtKm: null, thickest: null };
 const GROUNDED_RAY = { ...CLEAR_RAY, transmission: 0, groundedAtKm: 125 };
@@ -34,4 +34,12 @@ test('a ray stops at the sunward edge of its cloud bank', () => {
     coverPct: { low },
   }));
   expect(findObstacleKm({ ...CLOUDED_RAY, heightsKm: [2, 2, 2, 2] }, columns)).toBe(50);
+});
+
+test('cirrus far toward the sun is no target overhead', () => {
+  const columns = [
+    { distanceKm: 0, coverPct: { high: 3 } },
+    { distanceKm: 300, coverPct: { high: 80 } },
+  ];
+  expect(isTargetLayerEmpty({ canvas: { kind: 'high' }, columns })).toBe(true);
 });

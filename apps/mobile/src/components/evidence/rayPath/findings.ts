@@ -7,6 +7,8 @@ import type {
 import { HIGH_TOP_KM } from '@fellglow/core/conditions/light/transmission';
 import { findMinBy } from '@fellglow/core/math/arrays';
 
+export const MIN_DRAWN_COVER_PCT = 12;
+const OVERHEAD_DISTANCE_KM = 50;
 /** A ray through low cloud of 70 % or more transmits at most this share of its light. */
 const MAX_STOPPED_TRANSMISSION = 0.3;
 const MIN_CLEAR_TRANSMISSION = 0.8;
@@ -24,6 +26,14 @@ export function isArriving({ transmission }: DrawnRay): boolean {
 /** False when most columns have no cloud data, so that the rays rest on the local cloud alone. */
 export function hasPathData({ columns }: ModelRayPath): boolean {
   return columns.filter(({ coverPct }) => coverPct !== null).length > columns.length / 2;
+}
+
+/** True when the rays are traced to a cloud layer that is all but empty over the spot. */
+export function isTargetLayerEmpty({ canvas: { kind }, columns }: ModelRayPath): boolean {
+  if (kind === 'summit' || kind === 'ground') return false;
+  return columns
+    .filter(({ distanceKm }) => distanceKm <= OVERHEAD_DISTANCE_KM)
+    .every(({ coverPct }) => coverPct === null || coverPct[kind] < MIN_DRAWN_COVER_PCT);
 }
 
 export function getLayerBoundsKm(

@@ -6,10 +6,8 @@ import { glow, soft, type Mark } from '@/components/art/paint/marks';
 import { at, lens, polygon } from '@/components/art/paint/shapes';
 import { mixColours } from '@/theme/colour';
 import { RAY_PATH_COLOURS } from '@/theme/evidenceColours';
-import { getLayerBoundsKm } from './findings';
+import { getLayerBoundsKm, isTargetLayerEmpty, MIN_DRAWN_COVER_PCT } from './findings';
 import type { Projection } from './projection';
-
-const MIN_DRAWN_COVER_PCT = 12;
 
 /** Both are centred on the origin and about 26 wide. */
 const CUMULUS_PATH =
@@ -60,7 +58,9 @@ export function paintPathClouds({ columns }: ModelRayPath, projection: Projectio
 }
 
 /** The cloud or summit that the rays light, coloured by the share of the light that arrives. */
-export function paintTarget({ canvas, lit }: ModelRayPath, projection: Projection): Mark[] {
+export function paintTarget(path: ModelRayPath, projection: Projection): Mark[] {
+  if (isTargetLayerEmpty(path)) return [];
+  const { canvas, lit } = path;
   const { litTarget, litHalo, unlitTarget } = RAY_PATH_COLOURS;
   const [x, y] = projection.project(0, canvas.heightKm);
   const halo = glow(soft(litHalo), 0.85 * lit, { x, y, radiusX: 44, radiusY: 24, turnDeg: -24 });
