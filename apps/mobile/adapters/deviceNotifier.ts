@@ -71,7 +71,7 @@ export const deviceNotifier: Notifier = {
   getPermission,
 
   async requestPermission() {
-    // Android 13 and later show the prompt only after a channel has been created.
+    // Created first, so that the system settings list the channel as soon as the user has answered.
     await createAndroidChannel();
     await Notifications.requestPermissionsAsync();
     return getPermission();

@@ -75,7 +75,7 @@ export function AlertEditor({ alert, defaultValues, spots }: AlertEditorProps) {
   // Selects a first spot that was added from this form.
   const soleSpotId = !alert && spots.length === 1 ? spots[0].id : null;
   useEffect(() => {
-    if (soleSpotId !== null) setValue('spotIds', [soleSpotId]);
+    if (soleSpotId !== null) setValue('spotIds', [soleSpotId], { shouldValidate: true });
   }, [soleSpotId, setValue]);
 
   function submitForm(draft: AlertDraft): void {
