@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useBackButton } from '@/hooks/useBackButton';
 import { Backdrop } from './Backdrop';
 import { LanguageStep } from './LanguageStep';
 import { LocationStep } from './LocationStep';
@@ -29,14 +30,7 @@ export function Onboarding() {
   const [index, setIndex] = useState(0);
   const { Step } = STEPS[index];
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || index === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIndex(index - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [index]);
+  useBackButton(index > 0, () => setIndex(index - 1));
 
   return (
     <View

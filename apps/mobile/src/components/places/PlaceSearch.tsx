@@ -8,6 +8,7 @@ import { Keyboard, Pressable, TextInput, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { useBackButton } from '@/hooks/useBackButton';
 import { GAZETTEER_QUERY } from '@/places/gazetteer';
 import type { PlaceResult } from '@/places/placeResult';
 import { NO_POI_FILTER, type PoiFilter } from '@/places/poiFilter';
@@ -26,6 +27,8 @@ interface PlaceSearchProps {
   topInset?: number;
   /** A button at the right of the empty field. */
   accessory?: ReactNode;
+  /** Whether Android's back button closes the results. Inside a sheet, it closes the sheet. */
+  closesOnBack?: boolean;
   onSelect(result: PlaceResult): void;
 }
 
@@ -35,6 +38,7 @@ export function PlaceSearch({
   filter = NO_POI_FILTER,
   topInset = 0,
   accessory,
+  closesOnBack = false,
   onSelect,
 }: PlaceSearchProps) {
   const { t } = useTranslation('map');
@@ -48,6 +52,7 @@ export function PlaceSearch({
     setText('');
     Keyboard.dismiss();
   }
+  useBackButton(closesOnBack && text !== '', closeSearch);
 
   return (
     <View

@@ -10,7 +10,7 @@ import {
   type MapRef,
   type PressEvent,
 } from '@maplibre/maplibre-react-native';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from '@/map/camera';
 import type { MapMarker } from '@/map/content';
@@ -28,7 +28,7 @@ function toViewState({ centre, zoom, bearingDeg }: CameraRequest) {
   return { center: toLonLat(centre), zoom, bearing: bearingDeg };
 }
 
-export function EngineMap({
+function FixedStyleMap({
   mapStyle,
   cameraRequest,
   onCameraIdle,
@@ -82,6 +82,29 @@ export function EngineMap({
       />
       {children}
     </NativeMap>
+  );
+}
+
+/** Each style gets a new native map: after a style change, Android does not restore `EngineLayer`s. */
+export function EngineMap({ mapStyle, cameraRequest, onCameraIdle, ...rest }: EngineMapProps) {
+  const styleKey = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+  const [idleCamera, setIdleCamera] = useState<CameraRequest>(cameraRequest);
+  const current = { styleKey, cameraRequest, idleCamera };
+  const [atMount, setAtMount] = useState(current);
+  if (atMount.styleKey !== styleKey) setAtMount(current);
+
+  return (
+    <FixedStyleMap
+      {...rest}
+      key={styleKey}
+      mapStyle={mapStyle}
+      // The user may have panned since the last request, so a new map resumes where the old one rested.
+      cameraRequest={cameraRequest === atMount.cameraRequest ? atMount.idleCamera : cameraRequest}
+      onCameraIdle={(camera) => {
+        setIdleCamera({ ...camera, durationMs: 0 });
+        onCameraIdle(camera);
+      }}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { LatLon } from '@fellglow/core/geo/place';
 import { placeAt } from '@fellglow/core/geo/zone';
-import { router, Slot } from 'expo-router';
+import { router, Slot, useIsFocused } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState } from 'react';
@@ -33,6 +33,7 @@ const OVERVIEW_PRESS_ZOOM_STEP = 2;
 function MeasuredMapTab({ height }: { height: number }) {
   const { t } = useTranslation(['map', 'common']);
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const place = useSelectedPlace() ?? null;
   const selectPlace = useSelectPlace();
   const [filter, setFilter] = useState(NO_POI_FILTER);
@@ -129,6 +130,7 @@ function MeasuredMapTab({ height }: { height: number }) {
           origin={origin}
           filter={filter}
           topInset={insets.top}
+          closesOnBack={isFocused}
           onSelect={openResult}
           accessory={
             <View>
