@@ -11,7 +11,7 @@ interface ScreenEntry {
 const NORTH_RIDGE = 'lat=37.5921&lon=-105.1655';
 
 /** The seed with which every screen has content. */
-export const SCREENS_SEED = { spots: 'sample', plans: 'sample' };
+export const SCREENS_SEED = { spots: 'sample', plans: 'sample', history: 'sample' };
 
 export const SCREENS: ScreenEntry[] = [
   { name: 'conditions', path: '/conditions' },
