@@ -13,7 +13,10 @@ async function searchRanges(page: Page, [azMin, azMax]: string[], [elMin, elMax]
   await page.getByRole('button', { name: 'Find alignments' }).click();
 }
 
-test('check 7: a year of moon alignments appears without network', async ({ app, page }) => {
+test('check 7: moon alignments appear without network and open in the Diorama', async ({
+  app,
+  page,
+}) => {
   await app.open(TYROL_FORM, { now: NEW_YEAR });
   await app.setAirplaneMode(true);
 
@@ -25,9 +28,16 @@ test('check 7: a year of moon alignments appears without network', async ({ app,
   await page.getByRole('button', { name: /^Sort/ }).click();
   await page.getByRole('radio', { name: 'By date' }).click();
   await page.getByRole('button', { name: /^Sat 2 Jan 2027 · 03:38/ }).click();
-  await expect(page).toHaveURL(/\/diorama\?/);
-  const timeMs = Number(new URL(page.url()).searchParams.get('time'));
-  expect(new Date(timeMs).toISOString()).toMatch(/^2027-01-02T02:38/);
+
+  await expect(page.getByRole('heading', { name: 'Diorama' })).toBeVisible();
+  await expect(page.getByTestId('shared-time')).toHaveText(/^03:38:/);
+  await expect(page.getByText('Match 1 of 40')).toBeVisible();
+  await expect(page.getByText('Tyrol · Flat horizon')).toBeVisible();
+  const moonInRanges = /Moon at azimuth 12[0-4]\.\d°, elevation [2-5]\.\d°/;
+  await expect(page.getByRole('img', { name: moonInRanges })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Next match' }).click();
+  await expect(page.getByText('Match 2 of 40')).toBeVisible();
 });
 
 test('an invalid range shows its error and keeps the input', async ({ app, page }) => {
