@@ -38,6 +38,20 @@ describe.each([
   });
 });
 
+describe('isProvisional', () => {
+  it('is true while a slow source is still being fetched', async () => {
+    const { api, sources } = await startFixture({ sourceDeadlineMs: SHORT_DEADLINE_MS });
+    sources.responders.kp = FAULTS.slow;
+    expect((await api.getForecast()).isProvisional).toBe(true);
+  });
+
+  it('is false once a source has failed', async () => {
+    const { api, sources } = await startFixture();
+    sources.responders.kp = FAULTS.empty;
+    expect((await api.getForecast()).isProvisional).toBe(false);
+  });
+});
+
 describe.each([
   ['/terrain/9/271/179', 'terrain'],
   ['/features/8/135/89', 'overpass'],

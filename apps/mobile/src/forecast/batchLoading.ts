@@ -2,7 +2,7 @@ import type { LatLon } from '@fellglow/core/geo/place';
 import { eq } from 'drizzle-orm';
 import { forecastCache } from '@/db/schema/forecastCache';
 import type { Runtime } from '@/runtime/runtime';
-import { forecastRowKey, freshForMs, loadForecast, type ForecastState } from './forecastQuery';
+import { forecastRowKey, isForecastFresh, loadForecast, type ForecastState } from './forecastQuery';
 import { forecastKeyOf } from './forecastRows';
 
 export const MAX_CONCURRENT_FORECAST_COUNT = 4;
@@ -39,5 +39,5 @@ export async function readFreshForecastTimeMs(
     .from(forecastCache)
     .where(eq(forecastCache.key, forecastRowKey(position)))
     .get();
-  return row && freshForMs(row, services.clock.nowMs()) > 0 ? row.fetchedAtMs : null;
+  return row && isForecastFresh(row, services.clock.nowMs()) ? row.fetchedAtMs : null;
 }

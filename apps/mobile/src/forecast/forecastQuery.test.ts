@@ -58,6 +58,14 @@ test('a forecast is fresh for an hour, also across a restart', async () => {
   expect((await loadForecast(runtime, summit)).forecast.fetchedAtMs).toBe(time.nowMs);
 });
 
+test('a provisional forecast is fetched again within its hour', async () => {
+  const { runtime, forecast } = await setUp();
+  forecast.mockResolvedValueOnce({ ...forecastAt(summit, START_MS), isProvisional: true });
+  await loadForecast(runtime, summit);
+  await loadForecast(runtime, summit);
+  expect(forecast).toHaveBeenCalledTimes(2);
+});
+
 test.each([
   ['a 503', () => Promise.reject(new BackendError('unavailable'))],
   ['a reply without weather', async (at) => ({ ...forecastAt(at, 0), models: [] })],

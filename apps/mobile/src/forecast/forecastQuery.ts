@@ -1,6 +1,7 @@
 import type { Forecast } from '@fellglow/core/api/forecast';
 import { positionKey, roundPosition, type LatLon } from '@fellglow/core/geo/place';
 import { onlineManager, queryOptions } from '@tanstack/react-query';
+import { createCacheWriter } from '@/db/cacheWriter';
 import type { Runtime } from '@/runtime/runtime';
 import { BackendError, failureOf, type BackendFailure } from '@/services/backend';
 import {
@@ -22,12 +23,13 @@ export function forecastRowKey(position: LatLon): string {
   return `${positionKey(roundPosition(position))}:merged`;
 }
 
-/** Zero once it is due. A forecast from the future means a wrong clock, and is due as well. */
-export function freshForMs(
-  forecast: Pick<Forecast, 'fetchedAtMs'> | undefined,
+/** False once `forecast` is due. One from the future means a wrong clock, and is due as well. */
+export function isForecastFresh(
+  forecast: Pick<Forecast, 'fetchedAtMs' | 'isProvisional'> | undefined,
   nowMs: number,
-): number {
-  return forecast ? Math.max(0, FORECAST_LIFETIME_MS - Math.abs(nowMs - forecast.fetchedAtMs)) : 0;
+): boolean {
+  if (!forecast || forecast.isProvisional) return false;
+  return Math.abs(nowMs - forecast.fetchedAtMs) < FORECAST_LIFETIME_MS;
 }
 
 export function forecastQuery({ services, db }: Runtime, position: LatLon) {
@@ -36,13 +38,14 @@ export function forecastQuery({ services, db }: Runtime, position: LatLon) {
     queryKey: forecastKeyOf(rowKey),
     async queryFn() {
       if (!onlineManager.isOnline()) throw new BackendError('offline');
+      const writeCache = createCacheWriter(db);
       const forecast = await services.backend.forecast(roundPosition(position));
       // A reply without weather must never replace one with it.
       if (forecast.models.length === 0) throw new BackendError('unavailable');
-      await storeForecast(db, rowKey, forecast);
+      await writeCache(() => storeForecast(db, rowKey, forecast));
       return forecast;
     },
-    staleTime: ({ state }) => (freshForMs(state.data, services.clock.nowMs()) > 0 ? Infinity : 0),
+    staleTime: ({ state }) => (isForecastFresh(state.data, services.clock.nowMs()) ? Infinity : 0),
     refetchOnReconnect: true,
     // Comparing 60,000 values with the last reply would only cost time.
     structuralSharing: false,

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import {
   forecastQuery,
   forecastRowKey,
-  freshForMs,
+  isForecastFresh,
   type ForecastState,
 } from '@/forecast/forecastQuery';
 import { restoreForecast } from '@/forecast/forecastRows';
@@ -12,7 +12,8 @@ import { useRuntime } from '@/runtime/context';
 import { failureOf } from '@/services/backend';
 import { useOnline } from './useOnline';
 
-const RETRY_EVERY_MS = 5 * MINUTE_MS;
+const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
+const PROVISIONAL_RETRY_INTERVAL_MS = MINUTE_MS;
 
 export interface LiveForecast extends ForecastState {
   /** There is nothing to show yet, and no failure either. */
@@ -35,8 +36,10 @@ export function useForecast(position: LatLon): LiveForecast {
   const { data, error, isFetching, refetch } = useQuery({
     ...forecastQuery(runtime, position),
     enabled: restored.isSuccess,
-    refetchInterval: ({ state }) =>
-      freshForMs(state.data, runtime.services.clock.nowMs()) > 0 ? false : RETRY_EVERY_MS,
+    refetchInterval({ state }) {
+      if (isForecastFresh(state.data, runtime.services.clock.nowMs())) return false;
+      return state.data?.isProvisional ? PROVISIONAL_RETRY_INTERVAL_MS : RETRY_INTERVAL_MS;
+    },
   });
 
   const isLoading = !data && (restored.isPending || isFetching || !error);

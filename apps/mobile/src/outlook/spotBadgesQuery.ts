@@ -10,7 +10,7 @@ import {
   MAX_CONCURRENT_FORECAST_COUNT,
   readFreshForecastTimeMs,
 } from '@/forecast/batchLoading';
-import { freshForMs } from '@/forecast/forecastQuery';
+import { isForecastFresh } from '@/forecast/forecastQuery';
 import { FORECAST_LIFETIME_MS, FORECASTS_KEY } from '@/forecast/forecastRows';
 import { predictBadgesInSlices } from '@/forecast/predictBadgesInSlices';
 import type { Runtime } from '@/runtime/runtime';
@@ -77,7 +77,8 @@ export function getSpotBadgesQuery(runtime: Runtime, place: Place, calibration: 
   function isUpToDate(data: SpotBadges | undefined): boolean {
     if (!data?.forecast) return false;
     return (
-      isSurveyed(data.surroundings) && freshForMs(data.forecast, runtime.services.clock.nowMs()) > 0
+      isSurveyed(data.surroundings) &&
+      isForecastFresh(data.forecast, runtime.services.clock.nowMs())
     );
   }
 

@@ -12,6 +12,8 @@ export interface SourceReader {
   nowMs: number;
   /** True once a read of a configured source has returned stale data or none. */
   isDegraded: boolean;
+  /** True once a read has returned no data because its fetch was still running at the deadline. */
+  hasPendingFetch: boolean;
   readValue<Query, Value>(
     dataset: Dataset<Query, Value>,
     query: Query,
@@ -25,6 +27,10 @@ export interface SourceReader {
 export type RunWithReader = <Result>(
   callback: (reader: SourceReader) => Promise<Result>,
 ) => Promise<Result>;
+
+function isPending(result: SourceResult<unknown>): boolean {
+  return result.state === 'unavailable' && result.errorCode === 'pending';
+}
 
 export function createReaderRunner(dependencies: Dependencies): RunWithReader {
   const { config, getNowMs, logger } = dependencies;
@@ -97,6 +103,7 @@ export function createReaderRunner(dependencies: Dependencies): RunWithReader {
     const reader: SourceReader = {
       nowMs: getNowMs(),
       isDegraded: false,
+      hasPendingFetch: false,
 
       async readValue(dataset, query) {
         const fetchValues = async () => [await dataset.fetchValue(query)];
@@ -113,6 +120,7 @@ export function createReaderRunner(dependencies: Dependencies): RunWithReader {
         await Promise.race([lookup.done, deadline]);
         const results = lookup.getResults();
         if (results.some(({ state }) => state !== 'ok')) reader.isDegraded = true;
+        if (results.some(isPending)) reader.hasPendingFetch = true;
         return results;
       },
     };

@@ -75,6 +75,7 @@ export async function buildForecast(
     formatVersion: FORECAST_FORMAT_VERSION,
     ...position,
     fetchedAtMs: columns.fetchedAtMs ?? nowMs,
+    isProvisional: reader.hasPendingFetch,
     models,
     merged: mergeModels(models, nowMs),
     valley: valley.value ?? null,

@@ -177,5 +177,7 @@ export const forecastSchema = positionSchema.extend({
   /** Zenith brightness in mag/arcsec²; larger is darker. */
   skyBrightness: z.object({ sqm: z.number(), isEstimate: z.boolean() }).nullable(),
   sources: z.array(sourceReportSchema),
+  /** True if a source missed the deadline and is still being fetched, so a later reply has more. */
+  isProvisional: z.boolean().optional(),
 });
 export type Forecast = z.infer<typeof forecastSchema>;
