@@ -1,4 +1,4 @@
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { BackendError } from '@/services/backend';
 import { memoryDatabase } from './memoryDatabase';
 import { testRuntime } from './testRuntime';
@@ -13,6 +13,14 @@ export const EMPTY_FEATURE_TILE = {
 export const GROUND_HEIGHT_M = 1234;
 
 export const rejectAsUnavailable = () => Promise.reject(new BackendError('unavailable'));
+export const rejectAsPending = () =>
+  Promise.reject(new BackendError('unavailable', 'source_pending'));
+
+/** For the rest of the test, timers fire in their order without waiting. */
+export function skipDelays() {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }).setTimerTickMode('nextTimerAsync');
+  onTestFinished(() => vi.useRealTimers());
+}
 
 /** A runtime whose backend serves level, empty tiles. Pass an existing `db` to simulate a restart. */
 export async function createTileRuntime(db) {

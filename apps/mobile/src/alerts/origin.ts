@@ -1,7 +1,9 @@
 import type { LatLon } from '@fellglow/core/geo/place';
 import { SECOND_MS } from '@fellglow/core/time/durations';
+import { createCacheWriter } from '@/db/cacheWriter';
 import type { Settings } from '@/db/schema/settings';
 import type { Runtime } from '@/runtime/runtime';
+import { raceWithTimeout } from '@/utils/raceWithTimeout';
 
 const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
 
@@ -11,12 +13,13 @@ export function getOrigin({ home, lastPosition }: Settings): LatLon | null {
 }
 
 /** Never prompts for permission. Without it, or without a fix in time, `lastPosition` is unchanged. */
-export async function updateLastPosition({ services, settings }: Runtime): Promise<void> {
+export async function updateLastPosition({ db, services, settings }: Runtime): Promise<void> {
+  const writeCache = createCacheWriter(db);
   if ((await services.position.permission()) !== 'granted') return;
-  const timeout = new Promise<null>((resolve) =>
-    setTimeout(() => resolve(null), POSITION_TIMEOUT_MS),
+  const position = await raceWithTimeout(services.position.current(), POSITION_TIMEOUT_MS).catch(
+    () => null,
   );
-  const position = await Promise.race([services.position.current().catch(() => null), timeout]);
-  if (position)
-    await settings.update({ lastPosition: { ...position, seenAtMs: services.clock.nowMs() } });
+  if (!position) return;
+  const lastPosition = { ...position, seenAtMs: services.clock.nowMs() };
+  await writeCache(() => settings.update({ lastPosition }));
 }

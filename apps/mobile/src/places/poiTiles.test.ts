@@ -5,7 +5,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { searchPois } from '@/db/pois';
 import { BackendError } from '@/services/backend';
 import { testRuntime } from '../../test/testRuntime';
-import { rejectAsUnavailable } from '../../test/tileBackend';
+import { rejectAsPending, rejectAsUnavailable, skipDelays } from '../../test/tileBackend';
 import { getPoiTileQuery } from './poiTiles';
 
 const ridge = { osmId: 'node/1', name: 'Große Aussicht', lat: 47.1, lon: 11.2, type: 'viewpoint' };
@@ -18,10 +18,7 @@ async function loadTile(pois, { db, dayCount = 0 } = {}) {
     { backend: { pois }, clock: { nowMs: () => dayCount * DAY_MS } },
     db,
   );
-  const points = await runtime.queryClient.fetchQuery({
-    ...getPoiTileQuery(runtime, tile),
-    retryDelay: 0,
-  });
+  const points = await runtime.queryClient.fetchQuery(getPoiTileQuery(runtime, tile));
   return { db: runtime.db, ids: points.map(({ osmId }) => osmId) };
 }
 
@@ -49,10 +46,8 @@ describe('getPoiTileQuery', () => {
   });
 
   it('retries while the source is pending', async () => {
-    const pois = vi
-      .fn()
-      .mockRejectedValueOnce(new BackendError('unavailable', 'source_pending'))
-      .mockResolvedValue([ridge]);
+    skipDelays();
+    const pois = vi.fn(async () => [ridge]).mockImplementationOnce(rejectAsPending);
     expect((await loadTile(pois)).ids).toEqual([ridge.osmId]);
   });
 });

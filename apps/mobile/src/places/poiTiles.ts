@@ -8,17 +8,15 @@ import {
 } from '@fellglow/core/geo/tiles';
 import { DAY_MS } from '@fellglow/core/time/durations';
 import { queryOptions } from '@tanstack/react-query';
+import { createCacheWriter } from '@/db/cacheWriter';
 import { readPoiTile, toStoredPoi, writePoiTile } from '@/db/pois';
 import type { StoredPoi } from '@/db/schema/pois';
 import type { Runtime } from '@/runtime/runtime';
-import { BackendError } from '@/services/backend';
 import { createDownloadQueue } from '@/terrain/downloadQueue';
 
 const REFRESH_AFTER_MS = 30 * DAY_MS;
 /** Enough for the largest filter radius at 80° latitude, where tiles are 14 km wide. */
 const MAX_TILE_COUNT = 81;
-
-const MAX_PENDING_RETRY_COUNT = 4;
 
 const enqueueDownload = createDownloadQueue(3);
 
@@ -28,16 +26,11 @@ export function listPoiTiles(bounds: Bounds): TileId[] | null {
   return tiles.length <= MAX_TILE_COUNT ? tiles : null;
 }
 
-/** The server is still waiting for Overpass, and caches the reply when it arrives. */
-function isSourcePending(error: unknown): boolean {
-  return error instanceof BackendError && error.code === 'source_pending';
-}
-
 async function downloadPoiTile({ db, services }: Runtime, tile: TileId): Promise<StoredPoi[]> {
+  const writeCache = createCacheWriter(db);
   const reply = await enqueueDownload(() => services.backend.pois(tileBounds(tile)));
   const points = reply.map((poi) => toStoredPoi(poi, tile));
-  // A failed write, as on a full disk, leaves the points usable for this session.
-  await writePoiTile(db, tile, points, services.clock.nowMs()).catch(() => undefined);
+  await writeCache(() => writePoiTile(db, tile, points, services.clock.nowMs()));
   return points;
 }
 
@@ -53,7 +46,6 @@ export function getPoiTileQuery(runtime: Runtime, tile: TileId) {
       client.setQueryData(queryKey, stored.points);
       return downloadPoiTile(runtime, tile).catch(() => stored.points);
     },
-    retry: (retryCount, error) => isSourcePending(error) && retryCount < MAX_PENDING_RETRY_COUNT,
     refetchOnReconnect: true,
     structuralSharing: false,
   });

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@fellglow/core/time/durations';
 import { QueryClient } from '@tanstack/react-query';
 import type { Database } from '@/db/database';
 import type { Services } from '@/services/services';
@@ -21,7 +22,8 @@ export async function createRuntime(
       // Most queries read the device, so they run offline and stay fresh until a write says
       // otherwise. A retry would stretch the 10 s limit on a server call.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always' },
+      // A mutation retains its input, which can be an API key or a whole backup.
+      mutations: { networkMode: 'always', gcTime: SECOND_MS },
     },
   });
   return { services, db, queryClient, settings: await openSettings(db, defaults) };

@@ -4,14 +4,18 @@ import { tileKey, type TileId } from '@fellglow/core/geo/tiles';
 import { mix } from '@fellglow/core/math/scalar';
 import { tilesOfBlock, type TileBlock } from '@fellglow/core/terrain/blocks';
 import { assembleTerrain, type Terrain } from '@fellglow/core/terrain/terrain';
+import { SECOND_MS } from '@fellglow/core/time/durations';
 import type { Runtime } from '@/runtime/runtime';
+import { raceWithTimeout } from '@/utils/raceWithTimeout';
 import { runInSlices } from '@/utils/runInSlices';
 import { loadFeatureTile, loadTerrainTile } from './tileStore';
 
 const DOWNLOAD_SHARE = 0.85;
+/** Retries can take a minute, and must not delay a result that needs only heights. */
+const FEATURE_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface LoadedTerrain {
-  /** Null when no tile at all was to be had. */
+  /** Null if no tile is available. */
   terrain: Terrain | null;
   missingTiles: number;
 }
@@ -21,23 +25,23 @@ export interface LoadedFeatures {
   missingTiles: number;
 }
 
-/** The blocks' tiles by their keys, without those that are not to be had. */
+/** The blocks' tiles by their keys, without those that are unavailable. */
 export async function loadBlockTiles(
   runtime: Runtime,
   blocks: TileBlock[],
   onProgress?: (share: number) => void,
 ) {
-  const wanted = new Map(blocks.flatMap(tilesOfBlock).map((id) => [tileKey(id), id]));
+  const idsByKey = new Map(blocks.flatMap(tilesOfBlock).map((id) => [tileKey(id), id]));
   const tiles = new Map<string, TerrainTile>();
   let settledCount = 0;
   await Promise.all(
-    [...wanted].map(async ([key, id]) => {
+    [...idsByKey].map(async ([key, id]) => {
       const tile = await loadTerrainTile(runtime, id);
       if (tile) tiles.set(key, tile);
-      onProgress?.(++settledCount / wanted.size);
+      onProgress?.(++settledCount / idsByKey.size);
     }),
   );
-  return { tiles, missingTiles: wanted.size - tiles.size };
+  return { tiles, missingTiles: idsByKey.size - tiles.size };
 }
 
 export async function loadTerrain(
@@ -55,8 +59,11 @@ export async function loadTerrain(
   return { terrain, missingTiles };
 }
 
+/** A tile counts as missing after `FEATURE_TIMEOUT_MS`. Its download continues, for the next call. */
 export async function loadFeatures(runtime: Runtime, ids: TileId[]): Promise<LoadedFeatures> {
-  const loaded = await Promise.all(ids.map((id) => loadFeatureTile(runtime, id)));
+  const loaded = await Promise.all(
+    ids.map((id) => raceWithTimeout(loadFeatureTile(runtime, id), FEATURE_TIMEOUT_MS)),
+  );
   const tiles = loaded.filter((tile) => tile !== null);
   return { tiles, missingTiles: ids.length - tiles.length };
 }

@@ -1,12 +1,14 @@
 import { tileKey, type TileId } from '@fellglow/core/geo/tiles';
 import { ringBlocks } from '@fellglow/core/terrain/blocks';
 import type { Standpoint } from '@fellglow/core/terrain/skyline';
+import { createCacheWriter } from '@/db/cacheWriter';
 import type { Queryable } from '@/db/database';
 import { listStoredTiles, type TileAddress } from '@/db/tiles';
 import type { Runtime } from '@/runtime/runtime';
-import { loadBlockTiles, loadFeatures } from './loadTerrain';
+import { loadBlockTiles } from './loadTerrain';
 import { getPlaceTiles } from './placeTiles';
 import { loadSurroundings } from './surroundings';
+import { loadFeatureTile } from './tileStore';
 
 async function areTilesStored(db: Queryable, kind: TileAddress['kind'], ids: TileId[]) {
   const storedKeys = new Set((await listStoredTiles(db, kind).catch(() => [])).map(tileKey));
@@ -19,13 +21,16 @@ async function areTilesStored(db: Queryable, kind: TileAddress['kind'], ids: Til
  */
 export async function keepForOffline(runtime: Runtime, spot: Standpoint): Promise<boolean> {
   const { terrain, features } = getPlaceTiles(spot);
-  const [loadedTerrain, loadedFeatures] = await Promise.all([
+  const writeCache = createCacheWriter(runtime.db);
+  const [loadedTerrain, featureTiles] = await Promise.all([
     loadBlockTiles(runtime, ringBlocks(spot)),
-    loadFeatures(runtime, features),
-    loadSurroundings(runtime, spot).catch(() => undefined),
+    Promise.all(features.map((id) => loadFeatureTile(runtime, id))),
   ]);
+  // After the tiles, because a survey does not wait for slow ones.
+  await writeCache(() => loadSurroundings(runtime, spot));
   return (
-    loadedTerrain.missingTiles + loadedFeatures.missingTiles === 0 &&
+    loadedTerrain.missingTiles === 0 &&
+    !featureTiles.includes(null) &&
     (await areTilesStored(runtime.db, 'terrain', terrain)) &&
     (await areTilesStored(runtime.db, 'features', features))
   );

@@ -1,11 +1,16 @@
 import { UNKNOWN_SURROUNDINGS } from '@fellglow/core/terrain/surroundings';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { surroundings } from '@/db/schema/surroundings';
+import { tiles } from '@/db/schema/tiles';
+import { clearDatabase } from '@/userData/userData';
 import {
   createFullDatabase,
   createTileRuntime,
+  EMPTY_FEATURE_TILE,
   GROUND_HEIGHT_M,
+  rejectAsPending,
   rejectAsUnavailable,
+  skipDelays,
 } from '../../test/tileBackend';
 import { groundHeightAt } from './groundHeight';
 import { keepForOffline } from './offline';
@@ -73,4 +78,46 @@ test('keepForOffline reports success only when every tile has arrived', async ()
 test('keepForOffline reports failure when the disk is full', async () => {
   const { runtime } = await createTileRuntime(await createFullDatabase());
   expect(await keepForOffline(runtime, PLACE)).toBe(false);
+});
+
+/** Makes every feature request wait until the returned function is called. */
+function blockFeatureRequests(backend) {
+  let resolveReply;
+  const reply = new Promise((resolve) => (resolveReply = resolve));
+  backend.featureTile.mockReturnValue(reply);
+  return () => resolveReply(EMPTY_FEATURE_TILE);
+}
+
+test('slow map features do not delay the relief', async () => {
+  const { runtime, backend } = await createTileRuntime();
+  const unblockRequests = blockFeatureRequests(backend);
+  skipDelays();
+  const summary = await loadSurroundings(runtime, PLACE);
+  unblockRequests();
+  expect(summary).toMatchObject({ ...EXPECTED, waterside: null });
+});
+
+test('a spot is stored for offline use although a tile was pending at first', async () => {
+  const { runtime, backend } = await createTileRuntime();
+  backend.featureTile.mockImplementationOnce(rejectAsPending);
+  skipDelays();
+  expect(await keepForOffline(runtime, PLACE)).toBe(true);
+});
+
+test('a download that is in flight stores nothing after the database was cleared', async () => {
+  const { runtime, backend, db } = await createTileRuntime();
+  const unblockRequests = blockFeatureRequests(backend);
+  const work = Promise.allSettled([
+    loadSurroundings(runtime, PLACE),
+    keepForOffline(runtime, PLACE),
+  ]);
+  await vi.waitFor(() => expect(backend.featureTile).toHaveBeenCalled());
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
+  await clearDatabase(runtime);
+  unblockRequests();
+  await work;
+  await vi.runAllTimersAsync();
+  vi.useRealTimers();
+  expect(await db.select({ key: surroundings.key }).from(surroundings)).toEqual([]);
+  expect(await db.select({ key: tiles.key }).from(tiles)).toEqual([]);
 });

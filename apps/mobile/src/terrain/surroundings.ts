@@ -7,14 +7,13 @@ import { assembleTerrain } from '@fellglow/core/terrain/terrain';
 import { surveyWaterside } from '@fellglow/core/terrain/waterside';
 import { queryOptions } from '@tanstack/react-query';
 import pLimit from 'p-limit';
+import { createCacheWriter } from '@/db/cacheWriter';
 import { readSurvey, surveyKey, writeSurvey, type Survey } from '@/db/surroundings';
 import type { Runtime } from '@/runtime/runtime';
 import { runInSlices } from '@/utils/runInSlices';
 import { evictSurveys } from './eviction';
 import { loadBlockTiles, loadFeatures } from './loadTerrain';
 import { UNTIL_COMPLETE } from './untilComplete';
-
-export const SURROUNDINGS_KEY = ['surroundings'];
 
 /** Each survey holds about 10 MB of heights while it runs. */
 const limitConcurrency = pLimit(2);
@@ -47,23 +46,23 @@ async function surveyPlace(
     relief = await runInSlices(surveyRelief(terrain, place, peaks));
   }
 
-  const result = { summary: { relief, waterside }, missingTiles };
-  // A failed cache write, such as on a full disk, must not discard the result.
-  await storeSurvey(runtime, place, result).catch(() => undefined);
-  return result;
+  return { summary: { relief, waterside }, missingTiles };
 }
 
 export function surroundingsQuery(runtime: Runtime, place: Standpoint) {
   return queryOptions({
-    queryKey: [...SURROUNDINGS_KEY, surveyKey(place)],
+    queryKey: ['surroundings', surveyKey(place)],
     async queryFn({ client, queryKey }): Promise<Survey> {
       if (!hasTiles(place)) return { summary: UNKNOWN_SURROUNDINGS, missingTiles: 0 };
+      const writeCache = createCacheWriter(runtime.db);
       const stored = await readSurvey(runtime.db, place);
       if (stored?.missingTiles === 0) return stored;
       // Screens can work with the ground alone while the rest is tried again.
       if (stored?.summary.relief)
         client.setQueryData(queryKey, (shown?: Survey) => shown ?? stored);
-      return limitConcurrency(() => surveyPlace(runtime, place, stored));
+      const survey = await limitConcurrency(() => surveyPlace(runtime, place, stored));
+      if (survey !== stored) await writeCache(() => storeSurvey(runtime, place, survey));
+      return survey;
     },
     ...UNTIL_COMPLETE,
   });

@@ -2,6 +2,7 @@ import { featureTileSchema, type FeatureTile } from '@fellglow/core/api/features
 import { TERRAIN_TILE_SIZE, type TerrainTile } from '@fellglow/core/api/terrain';
 import { tileKey, type TileId } from '@fellglow/core/geo/tiles';
 import { DAY_MS } from '@fellglow/core/time/durations';
+import { createCacheWriter } from '@/db/cacheWriter';
 import type { TileRow } from '@/db/schema/tiles';
 import { markTileUsed, readTile, writeTile, type TileAddress } from '@/db/tiles';
 import type { Runtime } from '@/runtime/runtime';
@@ -70,12 +71,12 @@ async function readStoredTile<Tile>(
 
 async function readOrDownloadTile<Tile>(runtime: Runtime, format: TileFormat<Tile>, id: TileId) {
   const address = { kind: format.kind, key: tileKey(id) };
+  const writeCache = createCacheWriter(runtime.db);
   const stored = await readStoredTile(runtime, format, address).catch(() => null);
   if (stored && !stored.isStale) return stored.tile;
   const tile = await format.download(runtime.services.backend, id).catch(() => null);
   if (tile === null) return stored?.tile ?? null;
-  // The caller neither waits for the cache write nor fails with it, such as on a full disk.
-  void storeTile(runtime, address, format.encode(tile)).catch(() => undefined);
+  void writeCache(() => storeTile(runtime, address, format.encode(tile)));
   return tile;
 }
 

@@ -1,8 +1,7 @@
-import { MINUTE_MS, SECOND_MS } from '@fellglow/core/time/durations';
+import { MINUTE_MS } from '@fellglow/core/time/durations';
 import { onlineManager } from '@tanstack/react-query';
+import { PENDING_RETRY_DELAY_MS } from './downloadQueue';
 
-/** The server's Retry-After while it is still fetching a tile from a slow source. */
-const MIN_RETRY_INTERVAL_MS = 3 * SECOND_MS;
 const MAX_RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 
 interface TileData {
@@ -18,7 +17,7 @@ const isComplete = ({ state }: TileQuery) => state.data?.missingTiles === 0;
 function getRetryIntervalMs(query: TileQuery): number | false {
   if (isComplete(query) || !onlineManager.isOnline()) return false;
   const backoff = 2 ** Math.max(0, query.state.dataUpdateCount - 1);
-  return Math.min(MAX_RETRY_INTERVAL_MS, MIN_RETRY_INTERVAL_MS * backoff);
+  return Math.min(MAX_RETRY_INTERVAL_MS, PENDING_RETRY_DELAY_MS * backoff);
 }
 
 /** Query options for data made of tiles: refetch, with exponential backoff, until none is missing. */

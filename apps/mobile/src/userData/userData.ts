@@ -1,5 +1,6 @@
 import { count, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { disableCacheWriters } from '@/db/cacheWriter';
 import type { Database, Queryable } from '@/db/database';
 import { insertRows } from '@/db/insertRows';
 import { settings } from '@/db/schema/settings';
@@ -87,9 +88,12 @@ export async function replaceUserData(
 
 /** Empties every table, caches included, and resets the settings to the device's defaults. */
 export async function clearDatabase(runtime: Runtime): Promise<void> {
+  disableCacheWriters(runtime.db);
   await runtime.db.transaction((transaction) => clearTables(transaction, ALL_TABLES));
   // The reload unmounts the feature screens, so that the reset does not fetch their places again.
   await runtime.settings.reload();
+  // Again, for the downloads that the screens started during the transaction.
+  disableCacheWriters(runtime.db);
   void runtime.queryClient.resetQueries();
   // Deleted rows stay readable in the file's free pages until it is rewritten.
   await runtime.db.run(sql`vacuum`);
