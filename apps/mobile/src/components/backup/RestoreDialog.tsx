@@ -19,7 +19,6 @@ interface RestoreDialogProps {
   onClose(): void;
 }
 
-/** Both states share one mounted `Dialog`: iOS cannot present a modal while another is closing. */
 export function RestoreDialog({
   selection,
   isReading,

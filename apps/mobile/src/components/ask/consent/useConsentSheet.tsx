@@ -9,7 +9,7 @@ interface PendingConsent {
   resolve(isGranted: boolean): void;
 }
 
-/** The caller renders `consentSheet`, because iOS opens a modal over another only as its child. */
+/** The caller renders `consentSheet`. */
 export function useConsentSheet() {
   const { settings } = useRuntime();
   const [pending, setPending] = useState<PendingConsent | null>(null);
