@@ -12,14 +12,17 @@ export function getOrigin({ home, lastPosition }: Settings): LatLon | null {
   return home ?? lastPosition;
 }
 
-/** Never prompts for permission. Without it, or without a fix in time, `lastPosition` is unchanged. */
-export async function updateLastPosition({ db, services, settings }: Runtime): Promise<void> {
+/** Also stores the fix as `lastPosition`. Null without permission, for which it never prompts. */
+export async function readPosition({ db, services, settings }: Runtime): Promise<LatLon | null> {
   const writeCache = createCacheWriter(db);
-  if ((await services.position.permission()) !== 'granted') return;
-  const position = await raceWithTimeout(services.position.current(), POSITION_TIMEOUT_MS).catch(
-    () => null,
-  );
-  if (!position) return;
-  const lastPosition = { ...position, seenAtMs: services.clock.nowMs() };
+  if ((await services.position.permission()) !== 'granted') return null;
+  const { lat, lon } = await services.position.current();
+  const lastPosition = { lat, lon, seenAtMs: services.clock.nowMs() };
   await writeCache(() => settings.update({ lastPosition }));
+  return { lat, lon };
+}
+
+/** Waits at most `POSITION_TIMEOUT_MS` for a fix. Without one, `lastPosition` is unchanged. */
+export async function updateLastPosition(runtime: Runtime): Promise<void> {
+  await raceWithTimeout(readPosition(runtime), POSITION_TIMEOUT_MS).catch(() => null);
 }

@@ -1,20 +1,12 @@
 import type { LatLon } from '@fellglow/core/geo/place';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { readPosition } from '@/alerts/origin';
 import { useLocate } from '@/hooks/useLocate';
 import { useRuntime } from '@/runtime/context';
-import type { Runtime } from '@/runtime/runtime';
 
 const QUERY_KEY = ['userPosition'];
 const POLL_INTERVAL_MS = 20_000;
-
-/** Null without permission. It never prompts for it. */
-async function readPosition({ services, settings }: Runtime): Promise<LatLon | null> {
-  if ((await services.position.permission()) !== 'granted') return null;
-  const { lat, lon } = await services.position.current();
-  await settings.update({ lastPosition: { lat, lon, seenAtMs: services.clock.nowMs() } });
-  return { lat, lon };
-}
 
 /** The device's position, polled while the screen is in front. `requestPosition` may prompt. */
 export function useUserPosition() {
