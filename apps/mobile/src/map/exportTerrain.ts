@@ -1,4 +1,9 @@
-import { TERRAIN_MAX_ZOOM, TERRAIN_TILE_SIZE, type TerrainTile } from '@fellglow/core/api/terrain';
+import {
+  TERRAIN_MAX_ZOOM,
+  TERRAIN_TILE_SIZE,
+  TERRARIUM_OFFSET_M,
+  type TerrainTile,
+} from '@fellglow/core/api/terrain';
 import { tilesCovering, type TileId } from '@fellglow/core/geo/tiles';
 import { encodePng } from '@fellglow/core/image/png';
 import { listStoredTiles } from '@/db/tiles';
@@ -8,7 +13,6 @@ import type { MapViewport } from './camera';
 import { MIN_TERRAIN_TILE_ZOOM } from './style/reliefLayers';
 
 export const TERRAIN_FILE_TEMPLATE = '{z}-{x}-{y}.png';
-const TERRARIUM_OFFSET_M = 32_768;
 /** The map reads tiles one zoom above its own. Two more are exported ready for zooming in. */
 const EXTRA_ZOOM_COUNT = 3;
 

@@ -3,13 +3,7 @@ import type { Place } from '@fellglow/core/geo/place';
 import { isKnownZone } from '@fellglow/core/time/zoned';
 import { z } from 'zod';
 
-const knownZones = new Set<string>();
-
-/** Memoized, because `isKnownZone` builds an Intl format, which is too slow to do for each row. */
-export const zoneSchema = z.string().refine((zone) => {
-  if (!knownZones.has(zone) && isKnownZone(zone)) knownZones.add(zone);
-  return knownZones.has(zone);
-});
+export const zoneSchema = z.string().refine(isKnownZone);
 
 export const placeSchema: z.ZodType<Place> = positionSchema.extend({
   name: z.string().nullable(),

@@ -2,6 +2,7 @@ import type { CloudLayers, Forecast, ModelColumn, Series } from '@fellglow/core/
 import { roundTo } from '@fellglow/core/math/scalar';
 import { HOUR_MS } from '@fellglow/core/time/durations';
 import { averageKnownValues, getNearestValue, listTimes } from '@fellglow/core/weather/series';
+import { getSpreadK } from '@fellglow/core/weather/surfaceWeather';
 import { mixWinds, type Wind } from '@fellglow/core/weather/wind';
 import { FORECAST_HOURS, PAST_HOURS } from '../sources/openMeteo/client';
 
@@ -30,7 +31,7 @@ function getCloudValues(models: ModelColumn[], field: keyof CloudLayers, timeMs:
 function getDewPointSpreadK({ surface }: ModelColumn, timeMs: number): number | null {
   const temperatureC = getNearestValue(surface.temperatureC, timeMs);
   const dewPointC = getNearestValue(surface.dewPointC, timeMs);
-  return temperatureC === null || dewPointC === null ? null : Math.max(0, temperatureC - dewPointC);
+  return getSpreadK({ temperatureC, dewPointC });
 }
 
 /** The population variance. Null for fewer than two values. */

@@ -1,5 +1,6 @@
 import type { Forecast } from '@fellglow/core/api/forecast';
 import { TERRAIN_TILE_SIZE, TERRAIN_VOID, type TerrainTile } from '@fellglow/core/api/terrain';
+import { MIN_VALLEY_DEPTH_M } from '@fellglow/core/conditions/cloudSea/deck';
 import { roughDistanceM } from '@fellglow/core/geo/geodesy';
 import { roundPosition, type LatLon } from '@fellglow/core/geo/place';
 import {
@@ -20,7 +21,6 @@ import { readColumns } from './columns';
 
 const SEARCH_RADIUS_M = 15_000;
 const FLOOR_QUANTILE = 0.1;
-const MIN_VALLEY_DEPTH_M = 150;
 /** Covers the 0.01° cell. The user may stand anywhere in it, including its highest point. */
 const CELL_RADIUS_M = 900;
 /** Selects a zoom at which at most 2 × 2 tiles cover the search circle. */

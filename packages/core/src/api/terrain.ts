@@ -8,4 +8,7 @@ export const TERRAIN_MAX_ZOOM = 13;
 /** Marks a cell whose height is unknown. */
 export const TERRAIN_VOID = -32768;
 
+/** Terrarium encodes a height in metres plus this offset. */
+export const TERRARIUM_OFFSET_M = 32_768;
+
 export type TerrainTile = Int16Array;

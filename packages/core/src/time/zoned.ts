@@ -1,45 +1,43 @@
 import { tzOffset } from '@date-fns/tz';
+import { memoize } from '../work/memoize';
 import { DAY_MS, MINUTE_MS } from './durations';
 
 /** A calendar date without a zone, as `YYYY-MM-DD`. Sorts as text. */
 export type LocalDate = string;
 
-const offsetsAtUtcMidnight = new Map<string, Map<number, number>>();
-
 function lookUpOffsetMs(zone: string, timeMs: number): number {
   return tzOffset(zone, new Date(timeMs)) * MINUTE_MS;
 }
 
-function offsetOnDayMs(zone: string, utcDay: number): number {
-  let days = offsetsAtUtcMidnight.get(zone);
-  if (!days) offsetsAtUtcMidnight.set(zone, (days = new Map()));
-  let offsetMs = days.get(utcDay);
-  if (offsetMs === undefined) days.set(utcDay, (offsetMs = lookUpOffsetMs(zone, utcDay * DAY_MS)));
-  return offsetMs;
-}
+/** For each zone, the offset at the start of a day, by its number of days since the epoch. */
+const getDayOffsetReader = memoize((zone: string) =>
+  memoize((utcDay: number) => lookUpOffsetMs(zone, utcDay * DAY_MS)),
+);
 
 /** East of UTC is positive. Intl is slow on phones, so it is asked only on clock-change days. */
 export function zoneOffsetMs(timeMs: number, zone: string): number {
   const utcDay = Math.floor(timeMs / DAY_MS);
-  const offsetMs = offsetOnDayMs(zone, utcDay);
-  return offsetMs === offsetOnDayMs(zone, utcDay + 1) ? offsetMs : lookUpOffsetMs(zone, timeMs);
+  const readDayOffsetMs = getDayOffsetReader(zone);
+  const offsetMs = readDayOffsetMs(utcDay);
+  return offsetMs === readDayOffsetMs(utcDay + 1) ? offsetMs : lookUpOffsetMs(zone, timeMs);
 }
 
-export function isKnownZone(zone: string): boolean {
+/** Memoized, because building an Intl format is too slow on a phone to do for each row of a file. */
+export const isKnownZone = memoize((zone: string): boolean => {
   try {
     new Intl.DateTimeFormat('en', { timeZone: zone });
     return true;
   } catch {
     return false;
   }
-}
+});
 
-function utcDateOf(timeMs: number): LocalDate {
+function formatUtcDate(timeMs: number): LocalDate {
   return new Date(timeMs).toISOString().slice(0, 10);
 }
 
 export function localDateOf(timeMs: number, zone: string): LocalDate {
-  return utcDateOf(timeMs + zoneOffsetMs(timeMs, zone));
+  return formatUtcDate(timeMs + zoneOffsetMs(timeMs, zone));
 }
 
 /** What the wall clock reads, in milliseconds after 00:00. */
@@ -48,7 +46,7 @@ export function clockMsOf(timeMs: number, zone: string): number {
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {
-  return utcDateOf(Date.parse(date) + days * DAY_MS);
+  return formatUtcDate(Date.parse(date) + days * DAY_MS);
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {
@@ -63,8 +61,8 @@ export function instantOf(date: LocalDate, clockMs: number, zone: string): numbe
   const wallMs = Date.parse(date) + clockMs;
   const byEarlierOffset = wallMs - zoneOffsetMs(wallMs - DAY_MS, zone);
   const byLaterOffset = wallMs - zoneOffsetMs(wallMs + DAY_MS, zone);
-  const readsRight = (timeMs: number) => timeMs + zoneOffsetMs(timeMs, zone) === wallMs;
-  return [byEarlierOffset, byLaterOffset].find(readsRight) ?? byEarlierOffset;
+  const matchesWallClock = (timeMs: number) => timeMs + zoneOffsetMs(timeMs, zone) === wallMs;
+  return [byEarlierOffset, byLaterOffset].find(matchesWallClock) ?? byEarlierOffset;
 }
 
 export interface TimeSpan {

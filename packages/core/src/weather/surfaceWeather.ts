@@ -37,6 +37,9 @@ export function readSurfaceWeather(surface: Surface, timeMs: number): SurfaceWea
 }
 
 /** Temperature minus dew point, never negative. */
-export function getSpreadK({ temperatureC, dewPointC }: SurfaceWeather): number | null {
+export function getSpreadK({
+  temperatureC,
+  dewPointC,
+}: Pick<SurfaceWeather, 'temperatureC' | 'dewPointC'>): number | null {
   return temperatureC === null || dewPointC === null ? null : Math.max(0, temperatureC - dewPointC);
 }

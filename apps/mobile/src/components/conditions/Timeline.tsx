@@ -1,3 +1,4 @@
+import { compareByTime } from '@fellglow/core/conditions/predict';
 import {
   eventRefKey,
   PREDICTED_HOURS,
@@ -59,7 +60,7 @@ export function Timeline({ place, rankedBadges }: TimelineProps) {
   const getBadgeX = (badge: Prediction) => getX(badge.suggestedTime);
 
   const markers = size ? selectMarkers(rankedBadges, getBadgeX, MARKER_WIDTH) : [];
-  markers.sort((first, second) => first.suggestedTime - second.suggestedTime);
+  markers.sort(compareByTime);
   const hasRoomForTitle = markers.every((badge) => getBadgeX(badge) < width - TITLE_WIDTH);
 
   const today = localDateOf(nowMs, place.zone);

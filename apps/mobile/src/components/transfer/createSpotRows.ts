@@ -16,10 +16,6 @@ export function* createSpotRows(
   waypoints: Waypoint[],
   { nowMs, createId, getDefaultName }: SpotRowOptions,
 ): Steps<Spot[]> {
-  // Validating a zone is slow on Hermes, so each distinct one is checked once.
-  const fileZones = new Set(waypoints.flatMap(({ zone }) => zone ?? []));
-  const validZones = new Set([...fileZones].filter(isKnownZone));
-
   const rows: Spot[] = [];
   for (const [index, waypoint] of waypoints.entries()) {
     const { name, zone } = waypoint;
@@ -27,7 +23,7 @@ export function* createSpotRows(
       ...waypoint,
       id: createId(),
       name: name ?? getDefaultName(waypoint),
-      zone: zone && validZones.has(zone) ? zone : zoneAt(waypoint),
+      zone: zone && isKnownZone(zone) ? zone : zoneAt(waypoint),
       // The list shows the newest first, so descending times keep the order of the file.
       createdAt: nowMs - index,
     });

@@ -1,8 +1,7 @@
-import { TERRAIN_VOID } from '@fellglow/core/api/terrain';
+import { TERRAIN_VOID, TERRARIUM_OFFSET_M } from '@fellglow/core/api/terrain';
 import sharp from 'sharp';
 import { SourceError } from '../sourceError';
 
-const OFFSET_M = 32_768;
 const SIZES_PX = [256, 512];
 const FORMATS = ['png', 'webp'];
 /** A height outside Earth's range means no data. Black pixels decode to such a height. */
@@ -21,7 +20,7 @@ export async function decodeTerrarium(bytes: Buffer): Promise<Int16Array> {
   return new Int16Array(width * height).map((_, pixel) => {
     const offset = 4 * pixel;
     const heightM = Math.round(
-      rgba[offset] * 256 + rgba[offset + 1] + rgba[offset + 2] / 256 - OFFSET_M,
+      rgba[offset] * 256 + rgba[offset + 1] + rgba[offset + 2] / 256 - TERRARIUM_OFFSET_M,
     );
     const isKnown = rgba[offset + 3] > 0 && heightM >= MIN_HEIGHT_M && heightM <= MAX_HEIGHT_M;
     return isKnown ? heightM : TERRAIN_VOID;
@@ -32,7 +31,7 @@ export async function decodeTerrarium(bytes: Buffer): Promise<Int16Array> {
 export function encodeTerrarium(heights: Int16Array): Promise<Buffer> {
   const size = Math.sqrt(heights.length);
   const rgb = Buffer.alloc(3 * heights.length);
-  heights.forEach((heightM, pixel) => rgb.writeUInt16BE(heightM + OFFSET_M, 3 * pixel));
+  heights.forEach((heightM, pixel) => rgb.writeUInt16BE(heightM + TERRARIUM_OFFSET_M, 3 * pixel));
   return sharp(rgb, { raw: { width: size, height: size, channels: 3 } })
     .png({ adaptiveFiltering: true })
     .toBuffer();

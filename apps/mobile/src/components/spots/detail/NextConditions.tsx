@@ -1,3 +1,4 @@
+import { compareByTime } from '@fellglow/core/conditions/predict';
 import { eventRefKey, type Prediction } from '@fellglow/core/conditions/prediction';
 import type { Place } from '@fellglow/core/geo/place';
 import { router } from 'expo-router';
@@ -30,9 +31,7 @@ export function NextConditions({ place, rankedBadges, conditions }: NextConditio
   const texts = usePredictionTexts(place.zone);
   const nowMs = useNowMs();
   const { forecast } = conditions;
-  const badges = rankedBadges
-    .slice(0, MAX_BADGE_COUNT)
-    .sort((a, b) => a.suggestedTime - b.suggestedTime);
+  const badges = rankedBadges.slice(0, MAX_BADGE_COUNT).sort(compareByTime);
 
   return (
     <>
