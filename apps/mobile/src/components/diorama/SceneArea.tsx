@@ -44,10 +44,12 @@ export function SceneArea({ cloudTop, updateView, ...inputs }: SceneAreaProps) {
   );
 
   const isLens = view.mode === 'lens';
-  const clearanceM = (shot.photographer.elevationM ?? 0) - (cloudTop?.topM ?? 0);
+  const { elevationM } = shot.photographer;
+  const cloud =
+    cloudTop && elevationM !== null ? { cloudTop, clearanceM: elevationM - cloudTop.topM } : null;
   // From inside the cloud, the lens would show nothing.
-  const isCloudDrawn = cloudTop !== null && isCloudOn && (!isLens || clearanceM > 0);
-  const cloudTopM = isCloudDrawn ? cloudTop.topM : null;
+  const isCloudDrawn = cloud !== null && isCloudOn && (!isLens || cloud.clearanceM > 0);
+  const cloudTopM = isCloudDrawn ? cloud.cloudTop.topM : null;
   const { scene, isPending } = useScene({ ...inputs, viewport, cloudTopM });
   const summary = useSceneSummary(view, shot, moment);
 
@@ -88,9 +90,7 @@ export function SceneArea({ cloudTop, updateView, ...inputs }: SceneAreaProps) {
         <View pointerEvents="box-none" className="gap-1.5" onLayout={onControlsLayout}>
           {hasMoveButtons && <MoveButtons {...gestures} />}
           <View pointerEvents="box-none" className="flex-row items-start gap-1.5">
-            {cloudTop && (
-              <CloudSwitch {...{ cloudTop, clearanceM }} isOn={isCloudOn} onChange={setIsCloudOn} />
-            )}
+            {cloud && <CloudSwitch {...cloud} isOn={isCloudOn} onChange={setIsCloudOn} />}
             {isLens && (
               <AimButtons
                 aim={view.aim}
