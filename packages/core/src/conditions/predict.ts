@@ -141,6 +141,16 @@ export function predict(inputs: PredictInputs): Predictions {
   return runToEnd(predictInSteps(inputs));
 }
 
+/** The events of `condition` over the next 72 hours, however unlikely. */
+export function predictCondition(inputs: PredictInputs, condition: ConditionId): Prediction[] {
+  const context = createContext(inputs);
+  const period = getPredictedPeriod(inputs.nowMs);
+  return listEvents(condition, listDays(context, period), period).flatMap((ref) => {
+    const result = evaluateEvent(context, ref, inputs.calibration);
+    return !isExclusion(result) && hasOverlap(result.window, period) ? result : [];
+  });
+}
+
 /** One event, also when it is unlikely or has passed. Tell the results apart with `isExclusion`. */
 export function predictEvent(
   inputs: Omit<PredictInputs, 'nowMs'>,

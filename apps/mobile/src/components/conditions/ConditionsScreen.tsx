@@ -20,7 +20,7 @@ import { useSelectLinkedPlace } from './useSelectLinkedPlace';
 function PlaceConditions({ place }: { place: Place }) {
   const { t } = useTranslation('conditions');
   const conditions = useConditions(place);
-  const { forecast, predictions, surroundings } = conditions;
+  const { forecast, inputs, predictions, surroundings } = conditions;
   useSelectLinkedPlace(place);
 
   return (
@@ -38,8 +38,8 @@ function PlaceConditions({ place }: { place: Place }) {
         </Skeleton>
       )}
       <ForecastStatus conditions={conditions} zone={place.zone} />
-      {predictions && predictions.reach.state !== 'ended' && (
-        <PredictionList place={place} predictions={predictions} relief={surroundings.relief} />
+      {inputs && predictions && predictions.reach.state !== 'ended' && (
+        <PredictionList inputs={inputs} predictions={predictions} />
       )}
       <DayCard place={place} relief={surroundings.relief} />
       <Card className="gap-3 p-3.5">

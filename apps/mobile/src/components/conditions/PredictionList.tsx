@@ -1,20 +1,20 @@
-import type { Predictions } from '@fellglow/core/conditions/prediction';
+import type { PredictInputs, Predictions } from '@fellglow/core/conditions/prediction';
 import { rankPredictions } from '@fellglow/core/conditions/ranking';
-import type { Place } from '@fellglow/core/geo/place';
-import type { Relief } from '@fellglow/core/terrain/surroundings';
 import { AbsenceList } from './AbsenceList';
 import { BadgesByDay } from './BadgesByDay';
+import { ClimbNotice } from './ClimbNotice';
 import { LeadCard } from './LeadCard';
 import { NoBadgesCard } from './NoBadgesCard';
 import { Timeline } from './Timeline';
 
 interface PredictionListProps {
-  place: Place;
+  inputs: PredictInputs;
   predictions: Predictions;
-  relief: Relief | null;
 }
 
-export function PredictionList({ place, predictions, relief }: PredictionListProps) {
+export function PredictionList({ inputs, predictions }: PredictionListProps) {
+  const { place } = inputs;
+  const { relief } = inputs.surroundings;
   const rankedBadges = rankPredictions(predictions.badges);
   const bestBadge = rankedBadges.at(0);
   return (
@@ -24,6 +24,7 @@ export function PredictionList({ place, predictions, relief }: PredictionListPro
       ) : (
         <NoBadgesCard relief={relief} />
       )}
+      <ClimbNotice inputs={inputs} />
       <Timeline place={place} rankedBadges={rankedBadges} />
       <BadgesByDay
         place={place}

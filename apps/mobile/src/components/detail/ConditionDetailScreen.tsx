@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ClimbNotice } from '@/components/conditions/ClimbNotice';
 import { ForecastStatus } from '@/components/conditions/ForecastStatus';
 import { SourceCredits } from '@/components/conditions/SourceCredits';
 import { PlaceRoute } from '@/components/places/PlaceRoute';
@@ -78,6 +79,9 @@ function PlaceConditionDetail({ place, condition }: { place: Place; condition: C
           <Bone className="h-[54px]" />
           <Bone className="h-[280px]" />
         </Skeleton>
+      )}
+      {detail.status === 'excluded' && condition === 'cloudInversion' && conditions.inputs && (
+        <ClimbNotice inputs={conditions.inputs} />
       )}
       {detail.status === 'excluded' && (
         <ExclusionCard place={place} exclusion={detail.exclusion} onRetry={conditions.refresh} />

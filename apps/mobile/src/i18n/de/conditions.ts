@@ -44,9 +44,15 @@ export const conditions: Catalogue<typeof english> = {
     later: '{{event}}, {{duration}} später',
     earlier: '{{event}}, {{duration}} früher',
     chart: 'Die Sonnenbahn vor dem Gelände, {{range}}',
+    moonless: 'Dunkel, ohne Mond',
+    galacticCore: 'Milchstraßenzentrum',
   },
   tools: 'Aufnahme planen',
   rawWeather: 'Wetter-Rohdaten',
   credits: 'Daten: {{names}}',
   estimate: 'Vorhersagen sind Schätzungen. Vor Ort kann es anders sein.',
+  climb: {
+    title: 'Über dem Nebel ab {{height}}',
+    text: '{{ascent}} höher als hier: {{event}}',
+  },
 };

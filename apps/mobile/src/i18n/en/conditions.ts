@@ -41,9 +41,15 @@ export const conditions = {
     later: '{{event}}, {{duration}} later',
     earlier: '{{event}}, {{duration}} earlier',
     chart: 'The sun’s path against the skyline, {{range}}',
+    moonless: 'Dark, no moon',
+    galacticCore: 'Milky Way core',
   },
   tools: 'Plan the shot',
   rawWeather: 'Raw weather data',
   credits: 'Data: {{names}}',
   estimate: 'Forecasts are estimates. Local conditions may differ.',
+  climb: {
+    title: 'Climb to {{height}} to get above the fog',
+    text: '{{ascent}} higher than here: {{event}}',
+  },
 } as const;

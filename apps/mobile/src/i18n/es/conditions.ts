@@ -44,9 +44,15 @@ export const conditions: Catalogue<typeof english> = {
     later: '{{event}}, {{duration}} después',
     earlier: '{{event}}, {{duration}} antes',
     chart: 'La trayectoria del sol frente al relieve, {{range}}',
+    moonless: 'Oscuro, sin luna',
+    galacticCore: 'Núcleo de la Vía Láctea',
   },
   tools: 'Planifica la toma',
   rawWeather: 'Datos meteorológicos',
   credits: 'Datos: {{names}}',
   estimate: 'Las previsiones son estimaciones. Las condiciones locales pueden variar.',
+  climb: {
+    title: 'Sobre la niebla a partir de {{height}}',
+    text: '{{ascent}} más arriba: {{event}}',
+  },
 };

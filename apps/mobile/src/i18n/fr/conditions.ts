@@ -44,9 +44,15 @@ export const conditions: Catalogue<typeof english> = {
     later: '{{event}}, {{duration}} après',
     earlier: '{{event}}, {{duration}} avant',
     chart: 'La course du soleil devant le relief, {{range}}',
+    moonless: 'Nuit noire, sans lune',
+    galacticCore: 'Cœur de la Voie lactée',
   },
   tools: 'Préparer la photo',
   rawWeather: 'Données météo brutes',
   credits: 'Données : {{names}}',
   estimate: 'Les prévisions sont des estimations. Les conditions locales peuvent différer.',
+  climb: {
+    title: 'Au-dessus du brouillard dès {{height}}',
+    text: '{{ascent}} plus haut qu’ici : {{event}}',
+  },
 };

@@ -44,9 +44,15 @@ export const conditions: Catalogue<typeof english> = {
     later: '{{event}}, {{duration}} dopo',
     earlier: '{{event}}, {{duration}} prima',
     chart: 'Il percorso del sole rispetto al rilievo, {{range}}',
+    moonless: 'Buio, senza luna',
+    galacticCore: 'Centro della Via Lattea',
   },
   tools: 'Pianifica lo scatto',
   rawWeather: 'Dati meteo grezzi',
   credits: 'Dati: {{names}}',
   estimate: 'Le previsioni sono stime. Le condizioni locali possono variare.',
+  climb: {
+    title: 'Sopra la nebbia da {{height}}',
+    text: '{{ascent}} più in alto: {{event}}',
+  },
 };

@@ -4,7 +4,7 @@ import { fromLogOdds } from '../scoring/ramps';
 export const MIN_VALLEY_DEPTH_M = 150;
 const MIN_DECK_HUMIDITY_PCT = 90;
 /** Cloud whose base is higher over the floor, and above the spot, is no valley cloud. */
-const MAX_BASE_ABOVE_FLOOR_M = 2000;
+export const MAX_BASE_ABOVE_FLOOR_M = 2000;
 const BASE_SIGMA_M = 100;
 const MIN_CLEARANCE_M = 30;
 /** Scales the logistic curve to a normal distribution's. */

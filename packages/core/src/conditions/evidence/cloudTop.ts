@@ -25,6 +25,10 @@ function mergeCloudTops(tops: CloudTop[]): CloudTop | null {
   };
 }
 
+export function getClimbHeightM({ highM }: CloudTop): number {
+  return Math.ceil(highM / CLIMB_STEP_M) * CLIMB_STEP_M;
+}
+
 export function buildCloudTop(
   spotM: number,
   valleyFloorM: number,
@@ -36,7 +40,6 @@ export function buildCloudTop(
     isTopBorrowed: score.top?.isBorrowed ?? false,
   }));
   const range = mergeCloudTops(models.flatMap(({ top }) => top ?? []));
-  const climbAboveM =
-    range && spotM < range.highM ? Math.ceil(range.highM / CLIMB_STEP_M) * CLIMB_STEP_M : null;
+  const climbAboveM = range && spotM < range.highM ? getClimbHeightM(range) : null;
   return { kind: 'cloudTop', spotM, valleyFloorM, models, range, climbAboveM };
 }
