@@ -1,9 +1,11 @@
 import type { Crossings } from '@fellglow/core/sky/crossings';
 import { moonPhaseAt } from '@fellglow/core/sky/moonPhase';
+import type { NightEvents } from '@fellglow/core/sky/nightEvents';
 import type { TimeSpan } from '@fellglow/core/time/zoned';
 import Anchor from 'lucide-react-native/icons/anchor';
 import Haze from 'lucide-react-native/icons/haze';
 import Moon from 'lucide-react-native/icons/moon';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sun from 'lucide-react-native/icons/sun';
@@ -11,6 +13,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CONDITION_GLYPHS } from '@/components/art/conditionGlyphs';
 import { Icon, type Glyph } from '@/components/ui/Icon';
 import { Text, type Tone } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
@@ -126,5 +129,29 @@ export function DayTable({ light, zone }: { light: DayLight; zone: string }) {
         cells={formatTwilight(light.astronomical)}
       />
     </View>
+  );
+}
+
+export function NightTable({ night, zone }: { night: NightEvents; zone: string }) {
+  const { t } = useTranslation('conditions', { keyPrefix: 'day' });
+  const format = useFormat(zone);
+  const formatSpans = (spans: TimeSpan[]) => [
+    joinLines(spans.map(({ startMs, endMs }) => format.timeRange(startMs, endMs))),
+  ];
+  return (
+    <>
+      <DayRow
+        glyph={MoonStar}
+        glyphTone="blue"
+        label={t('moonless')}
+        cells={formatSpans(night.moonlessSpans)}
+      />
+      <DayRow
+        glyph={CONDITION_GLYPHS.milkyWay}
+        glyphTone="blue"
+        label={t('galacticCore')}
+        cells={formatSpans(night.galacticCoreSpans)}
+      />
+    </>
   );
 }
