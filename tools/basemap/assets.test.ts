@@ -7,6 +7,9 @@ import { describe, expect, it } from 'vitest';
 const assetDirectory = new URL('../../apps/mobile/assets/', import.meta.url);
 const { buffer } = new Uint8Array(readFileSync(new URL('gazetteer/towns.bin', assetDirectory)));
 const gazetteer = openGazetteer(buffer);
+const natureGazetteer = openGazetteer(
+  new Uint8Array(readFileSync(new URL('gazetteer/nature.bin', assetDirectory))).buffer,
+);
 
 function findBestTown(text, options) {
   return findTowns(gazetteer, { text, language: 'en', limit: 6, ...options })[0];
@@ -45,6 +48,10 @@ describe('findTowns on the bundled gazetteer', () => {
     expect(findBestTown('chalten').name).toBe('El Chaltén');
   });
 
+  it('ranks a whole name above the last word of a larger town', () => {
+    expect(findBestTown('reine')).toMatchObject({ name: 'Reine', country: 'Norway' });
+  });
+
   it('filters by the region after a comma', () => {
     expect(findBestTown('springfield, oreg').region).toBe('Oregon');
   });
@@ -56,6 +63,16 @@ describe('findTowns on the bundled gazetteer', () => {
   it.each(['', ' , ', '%', 'qqqqzz', '🌄'])('finds nothing for "%s"', (text) => {
     expect(findBestTown(text)).toBeUndefined();
   });
+});
+
+it.each([
+  ['lofoten', { name: 'Lofoten', country: 'Norway', zone: 'Europe/Oslo' }],
+  ['tekapo', { name: 'Lake Tekapo', zone: 'Pacific/Auckland' }],
+  ['matterhorn', { name: 'Matterhorn', lat: expect.closeTo(45.98, 1) }],
+  ['yosemite', { name: 'Yosemite', zone: 'America/Los_Angeles' }],
+  ['patagonia', { name: 'Patagonia' }],
+])('finds "%s" among the bundled natural features', (text, expected) => {
+  expect(findTowns(natureGazetteer, { text, language: 'en', limit: 1 })).toMatchObject([expected]);
 });
 
 describe('findLandmarkTown on the bundled gazetteer', () => {

@@ -8,6 +8,7 @@ import { buildReliefArchive } from './layers/relief';
 import { buildWaterArchive } from './layers/water';
 import { packArchive } from './pmtiles';
 import { readSettlements } from './sources/geonames';
+import { readNaturalFeatures } from './sources/naturalFeatures';
 
 const assetDirectory = fileURLToPath(new URL('../../apps/mobile/assets', import.meta.url));
 const [sourceDirectory = '', ...requestedTargets] = process.argv.slice(2);
@@ -46,6 +47,10 @@ const TARGETS: Record<string, () => Promise<void> | void> = {
   gazetteer() {
     const buffer = buildGazetteer(readSettlements(sourceDirectory));
     writeAsset('gazetteer/towns.bin', new Uint8Array(buffer));
+  },
+  nature() {
+    const features = readNaturalFeatures(sourceDirectory, readSettlements(sourceDirectory));
+    writeAsset('gazetteer/nature.bin', new Uint8Array(buildGazetteer(features)));
   },
 };
 

@@ -21,6 +21,7 @@ export type PlaceResult =
   | PinResult
   | (Peak & { kind: 'peak' })
   | (ResultBase & { kind: 'town'; town: Town })
+  | (ResultBase & { kind: 'nature'; town: Town })
   | (ResultBase & { kind: 'coordinates' });
 
 export function createSpotResult(spot: Spot): PinResult {
@@ -42,6 +43,10 @@ export function createTownResult(town: Town): PlaceResult {
   return { kind: 'town', id: `${name} ${positionKey(town)}`, name, lat, lon, town };
 }
 
+export function createNatureResult(entry: Town): PlaceResult {
+  return { ...createTownResult(entry), kind: 'nature', town: entry };
+}
+
 export function createCoordinatesResult({ lat, lon }: LatLon): PlaceResult {
   return { kind: 'coordinates', id: positionKey({ lat, lon }), name: null, lat, lon };
 }
@@ -57,6 +62,7 @@ export function getResultPlace(result: PlaceResult): Place {
     case 'peak':
       return placeAt(result, { name: result.name, elevationM: result.elevationM });
     case 'town':
+    case 'nature':
       return placeAt(result, { name: result.name, zone: result.town.zone });
     case 'coordinates':
       return placeAt(result);

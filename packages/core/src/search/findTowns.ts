@@ -11,7 +11,8 @@ import { getTownPosition, readTown, type Town } from './towns';
 const CANDIDATES_PER_RESULT = 3;
 /** A region filter rejects most candidates, so it starts from many more. */
 const REGION_CANDIDATE_COUNT = 300;
-const EXACT_MATCH_BONUS = 1.5 * WEIGHT_PER_DECADE;
+const WHOLE_NAME_BONUS = 1.5 * WEIGHT_PER_DECADE;
+const LAST_WORD_BONUS = 0.25 * WEIGHT_PER_DECADE;
 const MAX_PROXIMITY_BONUS = 2.5 * WEIGHT_PER_DECADE;
 const HALF_BONUS_DISTANCE_M = 150_000;
 
@@ -61,6 +62,11 @@ function findTopKeys(gazetteer: Gazetteer, start: number, end: number, count: nu
   return keyIndices.sort((a, b) => keyWeights[b] - keyWeights[a]).slice(0, count);
 }
 
+function isFirstWord({ spellings, keyOffsets }: Gazetteer, keyIndex: number): boolean {
+  const offset = keyOffsets[keyIndex];
+  return offset === 0 || spellings[offset - 1] === 0;
+}
+
 function rankTowns(gazetteer: Gazetteer, prefix: string, count: number, near?: LatLon | null) {
   const { start, exactEnd, end } = findKeyRange(gazetteer, strToU8(prefix));
   const scores = new Map<number, number>();
@@ -71,7 +77,9 @@ function rankTowns(gazetteer: Gazetteer, prefix: string, count: number, near?: L
     const score = gazetteer.keyWeights[keyIndex] + matchBonus + proximityBonus;
     scores.set(townIndex, Math.max(score, scores.get(townIndex) ?? 0));
   }
-  for (let keyIndex = start; keyIndex < exactEnd; keyIndex++) scoreKey(keyIndex, EXACT_MATCH_BONUS);
+  for (let keyIndex = start; keyIndex < exactEnd; keyIndex++) {
+    scoreKey(keyIndex, isFirstWord(gazetteer, keyIndex) ? WHOLE_NAME_BONUS : LAST_WORD_BONUS);
+  }
   for (const keyIndex of findTopKeys(gazetteer, exactEnd, end, count)) scoreKey(keyIndex, 0);
   return [...scores].sort((a, b) => b[1] - a[1]).map((entry) => entry[0]);
 }

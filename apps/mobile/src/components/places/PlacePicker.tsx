@@ -83,8 +83,8 @@ export function PlacePicker({ title, near, onPick, onClose }: PlacePickerProps) 
 
   function handleSearchResult(result: PlaceResult) {
     const place = getResultPlace(result);
-    if (result.kind !== 'town') return onPick(place);
-    // A town's centre is rarely the exact position, so it can be refined on the map first.
+    if (result.kind !== 'town' && result.kind !== 'nature') return onPick(place);
+    // A gazetteer entry is rarely the exact position, so it can be refined on the map first.
     setCandidate(place);
     mapRef.current?.moveTo(getPlaceTarget(place));
   }

@@ -3,6 +3,7 @@ import type { LatLon } from '@fellglow/core/geo/place';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import House from 'lucide-react-native/icons/house';
 import Mountain from 'lucide-react-native/icons/mountain';
+import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SPOT_GLYPHS } from '@/components/spots/spotGlyphs';
@@ -81,6 +82,11 @@ export function PlaceRow({ result, origin, onPress }: PlaceRowProps) {
     if (result.kind === 'town') {
       const { name, region, country } = result.town;
       return { glyph: House, accent: 'earth', title: name, detail: joinFacts(region, country) };
+    }
+    if (result.kind === 'nature') {
+      const { name, region, country } = result.town;
+      const detail = joinFacts(region && t('placeName.near', { name: region }), country);
+      return { glyph: MountainSnow, accent: 'earth', title: name, detail };
     }
     const height = result.elevationM === null ? undefined : format.height(result.elevationM);
     if (result.kind === 'peak') {

@@ -12,9 +12,10 @@ import { searchPois } from '@/db/pois';
 import { usePeaks } from '@/hooks/useFeatures';
 import { useSetting } from '@/hooks/useSettings';
 import { useSpots } from '@/hooks/useSpots';
-import { GAZETTEER_QUERY } from '@/places/gazetteer';
+import { GAZETTEER_QUERY, NATURE_GAZETTEER_QUERY } from '@/places/gazetteer';
 import {
   createCoordinatesResult,
+  createNatureResult,
   createPeakResult,
   createPoiResult,
   createSpotResult,
@@ -26,6 +27,8 @@ import { getRadiusM, isTypeAllowed, type PoiFilter } from '@/places/poiFilter';
 import { useRuntime } from '@/runtime/context';
 
 const MAX_RESULTS_PER_KIND = 6;
+/** Fewer, so that the towns below them stay in view. */
+const MAX_NATURE_RESULT_COUNT = 2;
 const MIN_TYPE_PREFIX_LENGTH = 4;
 
 function takeNearest<Item extends LatLon>(items: Item[], origin: LatLon): Item[] {
@@ -56,7 +59,7 @@ function usePoiSearch(text: string, origin: LatLon, filter: PoiFilter) {
   });
 }
 
-/** Searches coordinates, saved spots, stored photo points, the peaks near `origin`, and towns. */
+/** Searches coordinates, saved spots, stored photo points, peaks near `origin` and both gazetteers. */
 export function usePlaceSearch(text: string, origin: LatLon, filter: PoiFilter) {
   const language = useSetting('language');
   const { data: spots } = useSpots();
@@ -66,6 +69,7 @@ export function usePlaceSearch(text: string, origin: LatLon, filter: PoiFilter) 
   const isUnsaved = useMemo(() => createUnsavedPoiPredicate(spots ?? []), [spots]);
   const { data: points, isFetching: isSearchingPois } = usePoiSearch(text, origin, filter);
   const { data: gazetteer, isLoading, isError } = useQuery(GAZETTEER_QUERY);
+  const { data: nature, isLoading: isLoadingNature } = useQuery(NATURE_GAZETTEER_QUERY);
 
   const results = useMemo((): PlaceResult[] => {
     const position = parseCoordinates(text, language);
@@ -75,9 +79,16 @@ export function usePlaceSearch(text: string, origin: LatLon, filter: PoiFilter) 
       ...takeNearest(findSpots(text), origin).map(createSpotResult),
       ...(points ?? []).filter(isUnsaved).map(createPoiResult),
       ...takeNearest(findPeaks(text), origin).map(createPeakResult),
+      ...(nature
+        ? findTowns(nature, { ...query, limit: MAX_NATURE_RESULT_COUNT }).map(createNatureResult)
+        : []),
       ...(gazetteer ? findTowns(gazetteer, query).map(createTownResult) : []),
     ];
-  }, [text, language, origin, findSpots, findPeaks, points, isUnsaved, gazetteer]);
+  }, [text, language, origin, findSpots, findPeaks, points, isUnsaved, nature, gazetteer]);
 
-  return { results, isSearching: isLoading || isSearchingPois, hasGazetteerFailed: isError };
+  return {
+    results,
+    isSearching: isLoading || isLoadingNature || isSearchingPois,
+    hasGazetteerFailed: isError,
+  };
 }

@@ -18,7 +18,7 @@ export const map: Catalogue<typeof english> = {
       openStreetMap: 'Fotopunkte, Gipfel, Wege, Gewässer und Gebäude',
       geoNames: 'Ortsnamen und Suche',
       gshhg: 'Küsten und Seen',
-      naturalEarth: 'Grenzen, Flüsse und Gletscher',
+      naturalEarth: 'Grenzen, Flüsse, Gletscher und Landschaftsnamen',
       relief: 'Weltrelief, über KDE Marble',
       fonts: 'Beschriftung',
     },
@@ -58,6 +58,7 @@ export const map: Catalogue<typeof english> = {
       point: 'Fotopunkte',
       town: 'Städte und Dörfer',
       peak: 'Gipfel in der Nähe',
+      nature: 'Seen, Inseln und Berge',
     },
     empty: {
       title: 'Nichts gefunden',

@@ -15,7 +15,7 @@ export const map = {
       openStreetMap: 'Photo points, peaks, paths, water and buildings',
       geoNames: 'Place names and search',
       gshhg: 'Coasts and lakes',
-      naturalEarth: 'Borders, rivers and glaciers',
+      naturalEarth: 'Borders, rivers, glaciers and landscape names',
       relief: 'World relief, by way of KDE Marble',
       fonts: 'Lettering',
     },
@@ -55,6 +55,7 @@ export const map = {
       point: 'Photo points',
       town: 'Towns and villages',
       peak: 'Peaks nearby',
+      nature: 'Lakes, islands and mountains',
     },
     empty: {
       title: 'Nothing found',

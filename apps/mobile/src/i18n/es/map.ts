@@ -18,7 +18,7 @@ export const map: Catalogue<typeof english> = {
       openStreetMap: 'Puntos fotográficos, cumbres, caminos, aguas y edificios',
       geoNames: 'Topónimos y búsqueda',
       gshhg: 'Costas y lagos',
-      naturalEarth: 'Fronteras, ríos y glaciares',
+      naturalEarth: 'Fronteras, ríos, glaciares y nombres de paisajes',
       relief: 'Relieve mundial, a través de KDE Marble',
       fonts: 'Rotulación',
     },
@@ -58,6 +58,7 @@ export const map: Catalogue<typeof english> = {
       point: 'Puntos fotográficos',
       town: 'Ciudades y pueblos',
       peak: 'Cumbres cercanas',
+      nature: 'Lagos, islas y montañas',
     },
     empty: {
       title: 'Sin resultados',

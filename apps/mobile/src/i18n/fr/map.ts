@@ -18,7 +18,7 @@ export const map: Catalogue<typeof english> = {
       openStreetMap: 'Points photo, sommets, chemins, eaux et bâtiments',
       geoNames: 'Noms de lieux et recherche',
       gshhg: 'Côtes et lacs',
-      naturalEarth: 'Frontières, fleuves et glaciers',
+      naturalEarth: 'Frontières, fleuves, glaciers et noms de paysages',
       relief: 'Relief mondial, via KDE Marble',
       fonts: 'Lettrage',
     },
@@ -58,6 +58,7 @@ export const map: Catalogue<typeof english> = {
       point: 'Points photo',
       town: 'Villes et villages',
       peak: 'Sommets proches',
+      nature: 'Lacs, îles et montagnes',
     },
     empty: {
       title: 'Aucun résultat',

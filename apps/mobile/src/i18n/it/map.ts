@@ -18,7 +18,7 @@ export const map: Catalogue<typeof english> = {
       openStreetMap: 'Punti foto, cime, sentieri, acque ed edifici',
       geoNames: 'Nomi dei luoghi e ricerca',
       gshhg: 'Coste e laghi',
-      naturalEarth: 'Confini, fiumi e ghiacciai',
+      naturalEarth: 'Confini, fiumi, ghiacciai e nomi dei paesaggi',
       relief: 'Rilievo mondiale, tramite KDE Marble',
       fonts: 'Caratteri',
     },
@@ -58,6 +58,7 @@ export const map: Catalogue<typeof english> = {
       point: 'Punti foto',
       town: 'Città e paesi',
       peak: 'Cime vicine',
+      nature: 'Laghi, isole e montagne',
     },
     empty: {
       title: 'Nessun risultato',
