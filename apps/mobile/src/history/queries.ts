@@ -1,5 +1,5 @@
 import { BADGE_MIN_CONF_HIGH, type Prediction } from '@fellglow/core/conditions/prediction';
-import type { LatLon } from '@fellglow/core/geo/place';
+import { positionKey } from '@fellglow/core/geo/place';
 import { DAY_MS } from '@fellglow/core/time/durations';
 import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Queryable } from '@/db/database';
@@ -72,18 +72,23 @@ export function listUnjudgedPredictions(
     .all();
 }
 
-/** The judged predictions at a position whose window has not ended by `nowMs`. */
+/** The judged predictions whose window has not ended by `nowMs`, grouped by `positionKey`. */
 export async function listFrozenPredictions(
   db: Queryable,
-  { lat, lon }: LatLon,
   nowMs: number,
-): Promise<Prediction[]> {
+): Promise<Partial<Record<string, Prediction[]>>> {
   const rows = await db
     .select(getTableColumns(predictions))
     .from(predictions)
     .innerJoin(judgements, isJudgementOfPrediction)
-    .where(
-      and(eq(predictions.lat, lat), eq(predictions.lon, lon), gte(predictions.windowEnd, nowMs)),
-    );
-  return rows.map((row) => getRowSnapshot(row).prediction);
+    .where(gte(predictions.windowEnd, nowMs));
+  const predictionsByPosition: Partial<Record<string, Prediction[]>> = {};
+  for (const row of rows) {
+    const key = positionKey(row);
+    predictionsByPosition[key] = [
+      ...(predictionsByPosition[key] ?? []),
+      getRowSnapshot(row).prediction,
+    ];
+  }
+  return predictionsByPosition;
 }

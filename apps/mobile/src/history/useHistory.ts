@@ -1,5 +1,3 @@
-import type { Prediction } from '@fellglow/core/conditions/prediction';
-import type { LatLon } from '@fellglow/core/geo/place';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '@/hooks/useWrite';
@@ -26,11 +24,12 @@ export function useEventRecord(eventKey: string | null) {
   });
 }
 
-export function useFrozenPredictions({ lat, lon }: LatLon): Prediction[] | undefined {
+/** Grouped by `positionKey`. Undefined while loading. */
+export function useFrozenPredictions() {
   const { db, services } = useRuntime();
   return useQuery({
-    queryKey: [...HISTORY_KEY, 'frozen', lat, lon],
-    queryFn: () => listFrozenPredictions(db, { lat, lon }, services.clock.nowMs()),
+    queryKey: [...HISTORY_KEY, 'frozen'],
+    queryFn: () => listFrozenPredictions(db, services.clock.nowMs()),
   }).data;
 }
 

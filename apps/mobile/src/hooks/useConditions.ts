@@ -1,5 +1,5 @@
 import type { PredictInputs, Predictions } from '@fellglow/core/conditions/prediction';
-import type { Place } from '@fellglow/core/geo/place';
+import { positionKey, type Place } from '@fellglow/core/geo/place';
 import type { Surroundings } from '@fellglow/core/terrain/surroundings';
 import { useMemo } from 'react';
 import { getPredictions, PREDICTION_STEP_MS } from '@/forecast/predictionCache';
@@ -22,7 +22,7 @@ export function useConditions(place: Place): LiveConditions {
   const liveForecast = useForecast(place);
   const { surroundings, isLoading: isLoadingSurroundings } = useSurroundings(place);
   const calibration = useCalibration();
-  const frozenPredictions = useFrozenPredictions(place);
+  const frozenPredictions = useFrozenPredictions()?.[positionKey(place)];
   const nowMs = useNowMs(PREDICTION_STEP_MS);
 
   const { forecast } = liveForecast;
@@ -31,7 +31,7 @@ export function useConditions(place: Place): LiveConditions {
     [place, forecast, surroundings, calibration, nowMs],
   );
   const predictions = useMemo(
-    () => inputs && applyFrozenBadges(getPredictions(inputs), frozenPredictions ?? []),
+    () => inputs && applyFrozenBadges(getPredictions(inputs), frozenPredictions),
     [inputs, frozenPredictions],
   );
   return {

@@ -1,4 +1,6 @@
 import type { ConditionId } from '@fellglow/core/conditions/ids';
+import type { Prediction } from '@fellglow/core/conditions/prediction';
+import { positionKey } from '@fellglow/core/geo/place';
 import { listPeriods, type Period } from '@fellglow/core/outlook/periods';
 import {
   rateSpot,
@@ -12,6 +14,8 @@ import { useMemo } from 'react';
 import type { Spot } from '@/db/schema/spots';
 import { getSpotPlace } from '@/db/spots';
 import { PREDICTION_STEP_MS } from '@/forecast/predictionCache';
+import { applyFrozenBadges } from '@/history/frozenBadges';
+import { useFrozenPredictions } from '@/history/useHistory';
 import { useNowMs } from '@/hooks/useNow';
 import type { SpotBadges } from './spotBadgesQuery';
 
@@ -30,14 +34,20 @@ export interface Outlook {
   ratedSpots: RatedSpot[];
 }
 
+/** A judged event is rated by its frozen band, which is the one that its detail shows. */
 function createRatedSpot(
   spot: Spot,
   result: SpotBadges | undefined,
+  frozenPredictions: Prediction[] | undefined,
   options: RatingOptions,
 ): RatedSpot {
   const ratings = result?.forecast
     ? rateSpot(
-        { ...result.forecast, place: getSpotPlace(spot), travelMinutes: spot.travelMinutes },
+        {
+          ...applyFrozenBadges(result.forecast, frozenPredictions),
+          place: getSpotPlace(spot),
+          travelMinutes: spot.travelMinutes,
+        },
         options,
       )
     : options.periods.map(() => UNKNOWN_RATING);
@@ -51,16 +61,21 @@ export function useOutlook(
   conditions: ConditionId[],
 ): Outlook {
   const nowMs = useNowMs(PREDICTION_STEP_MS);
+  const frozenByPosition = useFrozenPredictions();
   const [firstSpot] = spots;
   const periods = useMemo(() => listPeriods(getSpotPlace(firstSpot), nowMs), [firstSpot, nowMs]);
   const getSpotRater = useMemo(
     () =>
       memoize((spot: Spot) =>
         memoize((result: SpotBadges | undefined) =>
-          createRatedSpot(spot, result, { periods, conditions, nowMs }),
+          createRatedSpot(spot, result, frozenByPosition?.[positionKey(spot)], {
+            periods,
+            conditions,
+            nowMs,
+          }),
         ),
       ),
-    [periods, conditions, nowMs],
+    [frozenByPosition, periods, conditions, nowMs],
   );
   // Not deferred: after an interrupted render of longer data, FlashList passes undefined items.
   return useMemo(() => {

@@ -1,6 +1,7 @@
 import { sortByDistance } from '@fellglow/core/search/proximity';
 import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -9,6 +10,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListPlaceholder } from '@/components/spots/list/ListPlaceholder';
+import { useImportSheet } from '@/components/transfer/useImportSheet';
 import { EmptyCard } from '@/components/ui/EmptyCard';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Spot } from '@/db/schema/spots';
@@ -23,6 +25,7 @@ import { FilterSheet } from './FilterSheet';
 import { GridView } from './grid/GridView';
 import { LoadStatus } from './LoadStatus';
 import { INITIAL_SPOT_LIMIT, MoreSpotsCard } from './MoreSpotsCard';
+import { OfflineReadiness } from './OfflineReadiness';
 import { RankingView } from './ranking/RankingView';
 
 /** `spots` must not be empty. */
@@ -55,7 +58,12 @@ function OutlookContent({ spots, onOpenFilter }: { spots: Spot[]; onOpenFilter()
     <OutlookView
       outlook={outlook}
       actions={actions}
-      status={<LoadStatus {...badges} />}
+      status={
+        <>
+          <LoadStatus {...badges} />
+          <OfflineReadiness results={badges.results} />
+        </>
+      }
       footer={
         <MoreSpotsCard
           spotLimit={spotLimit}
@@ -67,8 +75,8 @@ function OutlookContent({ spots, onOpenFilter }: { spots: Spot[]; onOpenFilter()
   );
 }
 
-export function OutlookSegment() {
-  const { t } = useTranslation(['outlook', 'spots']);
+function FilteredOutlook({ onImport }: { onImport(): void }) {
+  const { t } = useTranslation(['outlook', 'spots', 'transfer']);
   const format = useFormat();
   const { data: allSpots, isPending, error } = useSpots();
   const origin = useOrigin();
@@ -93,7 +101,10 @@ export function OutlookSegment() {
           accent="amber"
           title={t('empty.title')}
           text={t('empty.text')}
-          actions={[mapAction]}
+          actions={[
+            mapAction,
+            { label: t('transfer:import.title'), glyph: FileDown, onPress: onImport },
+          ]}
         />
       </ListPlaceholder>
     );
@@ -119,6 +130,17 @@ export function OutlookSegment() {
         </ListPlaceholder>
       )}
       {isFilterOpen && <FilterSheet onClose={() => setFilterOpen(false)} />}
+    </>
+  );
+}
+
+export function OutlookSegment() {
+  // Outside the empty state, which unmounts as soon as an import has added its spots.
+  const { startImport, importSheet } = useImportSheet();
+  return (
+    <>
+      <FilteredOutlook onImport={startImport} />
+      {importSheet}
     </>
   );
 }

@@ -85,4 +85,6 @@ export const outlook: Catalogue<typeof english> = {
       '{{name}}, {{ago}}. Fellglow liest deine Position nur, solange die App offen ist.',
     missing: 'Wähle, von wo aus Entfernungen gemessen werden.',
   },
+  readyOffline_one: 'Vorhersage offline gespeichert, bis {{time}}',
+  readyOffline_other: '{{count}} Vorhersagen offline gespeichert, bis {{time}}',
 };

@@ -81,4 +81,6 @@ export const outlook = {
     positionHint: '{{name}}, {{ago}}. Fellglow reads your position only while it’s open.',
     missing: 'Choose where distances are measured from.',
   },
+  readyOffline_one: 'Forecast stored for use offline, until {{time}}',
+  readyOffline_other: '{{count}} forecasts stored for use offline, until {{time}}',
 } as const;

@@ -84,4 +84,6 @@ export const outlook: Catalogue<typeof english> = {
     positionHint: '{{name}}, {{ago}}. Fellglow solo lee tu posición mientras está abierta.',
     missing: 'Elige desde dónde se miden las distancias.',
   },
+  readyOffline_one: 'Previsión guardada sin conexión hasta el {{time}}',
+  readyOffline_other: '{{count}} previsiones guardadas sin conexión hasta el {{time}}',
 };

@@ -85,4 +85,6 @@ export const outlook: Catalogue<typeof english> = {
       '{{name}}, {{ago}}. Fellglow ne lit votre position que lorsque l’app est ouverte.',
     missing: 'Choisissez d’où mesurer les distances.',
   },
+  readyOffline_one: 'Prévisions disponibles hors ligne jusqu’à {{time}}',
+  readyOffline_other: '{{count}} prévisions disponibles hors ligne jusqu’à {{time}}',
 };

@@ -84,4 +84,6 @@ export const outlook: Catalogue<typeof english> = {
     positionHint: '{{name}}, {{ago}}. Fellglow legge la tua posizione solo quando è aperta.',
     missing: 'Scegli da dove misurare le distanze.',
   },
+  readyOffline_one: 'Previsioni salvate offline fino a {{time}}',
+  readyOffline_other: '{{count}} previsioni salvate offline fino a {{time}}',
 };
