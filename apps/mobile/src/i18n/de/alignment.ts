@@ -86,6 +86,11 @@ export const alignment: Catalogue<typeof english> = {
     phaseMaxPct: 'Höchstens beleuchtet',
     light: 'Licht',
     noGround: 'Höhe unbekannt',
+    phasePreset: {
+      any: 'Jede Phase',
+      crescent: 'Sichel',
+      full: 'Vollmond',
+    },
   },
   error: {
     summary: 'Prüf die rot markierten Felder.',

@@ -83,6 +83,11 @@ export const alignment = {
     phaseMaxPct: 'Most lit',
     light: 'Light',
     noGround: 'Height unknown',
+    phasePreset: {
+      any: 'Any phase',
+      crescent: 'Crescent',
+      full: 'Full moon',
+    },
   },
   error: {
     summary: 'Check the fields marked in red.',

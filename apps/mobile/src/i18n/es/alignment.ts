@@ -87,6 +87,11 @@ export const alignment: Catalogue<typeof english> = {
     phaseMaxPct: 'Iluminación máxima',
     light: 'Luz',
     noGround: 'Altitud desconocida',
+    phasePreset: {
+      any: 'Cualquier fase',
+      crescent: 'Luna fina',
+      full: 'Luna llena',
+    },
   },
   error: {
     summary: 'Revisa los campos marcados en rojo.',

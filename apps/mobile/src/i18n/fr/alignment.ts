@@ -86,6 +86,11 @@ export const alignment: Catalogue<typeof english> = {
     phaseMaxPct: 'Éclairement maximal',
     light: 'Lumière',
     noGround: 'Altitude inconnue',
+    phasePreset: {
+      any: 'Toute phase',
+      crescent: 'Croissant',
+      full: 'Pleine lune',
+    },
   },
   error: {
     summary: 'Vérifiez les champs en rouge.',

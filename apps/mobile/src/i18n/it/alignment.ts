@@ -86,6 +86,11 @@ export const alignment: Catalogue<typeof english> = {
     phaseMaxPct: 'Illuminazione massima',
     light: 'Luce',
     noGround: 'Quota ignota',
+    phasePreset: {
+      any: 'Ogni fase',
+      crescent: 'Falce',
+      full: 'Luna piena',
+    },
   },
   error: {
     summary: 'Controlla i campi segnati in rosso.',

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoonDisc } from '@/components/shared/MoonDisc';
-import { Segmented } from '@/components/ui/Choices';
+import { ChoiceChips, Segmented } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +12,12 @@ import { ReviewMark } from './ReviewMark';
 import { useAlignmentForm } from './useAlignmentForm';
 
 const SCALE_STEPS_PCT = [0, 10, 20, 30, 40, 50, 60, 70, 80, 90, 100];
+const PHASE_PRESET_IDS = ['any', 'crescent', 'full'] as const;
+const PHASE_PRESETS = {
+  any: { phaseMinPct: 0, phaseMaxPct: 100 },
+  crescent: { phaseMinPct: 5, phaseMaxPct: 25 },
+  full: { phaseMinPct: 95, phaseMaxPct: 100 },
+};
 
 interface PhaseScaleProps {
   minPct: number;
@@ -48,6 +54,15 @@ export function MoonFields() {
     valueText: format.percent(values[name]),
     onChange: (value: number) => update({ [name]: value }),
   }));
+  const presetId = PHASE_PRESET_IDS.find(
+    (id) =>
+      PHASE_PRESETS[id].phaseMinPct === phaseMinPct &&
+      PHASE_PRESETS[id].phaseMaxPct === phaseMaxPct,
+  );
+  const percent =
+    phaseMinPct === phaseMaxPct
+      ? format.percent(phaseMinPct)
+      : format.band(phaseMinPct, phaseMaxPct);
   return (
     <>
       <ReviewMark names={['phaseMinPct', 'phaseMaxPct', 'trend']}>
@@ -57,7 +72,7 @@ export function MoonFields() {
               {t('form.phase')}
             </Text>
             <Text variant="label" mono>
-              {t('lit', { percent: format.band(phaseMinPct, phaseMaxPct) })}
+              {t('lit', { percent })}
             </Text>
           </View>
           <PhaseScale
@@ -66,13 +81,22 @@ export function MoonFields() {
             isWaxing={values.trend !== 'waning'}
           />
           <Slider thumbs={thumbs} min={0} max={100} step={5} accent="blue" />
-          <Segmented
-            label={t('form.phase')}
-            choices={MOON_TRENDS.map((value) => ({ value, label: t(`trend.${value}`) }))}
-            value={values.trend}
-            onChange={(trend) => update({ trend })}
-          />
         </View>
+        <ChoiceChips
+          label={t('form.phase')}
+          choices={PHASE_PRESET_IDS.map((value) => ({
+            value,
+            label: t(`form.phasePreset.${value}`),
+          }))}
+          value={presetId ?? null}
+          onChange={(id) => update(PHASE_PRESETS[id])}
+        />
+        <Segmented
+          label={t('form.phase')}
+          choices={MOON_TRENDS.map((value) => ({ value, label: t(`trend.${value}`) }))}
+          value={values.trend}
+          onChange={(trend) => update({ trend })}
+        />
       </ReviewMark>
       <ReviewMark names={['light']}>
         <Field label={t('form.light')}>
