@@ -1,3 +1,4 @@
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 const NORTH_RIDGE = { id: 'north-ridge', name: 'North Ridge', lat: 37.5921, lon: -105.1655 };
@@ -6,7 +7,6 @@ const NEW_ALERT_PATH = '/alerts/edit?spot=north-ridge&condition=cloudInversion';
 // Wide enough for the dev panel, which shows the notifier's log, to be beside the app.
 test.use({ viewport: { width: 920, height: 844 } });
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getNotifications = (page) => page.getByTestId('notification-record');
 
 /** The default scenario has one inversion at North Ridge, on the next morning. */

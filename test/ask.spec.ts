@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 const QUESTION = 'Is tomorrow worth getting up for?';
 const VALID_KEY = 'sample-key-for-development';
 const WITH_CONSENT = { seed: { settings: { aiConsent: true, aiConsentRecipient: 'builtin' } } };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getDraft = (page) => page.getByRole('textbox', { name: 'Your question' });
 
 /** Counts the requests to the server's `/ai` and to the own-key stand-ins. Call before `app.open`. */

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { getButton, getRadio } from './support/locators';
 import { expect, test } from './support/test';
 
 /** On the plain west of the Blanca massif, which hides the sunrise. */
@@ -10,8 +11,6 @@ const CANVAS_ONLY_STYLE =
   '* { visibility: hidden !important } canvas { visibility: visible !important }';
 
 const getLink = (path: string, time: string) => `${path}?${SPOT_QUERY}&time=${Date.parse(time)}`;
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const getRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 const getScene = (page: Page) => page.getByRole('img', { name: /^3D / });
 
 async function waitForFrames(page: Page, frameCount: number) {

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
+import { getButton, getTextbox } from './support/locators';
 import { expect, test } from './support/test';
 
 const NORTH_RIDGE = { name: 'North Ridge', lat: 37.5921, lon: -105.1655 };
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const getTextbox = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const getRows = (page: Page) => page.getByTestId('list-row');
 
 async function selectMenuItem(page: Page, rowName: string, itemLabel: string) {

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { getButton } from './support/locators';
 import { expect, test } from './support/test';
 
 /** On the plain west of the Blanca massif, whose shadow covers it after sunrise. */
@@ -16,7 +17,6 @@ const MAP_PATCH = { x: 170, y: 230, width: 40, height: 40 };
 
 const getLink = (path, clockTime) =>
   `${path}?${SPOT_QUERY}&time=${Date.parse(`2027-10-22T${clockTime}-06:00`)}`;
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function readMapLight(page) {
   const { channels } = await sharp(await page.screenshot({ clip: MAP_PATCH })).stats();

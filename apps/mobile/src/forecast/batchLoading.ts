@@ -2,8 +2,13 @@ import type { LatLon } from '@fellglow/core/geo/place';
 import { eq } from 'drizzle-orm';
 import { forecastCache } from '@/db/schema/forecastCache';
 import type { Runtime } from '@/runtime/runtime';
-import { forecastRowKey, isForecastFresh, loadForecast, type ForecastState } from './forecastQuery';
-import { forecastKeyOf } from './forecastRows';
+import {
+  getForecastRowKey,
+  isForecastFresh,
+  loadForecast,
+  type ForecastState,
+} from './forecastQuery';
+import { getForecastKey } from './forecastRows';
 
 export const MAX_CONCURRENT_FORECAST_COUNT = 4;
 /** A parsed forecast has about 60,000 values, so hundreds would not fit in a phone's memory. */
@@ -14,14 +19,14 @@ const retainedRowKeys = new Set<string>();
 
 /** `loadForecast` for a long list of places. It evicts earlier forecasts from memory, not from disk. */
 export function loadForecastInBatch(runtime: Runtime, position: LatLon): Promise<ForecastState> {
-  const rowKey = forecastRowKey(position);
+  const rowKey = getForecastRowKey(position);
   retainedRowKeys.delete(rowKey);
   retainedRowKeys.add(rowKey);
   if (retainedRowKeys.size > MAX_RETAINED_FORECAST_COUNT) {
     const [oldestRowKey] = retainedRowKeys;
     retainedRowKeys.delete(oldestRowKey);
     runtime.queryClient.removeQueries({
-      queryKey: forecastKeyOf(oldestRowKey),
+      queryKey: getForecastKey(oldestRowKey),
       fetchStatus: 'idle',
       predicate: (query) => query.getObserversCount() === 0,
     });
@@ -37,7 +42,7 @@ export async function readFreshForecastTimeMs(
   const row = await db
     .select({ fetchedAtMs: forecastCache.fetchedAt })
     .from(forecastCache)
-    .where(eq(forecastCache.key, forecastRowKey(position)))
+    .where(eq(forecastCache.key, getForecastRowKey(position)))
     .get();
   return row && isForecastFresh(row, services.clock.nowMs()) ? row.fetchedAtMs : null;
 }

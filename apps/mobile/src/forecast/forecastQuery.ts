@@ -6,7 +6,7 @@ import type { Runtime } from '@/runtime/runtime';
 import { BackendError, failureOf, type BackendFailure } from '@/services/backend';
 import {
   FORECAST_LIFETIME_MS,
-  forecastKeyOf,
+  getForecastKey,
   restoreForecast,
   storeForecast,
 } from './forecastRows';
@@ -19,7 +19,7 @@ export interface ForecastState {
 }
 
 /** Places in one 0.01° cell share it. */
-export function forecastRowKey(position: LatLon): string {
+export function getForecastRowKey(position: LatLon): string {
   return `${positionKey(roundPosition(position))}:merged`;
 }
 
@@ -32,10 +32,10 @@ export function isForecastFresh(
   return Math.abs(nowMs - forecast.fetchedAtMs) < FORECAST_LIFETIME_MS;
 }
 
-export function forecastQuery({ services, db }: Runtime, position: LatLon) {
-  const rowKey = forecastRowKey(position);
+export function getForecastQuery({ services, db }: Runtime, position: LatLon) {
+  const rowKey = getForecastRowKey(position);
   return queryOptions({
-    queryKey: forecastKeyOf(rowKey),
+    queryKey: getForecastKey(rowKey),
     async queryFn() {
       if (!onlineManager.isOnline()) throw new BackendError('offline');
       const writeCache = createCacheWriter(db);
@@ -55,8 +55,8 @@ export function forecastQuery({ services, db }: Runtime, position: LatLon) {
 /** The stored forecast, refreshed first if it is due. Never rejects. */
 export async function loadForecast(runtime: Runtime, position: LatLon): Promise<ForecastState> {
   const { queryClient } = runtime;
-  const query = forecastQuery(runtime, position);
-  await restoreForecast(runtime, forecastRowKey(position));
+  const query = getForecastQuery(runtime, position);
+  await restoreForecast(runtime, getForecastRowKey(position));
   try {
     return { forecast: await queryClient.fetchQuery(query), failure: null };
   } catch (error) {

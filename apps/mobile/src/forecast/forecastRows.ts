@@ -16,13 +16,13 @@ export const FORECAST_LIFETIME_MS = HOUR_MS;
 export const MAX_FORECAST_ROWS = 320;
 
 export const FORECASTS_KEY = ['forecast'];
-export const forecastKeyOf = (rowKey: string) => [...FORECASTS_KEY, rowKey];
+export const getForecastKey = (rowKey: string) => [...FORECASTS_KEY, rowKey];
 
 /** A snapshot of a query cache that holds this one forecast. */
-function snapshotOf(rowKey: string, forecast: Forecast): PersistedClient {
+function createSnapshot(rowKey: string, forecast: Forecast): PersistedClient {
   const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   // Dated long ago: it never replaces a reply that came first, and its own age decides if it is due.
-  client.setQueryData(forecastKeyOf(rowKey), forecast, { updatedAt: 1 });
+  client.setQueryData(getForecastKey(rowKey), forecast, { updatedAt: 1 });
   return { buster: '', timestamp: forecast.fetchedAtMs, clientState: dehydrate(client) };
 }
 
@@ -41,7 +41,7 @@ async function writeRow(db: Database, key: string, payload: string, fetchedAt: n
 }
 
 /** One persister per row, so that reading or writing a place never touches another. */
-function rowPersister(db: Database, rowKey: string) {
+function createRowPersister(db: Database, rowKey: string) {
   const isThisRow = eq(forecastCache.key, rowKey);
   let fetchedAt = 0;
   return createAsyncStoragePersister({
@@ -56,18 +56,18 @@ function rowPersister(db: Database, rowKey: string) {
       fetchedAt = timestamp;
       return JSON.stringify(clientState.queries[0].state.data);
     },
-    deserialize: (payload) => snapshotOf(rowKey, forecastSchema.parse(JSON.parse(payload))),
+    deserialize: (payload) => createSnapshot(rowKey, forecastSchema.parse(JSON.parse(payload))),
   });
 }
 
 /** A failed write keeps the older row; the forecast is still shown from memory. */
 export async function storeForecast(db: Database, rowKey: string, forecast: Forecast) {
-  await rowPersister(db, rowKey).persistClient(snapshotOf(rowKey, forecast));
+  await createRowPersister(db, rowKey).persistClient(createSnapshot(rowKey, forecast));
 }
 
 export async function restoreForecast({ db, queryClient }: Runtime, rowKey: string) {
-  if (queryClient.getQueryData(forecastKeyOf(rowKey))) return;
-  const persister = rowPersister(db, rowKey);
+  if (queryClient.getQueryData(getForecastKey(rowKey))) return;
+  const persister = createRowPersister(db, rowKey);
   // The library deletes a damaged or outdated row before it throws, and the place is fetched anew.
   await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(
     () => undefined,

@@ -2,8 +2,8 @@ import type { LatLon } from '@fellglow/core/geo/place';
 import { MINUTE_MS } from '@fellglow/core/time/durations';
 import { useQuery } from '@tanstack/react-query';
 import {
-  forecastQuery,
-  forecastRowKey,
+  getForecastQuery,
+  getForecastRowKey,
   isForecastFresh,
   type ForecastState,
 } from '@/forecast/forecastQuery';
@@ -26,7 +26,7 @@ export interface LiveForecast extends ForecastState {
 export function useForecast(position: LatLon): LiveForecast {
   const runtime = useRuntime();
   const isOnline = useOnline();
-  const rowKey = forecastRowKey(position);
+  const rowKey = getForecastRowKey(position);
 
   const restored = useQuery({
     queryKey: ['forecastRestored', rowKey],
@@ -34,7 +34,7 @@ export function useForecast(position: LatLon): LiveForecast {
     gcTime: 0,
   });
   const { data, error, isFetching, refetch } = useQuery({
-    ...forecastQuery(runtime, position),
+    ...getForecastQuery(runtime, position),
     enabled: restored.isSuccess,
     refetchInterval({ state }) {
       if (isForecastFresh(state.data, runtime.services.clock.nowMs())) return false;

@@ -2,7 +2,7 @@ import type { Standpoint } from '@fellglow/core/terrain/skyline';
 import { UNKNOWN_SURROUNDINGS, type Surroundings } from '@fellglow/core/terrain/surroundings';
 import { useQuery } from '@tanstack/react-query';
 import { useRuntime } from '@/runtime/context';
-import { surroundingsQuery } from '@/terrain/surroundings';
+import { getSurroundingsQuery } from '@/terrain/surroundings';
 
 export interface LiveSurroundings {
   /** Its parts are null until they are known. */
@@ -11,6 +11,6 @@ export interface LiveSurroundings {
 }
 
 export function useSurroundings(place: Standpoint): LiveSurroundings {
-  const { data, isPending } = useQuery(surroundingsQuery(useRuntime(), place));
+  const { data, isPending } = useQuery(getSurroundingsQuery(useRuntime(), place));
   return { surroundings: data?.summary ?? UNKNOWN_SURROUNDINGS, isLoading: isPending };
 }

@@ -49,7 +49,7 @@ async function surveyPlace(
   return { summary: { relief, waterside }, missingTiles };
 }
 
-export function surroundingsQuery(runtime: Runtime, place: Standpoint) {
+export function getSurroundingsQuery(runtime: Runtime, place: Standpoint) {
   return queryOptions({
     queryKey: ['surroundings', surveyKey(place)],
     async queryFn({ client, queryKey }): Promise<Survey> {
@@ -70,7 +70,7 @@ export function surroundingsQuery(runtime: Runtime, place: Standpoint) {
 
 /** The stored summary, worked out first if it is missing or partial. Missing data never rejects. */
 export async function loadSurroundings(runtime: Runtime, place: Standpoint): Promise<Surroundings> {
-  return (await runtime.queryClient.fetchQuery(surroundingsQuery(runtime, place))).summary;
+  return (await runtime.queryClient.fetchQuery(getSurroundingsQuery(runtime, place))).summary;
 }
 
 /** For background work, which has no time to download or trace anything. */

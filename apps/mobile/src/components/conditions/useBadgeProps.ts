@@ -2,7 +2,7 @@ import type { Prediction } from '@fellglow/core/conditions/prediction';
 import type { Place } from '@fellglow/core/geo/place';
 import { useTranslation } from 'react-i18next';
 import type { TouchableProps } from '@/components/ui/Touchable';
-import { forecastQuery } from '@/forecast/forecastQuery';
+import { getForecastQuery } from '@/forecast/forecastQuery';
 import { useNowMs } from '@/hooks/useNow';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
 import { useRuntime } from '@/runtime/context';
@@ -17,7 +17,7 @@ export function useBadgeProps(place: Place, prediction: Prediction) {
   const nowMs = useNowMs();
 
   function shareCard(): void {
-    const forecast = runtime.queryClient.getQueryData(forecastQuery(runtime, place).queryKey);
+    const forecast = runtime.queryClient.getQueryData(getForecastQuery(runtime, place).queryKey);
     showShareCard({ place, prediction, forecastFetchedAt: forecast?.fetchedAtMs });
   }
 

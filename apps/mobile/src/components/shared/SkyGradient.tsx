@@ -2,11 +2,9 @@ import type { LatLon } from '@fellglow/core/geo/place';
 import { mix } from '@fellglow/core/math/scalar';
 import { createTrack } from '@fellglow/core/sky/track';
 import type { TimeSpan } from '@fellglow/core/time/zoned';
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { HorizontalGradient } from '@/components/ui/HorizontalGradient';
 import { skyColourAt } from '@/theme/skyScale';
-import { useTheme } from '@/theme/ThemeProvider';
 
 interface SkyGradientProps extends LatLon, TimeSpan {
   /** The default gives one stop every 15 minutes of a day. */
@@ -21,17 +19,9 @@ export const SkyGradient = memo(function SkyGradient({
   endMs,
   stopCount = 97,
 }: SkyGradientProps) {
-  const { paint } = useTheme();
   const sun = createTrack('sun', { lat, lon });
-  const [first, second, ...rest] = Array.from({ length: stopCount }, (_, index) =>
-    paint(skyColourAt(sun.at(mix(startMs, endMs, index / (stopCount - 1))).airlessDeg)),
+  const colours = Array.from({ length: stopCount }, (_, index) =>
+    skyColourAt(sun.at(mix(startMs, endMs, index / (stopCount - 1))).airlessDeg),
   );
-  return (
-    <LinearGradient
-      colors={[first, second, ...rest]}
-      start={[0, 0]}
-      end={[1, 0]}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <HorizontalGradient colours={colours} />;
 });

@@ -5,16 +5,15 @@ import type { LocalEclipse } from '@fellglow/core/sky/eclipses';
 import { SUNRISE_AIRLESS_DEG } from '@fellglow/core/sky/light';
 import { MINUTE_MS, SECOND_MS } from '@fellglow/core/time/durations';
 import type { TimeSpan } from '@fellglow/core/time/zoned';
-import { LinearGradient } from 'expo-linear-gradient';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { HorizontalGradient } from '@/components/ui/HorizontalGradient';
 import { Slider } from '@/components/ui/Slider';
 import { useFormat } from '@/hooks/useFormat';
 import { getCoverageColour } from '@/theme/dioramaColours';
-import { useTheme } from '@/theme/ThemeProvider';
 import { TimeStepRow } from './TimeStepRow';
 
 const GRADIENT_STEP_MS = 2 * MINUTE_MS;
@@ -26,18 +25,10 @@ const CoverageGradient = memo(function CoverageGradient({
   sky: SceneSky;
   span: TimeSpan;
 }) {
-  const { paint } = useTheme();
-  const [first, second, ...rest] = sampleRange(span.startMs, span.endMs, GRADIENT_STEP_MS).map(
-    (timeMs) => paint(getCoverageColour(sky.getDiscs(timeMs).coverage)),
+  const colours = sampleRange(span.startMs, span.endMs, GRADIENT_STEP_MS).map((timeMs) =>
+    getCoverageColour(sky.getDiscs(timeMs).coverage),
   );
-  return (
-    <LinearGradient
-      colors={[first, second, ...rest]}
-      start={[0, 0]}
-      end={[1, 0]}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <HorizontalGradient colours={colours} />;
 });
 
 interface EclipseScrubberProps {
