@@ -2,14 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import {
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { SectionHeader } from '@/components/ui/Card';
@@ -49,15 +42,12 @@ export function SearchableList<Item extends { id: string }>({
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<SortOrder>(defaultOrder);
 
-  const deferredQuery = useDeferredValue(query);
   const sortedEntries = useMemo(
     () => sortEntries(entries, order, origin),
     [entries, order, origin],
   );
-  const items = useMemo(
-    () => filterEntries(sortedEntries, deferredQuery),
-    [sortedEntries, deferredQuery],
-  );
+  // Not deferred: after an interrupted render of longer data, FlashList passes undefined items.
+  const items = useMemo(() => filterEntries(sortedEntries, query), [sortedEntries, query]);
 
   const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
 
@@ -110,7 +100,7 @@ export function SearchableList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <SectionHeader
-            title={deferredQuery ? matchCount : title}
+            title={query ? matchCount : title}
             className="px-4"
             aside={
               <SortButton
