@@ -1,5 +1,5 @@
 import { predictBadgesInSteps } from '@fellglow/core/conditions/predict';
-import type { PredictInputs, Predictions } from '@fellglow/core/conditions/prediction';
+import type { BadgeSummary, PredictInputs } from '@fellglow/core/conditions/prediction';
 import pLimit from 'p-limit';
 import { runInSlices } from '@/utils/runInSlices';
 
@@ -7,8 +7,6 @@ import { runInSlices } from '@/utils/runInSlices';
 const runExclusively = pLimit(1);
 
 /** For lists of places, whose predictions would otherwise block touches for seconds. */
-export function predictBadgesInSlices(
-  inputs: PredictInputs,
-): Promise<Omit<Predictions, 'absences'>> {
+export function predictBadgesInSlices(inputs: PredictInputs): Promise<BadgeSummary> {
   return runExclusively(() => runInSlices(predictBadgesInSteps(inputs)));
 }

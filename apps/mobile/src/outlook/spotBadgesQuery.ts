@@ -1,5 +1,5 @@
 import { getPredictedPeriod } from '@fellglow/core/conditions/predict';
-import type { Calibration, Prediction } from '@fellglow/core/conditions/prediction';
+import type { BadgeSummary, Calibration } from '@fellglow/core/conditions/prediction';
 import type { Place } from '@fellglow/core/geo/place';
 import type { Surroundings } from '@fellglow/core/terrain/surroundings';
 import { MINUTE_MS } from '@fellglow/core/time/durations';
@@ -22,7 +22,7 @@ const RETRY_INTERVAL_MS = 2 * MINUTE_MS;
 /** What a list needs of one spot's predictions. Unlike the forecast, it is small enough to retain. */
 export interface SpotBadges {
   /** Null without a forecast, or if the stored one has run out. */
-  forecast: { fetchedAtMs: number; untilMs: number; badges: Prediction[] } | null;
+  forecast: (Omit<BadgeSummary, 'reach'> & { fetchedAtMs: number; untilMs: number }) | null;
   /** Why the forecast could not be refreshed. */
   failure: BackendFailure | null;
   surroundings: Surroundings;
@@ -65,11 +65,11 @@ async function loadBadges(
     return { forecast: reusable, failure, surroundings };
   }
 
-  const { badges, reach } = await predictBadgesInSlices({ ...inputs, forecast, nowMs });
+  const { reach, ...summary } = await predictBadgesInSlices({ ...inputs, forecast, nowMs });
   if (reach.untilMs === null || reach.state === 'ended')
     return { forecast: null, failure, surroundings };
   const untilMs = Math.min(reach.untilMs, getPredictedPeriod(nowMs).endMs);
-  return { forecast: { fetchedAtMs, untilMs, badges }, failure, surroundings };
+  return { forecast: { ...summary, fetchedAtMs, untilMs }, failure, surroundings };
 }
 
 /** Publishes the badges as soon as the forecast has loaded, and again after a new place's survey. */

@@ -15,6 +15,7 @@ import {
   isExclusion,
   PREDICTED_HOURS,
   type Absence,
+  type BadgeSummary,
   type Calibration,
   type EventRef,
   type Exclusion,
@@ -117,22 +118,30 @@ export function* predictInSteps(inputs: PredictInputs): Steps<Predictions> {
 }
 
 /** The `badges` and `reach` of `predict`. For lists of places: it does not describe unlikely events. */
-export function* predictBadgesInSteps(inputs: PredictInputs): Steps<Omit<Predictions, 'absences'>> {
+export function* predictBadgesInSteps(inputs: PredictInputs): Steps<BadgeSummary> {
   const context = createContext(inputs);
   const period = getPredictedPeriod(inputs.nowMs);
   const days = listDays(context, period);
   const refs = CONDITION_IDS.flatMap((condition) => listEvents(condition, days, period));
   const badges: Prediction[] = [];
+  const scored = new Set<ConditionId>();
+  const unavailable = new Set<ConditionId>();
 
   for (const [index, ref] of refs.entries()) {
     const result = scoreEvent(context, ref, inputs.calibration);
-    if (!isExclusion(result) && isBadge(result.confidence)) badges.push(result.toPrediction());
+    if (!isExclusion(result)) {
+      scored.add(ref.condition);
+      if (isBadge(result.confidence)) badges.push(result.toPrediction());
+    } else if (result.reason === 'unavailable') {
+      unavailable.add(ref.condition);
+    }
     yield index / refs.length;
   }
 
   return {
     badges: badges.filter(({ window }) => hasOverlap(window, period)).sort(compareByTime),
     reach: getReach(context.forecastEndMs, period),
+    unavailableConditions: [...unavailable].filter((condition) => !scored.has(condition)),
   };
 }
 

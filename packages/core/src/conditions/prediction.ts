@@ -133,6 +133,12 @@ export interface Predictions {
   reach: Reach;
 }
 
+/** What a list of places needs of `Predictions`. */
+export interface BadgeSummary extends Omit<Predictions, 'absences'> {
+  /** The conditions of which no event could be scored, because an input is missing. */
+  unavailableConditions: ConditionId[];
+}
+
 export function isBadge(prediction: Pick<Prediction, 'confHigh'>): boolean {
   return prediction.confHigh >= BADGE_MIN_CONF_HIGH;
 }

@@ -14,10 +14,17 @@ function rateBadges(badges, options = {}) {
     travelMinutes = null,
     untilMs = getTimeMs(72),
     conditions = [],
+    unavailableConditions = [],
     nowMs = getTimeMs(0),
   } = options;
   return rateSpot(
-    { place: { ...PLACE, ...place }, travelMinutes, untilMs, badges: badges.map(createPrediction) },
+    {
+      place: { ...PLACE, ...place },
+      travelMinutes,
+      untilMs,
+      unavailableConditions,
+      badges: badges.map(createPrediction),
+    },
     { periods: listPeriods(PLACE, nowMs), conditions, nowMs },
   );
 }
@@ -95,4 +102,13 @@ test('an event that outlasts its period moves to the current one', () => {
 test('the inversion is kept when another event ranks higher', () => {
   const ratings = rateBadges([{ condition: 'cloudInversion', central: 40 }, { central: 80 }]);
   expect(ratings[DUSK]).toMatchObject({ prediction: { central: 80 }, inversion: { central: 40 } });
+});
+
+test.each([
+  [['aurora'], 'unknown'],
+  [['aurora', 'milkyWay'], 'skip'],
+  [[], 'skip'],
+])('with aurora unavailable, the selection %j is rated %s', (conditions, expectedVerdict) => {
+  const ratings = rateBadges([], { conditions, unavailableConditions: ['aurora'] });
+  expect(ratings[NIGHT].verdict).toBe(expectedVerdict);
 });

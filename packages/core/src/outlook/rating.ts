@@ -7,7 +7,7 @@ import { isReachable } from './departure';
 import { getEventPeriodKind, getMidpointMs, type Period } from './periods';
 import { getViewAzimuthDeg, getViewFit, type ViewFit } from './viewFit';
 
-/** Best first. `unknown` means that no forecast covers the period. */
+/** Best first. `unknown` means that no forecast covers the period or the selected conditions. */
 export const VERDICTS = ['go', 'maybe', 'skip', 'unknown'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
@@ -33,6 +33,7 @@ export interface RatingInputs {
   place: Place;
   travelMinutes: number | null;
   badges: Prediction[];
+  unavailableConditions: ConditionId[];
   /** The end of the time range that `badges` cover. */
   untilMs: number;
 }
@@ -68,13 +69,18 @@ export function compareRatings(a: Rating, b: Rating): number {
 
 /** Returns one rating for each of `periods`. */
 export function rateSpot(
-  { place, travelMinutes, badges, untilMs }: RatingInputs,
+  { place, travelMinutes, badges, unavailableConditions, untilMs }: RatingInputs,
   { periods, conditions, nowMs }: RatingOptions,
 ): Rating[] {
   const sun = createTrack('sun', place);
   const viewAzimuthDeg = getViewAzimuthDeg(place);
+  const isSelectionUnavailable =
+    conditions.length > 0 &&
+    conditions.every((condition) => unavailableConditions.includes(condition));
   const ratings = periods.map((period): Rating =>
-    getMidpointMs(period) > untilMs ? UNKNOWN_RATING : { ...UNKNOWN_RATING, verdict: 'skip' },
+    isSelectionUnavailable || getMidpointMs(period) > untilMs
+      ? UNKNOWN_RATING
+      : { ...UNKNOWN_RATING, verdict: 'skip' },
   );
 
   function findPeriodIndex(prediction: Prediction): number {
