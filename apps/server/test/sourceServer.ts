@@ -75,5 +75,3 @@ export async function startSourceServer(getNowMs: () => number) {
     },
   };
 }
-
-export type SourceServer = Awaited<ReturnType<typeof startSourceServer>>;

@@ -1,5 +1,3 @@
-import type { ExplainInputs } from '@fellglow/core/conditions/explain';
-import type { Prediction } from '@fellglow/core/conditions/prediction';
 import { and, eq, lt, notInArray } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import type { Queryable } from '@/db/database';
@@ -7,7 +5,7 @@ import { judgements, type JudgementDraft } from '@/db/schema/judgements';
 import { predictions } from '@/db/schema/predictions';
 import type { Runtime } from '@/runtime/runtime';
 import { findEventRecord, HISTORY_KEY, UNJUDGED_RETENTION_MS, type EventRecord } from './queries';
-import { createSnapshot, toSnapshotColumns, type Snapshot } from './snapshot';
+import { toSnapshotColumns, type Snapshot } from './snapshot';
 
 export type RecordReason = 'opened' | 'alerted';
 
@@ -42,7 +40,10 @@ async function upsertJudgement(
     .onConflictDoUpdate({ target: judgements.predictionId, set: changes });
 }
 
-/** As `recordPrediction`, for a caller that already has the snapshot. */
+/**
+ * Puts an event into "To judge" as the user saw it. A later call for the same event replaces the
+ * row, unless the event is judged.
+ */
 export async function recordSnapshot(
   { db, services, queryClient }: Runtime,
   snapshot: Snapshot,
@@ -57,19 +58,6 @@ export async function recordSnapshot(
     }
   });
   await queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
-}
-
-/**
- * Puts an event into "To judge" as the user saw it. `inputs` are those that `prediction` was
- * computed from. A later call for the same event replaces the row, unless the event is judged.
- */
-export function recordPrediction(
-  runtime: Runtime,
-  inputs: ExplainInputs,
-  prediction: Prediction,
-  reason: RecordReason,
-): Promise<void> {
-  return recordSnapshot(runtime, createSnapshot(inputs, prediction), reason);
 }
 
 /** Judges an event and freezes it as `snapshot`. For a judged event, only the judgement changes. */

@@ -4,7 +4,7 @@ import type { LatLon } from '@fellglow/core/geo/place';
 import { wrapAzimuthDeg } from '@fellglow/core/math/angles';
 import { roundTo } from '@fellglow/core/math/scalar';
 import { elevationCrossings } from '@fellglow/core/sky/crossings';
-import { momentOfLeast } from '@fellglow/core/sky/extremes';
+import { findMinimumTimeMs } from '@fellglow/core/sky/extremes';
 import { createTrack } from '@fellglow/core/sky/track';
 import { HOUR_MS } from '@fellglow/core/time/durations';
 import type { SourceReader } from '../cache/sourceReader';
@@ -29,7 +29,7 @@ export function getTwilightAzimuths(position: LatLon, nowMs: number) {
     Math.abs(sun.at(timeMs).airlessDeg - TWILIGHT_ELEVATION_DEG);
 
   function getAzimuthDeg(crossingsMs: number[]): number {
-    const timeMs = crossingsMs[0] ?? momentOfLeast(getOffsetDeg, middleDay);
+    const timeMs = crossingsMs[0] ?? findMinimumTimeMs(getOffsetDeg, middleDay);
     return wrapAzimuthDeg(roundTo(sun.at(timeMs).azimuthDeg, 1));
   }
   return { dawnDeg: getAzimuthDeg(risesMs), duskDeg: getAzimuthDeg(setsMs) };

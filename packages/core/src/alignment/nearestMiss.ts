@@ -1,6 +1,6 @@
 import { wrapAzimuthDeg } from '../math/angles';
 import { clamp } from '../math/scalar';
-import { momentOfLeast } from '../sky/extremes';
+import { findMinimumTimeMs } from '../sky/extremes';
 import type { TimeSpan } from '../time/zoned';
 import type { Steps } from '../work/steps';
 import {
@@ -82,7 +82,7 @@ export function* findNearestMiss(
     return Math.hypot(rightDeg, upDeg);
   }
   const describeWindow = (window: TimeSpan) =>
-    createPass(sky, window, momentOfLeast(getDistanceDeg, window));
+    createPass(sky, window, findMinimumTimeMs(getDistanceDeg, window));
 
   const attempts: { marginDeg: number; filters: MoonFilters }[] = [
     { marginDeg: 0, filters: ANY_MOON },

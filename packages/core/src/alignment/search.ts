@@ -1,4 +1,4 @@
-import { momentOfLeast } from '../sky/extremes';
+import { findMinimumTimeMs } from '../sky/extremes';
 import type { TimeSpan } from '../time/zoned';
 import type { Steps } from '../work/steps';
 import { findNearestMiss, type NearestMiss } from './nearestMiss';
@@ -23,7 +23,7 @@ export function* searchAlignments(query: AlignmentQuery, site: Site): Steps<Alig
   const getOffsetDeg = (timeMs: number) => getCentreOffsetDeg(query, sky.track.at(timeMs));
 
   function describeWindow(window: TimeSpan): Alignment {
-    const pass = createPass(sky, window, momentOfLeast(getOffsetDeg, window));
+    const pass = createPass(sky, window, findMinimumTimeMs(getOffsetDeg, window));
     return { ...pass, closestDeg: getCentreOffsetDeg(query, pass.position) };
   }
 

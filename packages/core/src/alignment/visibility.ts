@@ -2,7 +2,7 @@ import type { SkyPosition } from '../sky/track';
 import { HORIZON_REACH_M } from '../terrain/blocks';
 import { seaHorizonDeg, slopeToDeg } from '../terrain/curvature';
 import { eyeRay, raysFrom } from '../terrain/ray';
-import { lineOfSight } from '../terrain/sightLine';
+import { traceLineOfSight } from '../terrain/sightLine';
 import { eyeAt, NEAREST_GROUND_M } from '../terrain/skyline';
 import type { Terrain } from '../terrain/terrain';
 import type { Endpoint, Endpoints } from './shot';
@@ -30,7 +30,7 @@ export function getSkylineElevationDeg(
 export function isSubjectHidden(terrain: Terrain, { photographer, subject }: Endpoints): boolean {
   const eye = eyeAt(terrain, photographer, photographer.heightM);
   const top = subject && eyeAt(terrain, subject, subject.heightM);
-  return eye !== null && top !== null && lineOfSight(terrain, eye, top)?.isClear === false;
+  return eye !== null && top !== null && traceLineOfSight(terrain, eye, top)?.isClear === false;
 }
 
 /** The body counts as hidden only if its whole disc is below the skyline. */

@@ -1,7 +1,7 @@
 import { getTopPoint, type Endpoints } from '../alignment/shot';
 import type { Peak } from '../api/features';
 import { courseBetween, roughDistanceM } from '../geo/geodesy';
-import { lineOfSight } from '../terrain/sightLine';
+import { traceLineOfSight } from '../terrain/sightLine';
 import { heightAt } from '../terrain/terrain';
 import type { Steps } from '../work/steps';
 import type { PolarPoint, Surface } from './surface';
@@ -64,7 +64,7 @@ export function* listPeakLandmarks(
     const summit = { ...peak, altitudeM: altitudeM + SUMMIT_TOLERANCE_M };
     const isShown = cut
       ? distanceM < cut.distanceM + cut.radiusM
-      : lineOfSight(ground.terrain, ground.eye, summit)?.isClear;
+      : traceLineOfSight(ground.terrain, ground.eye, summit)?.isClear;
     if (!isShown) continue;
     const { id, name } = peak;
     landmarks.push({ id, kind: 'peak', name, ...courseBetween(photographer, peak), altitudeM });

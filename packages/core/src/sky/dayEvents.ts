@@ -1,8 +1,8 @@
 import type { LatLon } from '../geo/place';
 import { localDaySpan, type LocalDate, type TimeSpan } from '../time/zoned';
 import { elevationCrossings, spansBetween, type Crossings } from './crossings';
-import { highestMoment } from './extremes';
-import { LIGHT_FLOOR_DEG, riseAirlessDeg } from './light';
+import { findCulminationMs } from './extremes';
+import { LIGHT_FLOOR_DEG, getRiseAirlessDeg } from './light';
 import { createPreciseTrack, createTrack, type Track } from './track';
 
 /** Beyond this latitude, crossings are so shallow that suncalc's 0.015° error can exceed a minute. */
@@ -24,7 +24,7 @@ export interface DayEvents {
 /** As almanacs give them: the upper limb on a sea-level horizon, whatever the terrain. */
 export function risesAndSets(track: Track, span: TimeSpan): Crossings {
   const { diameterDeg } = track.at((span.startMs + span.endMs) / 2);
-  return elevationCrossings(track, riseAirlessDeg(diameterDeg), span);
+  return elevationCrossings(track, getRiseAirlessDeg(diameterDeg), span);
 }
 
 /** From midnight to midnight on the place's own clock. */
@@ -41,7 +41,7 @@ export function dayEvents(place: LatLon & { zone: string }, date: LocalDate): Da
     civil: elevationCrossings(sun, blue, span),
     nautical: elevationCrossings(sun, nautical, span),
     astronomical: elevationCrossings(sun, astronomical, span),
-    solarNoonMs: highestMoment(sun, span),
+    solarNoonMs: findCulminationMs(sun, span),
     goldenHours: spansBetween(sun, golden, day, span),
     blueHours: spansBetween(sun, blue, golden, span),
   };

@@ -6,7 +6,7 @@ import type { Steps } from '../work/steps';
 import type { Body, Observer } from './bodies';
 import { findTransitionMs, spansAbove } from './crossings';
 import type { Ephemeris } from './ephemeris';
-import { momentOfLeast } from './extremes';
+import { findMinimumTimeMs } from './extremes';
 import { SUNRISE_AIRLESS_DEG } from './light';
 import { computeOverlap, type Overlap } from './overlap';
 import { createPreciseEphemeris, findNextGlobalEclipse, type GlobalEclipse } from './sources';
@@ -67,7 +67,7 @@ export function createEclipseSampler(
 }
 
 function findPeak(sample: EclipseSampler, span: TimeSpan): EclipseMoment {
-  return sample(momentOfLeast((timeMs) => sample(timeMs).separationDeg, span, PRECISION_MS));
+  return sample(findMinimumTimeMs((timeMs) => sample(timeMs).separationDeg, span, PRECISION_MS));
 }
 
 /** Positive while one disc lies wholly within the other. At the peak it is zero on the path's edge. */

@@ -2,7 +2,7 @@ import type { LatLon } from '../geo/place';
 import { HOUR_MS } from '../time/durations';
 import { addDays, instantOf, type LocalDate, type TimeSpan } from '../time/zoned';
 import { spansAbove, spansAboveSkyline } from './crossings';
-import { LIGHT_FLOOR_DEG, riseAirlessDeg } from './light';
+import { LIGHT_FLOOR_DEG, getRiseAirlessDeg } from './light';
 import { below, spansWithin } from './region';
 import { createTrack } from './track';
 
@@ -28,7 +28,7 @@ export function findNightEvents(
   const sun = createTrack('sun', place);
   const moon = createTrack('moon', place);
   const core = createTrack('galacticCentre', place);
-  const moonriseDeg = riseAirlessDeg(moon.at(night.startMs).diameterDeg);
+  const moonriseDeg = getRiseAirlessDeg(moon.at(night.startMs).diameterDeg);
 
   const darkSpans = spansWithin(sun, [below(LIGHT_FLOOR_DEG.astronomical)], night);
   const moonlessSpans = darkSpans.flatMap((span) => spansWithin(moon, [below(moonriseDeg)], span));

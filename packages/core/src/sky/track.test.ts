@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../time/durations';
 import { localDaySpan } from '../time/zoned';
 import { listTimes } from '../weather/series';
 import { separationDeg } from './direction';
-import { highestMoment } from './extremes';
+import { findCulminationMs } from './extremes';
 import { airDensityAt, airlessElevationDeg, apparentElevationDeg } from './refraction';
 import { createSearchEphemeris } from './sources';
 import { createPreciseTrack, createTrack, trackFrom } from './track';
@@ -48,7 +48,7 @@ test.each([
 
 test('the sun culminates due north in Sydney', () => {
   const track = createTrack('sun', SYDNEY);
-  const { azimuthDeg } = track.at(highestMoment(track, SYDNEY_DAY));
+  const { azimuthDeg } = track.at(findCulminationMs(track, SYDNEY_DAY));
   expect(azimuthGapDeg(azimuthDeg, 0)).toBeLessThan(0.1);
 });
 

@@ -15,7 +15,7 @@ import {
   type Top,
 } from './overview';
 import { compactProfile } from './profile';
-import { lineOfSight } from './sightLine';
+import { traceLineOfSight } from './sightLine';
 import { traceHorizon } from './skyline';
 import type { Ridge, Summit } from './surroundings';
 import { resample, terrainOfLayers, type Terrain, type TerrainLayer } from './terrain';
@@ -101,7 +101,7 @@ function* bestInEachSector<Landform>(
 
 function describeSummit(landscape: Landscape, top: Top): Summit | null {
   const { terrain, overview, eye } = landscape;
-  const isInSight = (point: PointInAir) => lineOfSight(terrain, eye, point)?.isClear;
+  const isInSight = (point: PointInAir) => traceLineOfSight(terrain, eye, point)?.isClear;
   const atMost = { ...positionOf(overview, top), altitudeM: top.heightM + SMOOTHING_LOSS_M };
   if (atMost.altitudeM < SUMMIT.minHeightM || !isInSight(atMost)) return null;
 

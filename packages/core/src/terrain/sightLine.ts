@@ -1,6 +1,5 @@
 import type { PointInAir } from '../alignment/sight';
-import { courseBetween, destination } from '../geo/geodesy';
-import type { LatLon } from '../geo/place';
+import { courseBetween } from '../geo/geodesy';
 import { FALL_PER_M2, slopeToDeg } from './curvature';
 import { eyeRay, raysFrom } from './ray';
 import { NEAREST_GROUND_M } from './skyline';
@@ -10,12 +9,6 @@ import { heightAt, type Terrain } from './terrain';
 const OWN_GROUND_SHARE = 0.02;
 const MIN_OWN_GROUND_M = 60;
 
-export interface GroundPoint {
-  distanceM: number;
-  /** Null where the ground is unknown. */
-  heightM: number | null;
-}
-
 export interface LineOfSight {
   isClear: boolean;
   /** The ground in between that appears highest. Null if the two are too close to have any. */
@@ -24,25 +17,8 @@ export interface LineOfSight {
   hiddenBelowM: number;
 }
 
-/** The ground at `count` evenly spaced points, both ends included. */
-export function groundProfile(
-  terrain: Terrain,
-  from: LatLon,
-  to: LatLon,
-  count: number,
-): GroundPoint[] {
-  const course = courseBetween(from, to);
-  return Array.from({ length: count }, (_, index) => {
-    const distanceM = (course.distanceM * index) / (count - 1);
-    return {
-      distanceM,
-      heightM: heightAt(terrain, destination(from, course.azimuthDeg, distanceM)),
-    };
-  });
-}
-
 /** Null if the terrain does not reach from one end to the other. */
-export function lineOfSight(
+export function traceLineOfSight(
   terrain: Terrain,
   eye: PointInAir,
   target: PointInAir,

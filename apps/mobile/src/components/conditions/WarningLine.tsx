@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
 
-/** Shows a badge's safety warnings, if it has any. */
+/** Shows a badge's safety warnings. Without one, it renders nothing. */
 export function WarningLine({ warnings }: { warnings: WarningCode[] }) {
   const safetyLabel = usePredictionTexts().getSafetyLabel(warnings);
   if (safetyLabel === null) return null;

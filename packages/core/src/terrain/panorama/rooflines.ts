@@ -8,7 +8,7 @@ import { getBuildingCentre } from '../buildings';
 import { sightSlope, slopeToDeg } from '../curvature';
 import { FEATURE_REACH_M } from '../featureTiles';
 import { azimuthOf, enclosesOrigin, ringEdgesFrom, runOf, type Edge } from '../localPlane';
-import { lineOfSight } from '../sightLine';
+import { traceLineOfSight } from '../sightLine';
 import { HORIZON_RAY_COUNT } from '../skyline';
 import { heightAt, type Terrain } from '../terrain';
 
@@ -84,7 +84,7 @@ export function* traceRooflines(
   const rooflines: Roofline[] = [];
   for (const { roof, points } of groupHitsByRoof(hits)) {
     yield 1;
-    if (!lineOfSight(terrain, eye, roof)?.isClear) continue;
+    if (!traceLineOfSight(terrain, eye, roof)?.isClear) continue;
     rooflines.push({ heightIsGuess: roof.heightIsGuess, points });
   }
   return rooflines;

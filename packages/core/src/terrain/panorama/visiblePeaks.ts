@@ -3,7 +3,7 @@ import type { Peak } from '../../api/features';
 import type { Steps } from '../../work/steps';
 import { HORIZON_REACH_M } from '../blocks';
 import { profileAt } from '../profile';
-import { lineOfSight } from '../sightLine';
+import { traceLineOfSight } from '../sightLine';
 import { heightAt, type Terrain } from '../terrain';
 
 /** The summit that the viewer stands on gets no label. */
@@ -36,7 +36,7 @@ export function* findVisiblePeaks(
     const sight = sightBetween(eye, { lat, lon, altitudeM: groundM });
     if (sight.distanceM < MIN_DISTANCE_M || sight.distanceM > HORIZON_REACH_M) continue;
     const summit = { lat, lon, altitudeM: groundM + SUMMIT_TOLERANCE_M };
-    if (!lineOfSight(terrain, eye, summit)?.isClear) continue;
+    if (!traceLineOfSight(terrain, eye, summit)?.isClear) continue;
     const belowSkylineDeg = profileAt(horizonDeg, sight.azimuthDeg) - sight.elevationDeg;
     visiblePeaks.push({
       ...sight,
