@@ -33,7 +33,7 @@ test('every screen passes axe and has 44-point controls', async ({ app, page }) 
   test.slow();
   await app.open('/conditions', { seed: SCREENS_SEED });
   for (const screen of SCREENS) {
-    await showScreen(page, app, screen);
+    await showScreen(page, screen);
     expect.soft(await findSeriousViolations(page), screen.name).toEqual([]);
     expect.soft(await findSmallControls(page), screen.name).toEqual([]);
   }

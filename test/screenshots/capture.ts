@@ -14,7 +14,7 @@ test(`write ${outputDirectory}`, async ({ app, page }) => {
   for (const screen of SCREENS) {
     // Buttons are located by their English names.
     await app.updateSettings({ language: screen.buttonNames ? 'en' : language });
-    await showScreen(page, app, screen);
+    await showScreen(page, screen);
     await app.updateSettings({ language });
     await page.waitForTimeout(DRAW_DELAY_MS);
     await page.screenshot({ path: `${outputDirectory}/${screen.name}.png` });

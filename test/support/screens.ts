@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import type { App } from './app';
 
 interface ScreenEntry {
   name: string;
@@ -42,8 +41,9 @@ export const SCREENS: ScreenEntry[] = [
 ];
 
 /** Opens `screen` in the running app, and waits until it has stopped loading. */
-export async function showScreen(page: Page, app: App, { path, buttonNames = [] }: ScreenEntry) {
-  await app.navigate(path);
+export async function showScreen(page: Page, { path, buttonNames = [] }: ScreenEntry) {
+  // Replacing unmounts the previous screen.
+  await page.evaluate((href) => Reflect.get(globalThis, 'fellglowDev').router.replace(href), path);
   await page.waitForURL(({ pathname }) => path.split('?')[0] === pathname);
   for (const name of buttonNames) await page.getByRole('button', { name }).first().click();
   await expect(page.getByRole('button').first()).toBeVisible();

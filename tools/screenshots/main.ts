@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 
@@ -13,7 +13,12 @@ const { values: options } = parseArgs({
 });
 
 const playwrightCli = createRequire(import.meta.url).resolve('@playwright/test/cli');
-execFileSync(process.execPath, [playwrightCli, 'test', '--config', 'test/screenshots'], {
-  stdio: 'inherit',
-  env: { ...process.env, SCREENSHOT_OPTIONS: JSON.stringify(options) },
-});
+const { status } = spawnSync(
+  process.execPath,
+  [playwrightCli, 'test', '--config', 'test/screenshots'],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, SCREENSHOT_OPTIONS: JSON.stringify(options) },
+  },
+);
+process.exitCode = status ?? 1;

@@ -49,6 +49,7 @@ function FactorRow({ factor, isLimiting }: { factor: Factor; isLimiting: boolean
       </Text>
       <View className="w-11">
         <ProgressBar
+          role="meter"
           label={t('factorScore')}
           share={score}
           accent={isLimiting || score < MIN_GOOD_SCORE ? 'amber' : 'green'}

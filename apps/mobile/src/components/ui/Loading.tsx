@@ -84,14 +84,21 @@ interface ProgressBarProps {
   /** 0 to 1. */
   share: number;
   accent?: AccentName;
+  /** `meter` shows a fixed value, and not work in progress. */
+  role?: 'progressbar' | 'meter';
 }
 
-export function ProgressBar({ label, share, accent = 'green' }: ProgressBarProps) {
+export function ProgressBar({
+  label,
+  share,
+  accent = 'green',
+  role = 'progressbar',
+}: ProgressBarProps) {
   const { colours } = useTheme();
   const percent = Math.round(share * 100);
   return (
     <View
-      role="progressbar"
+      role={role}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
