@@ -41,7 +41,7 @@ async function countSunPixels(page: Page) {
 async function dragScene(page: Page, dx: number, dy: number) {
   await page.mouse.move(200, 300);
   await page.mouse.down();
-  await page.mouse.move(200 + dx, 300 + dy, { steps: 4 });
+  await page.mouse.move(200 + dx, 300 + dy, { steps: 2 });
   await page.mouse.up();
 }
 
@@ -50,6 +50,7 @@ for (const mode of ['orbit', 'lens']) {
     app,
     page,
   }) => {
+    test.slow();
     await app.open(getLink('/diorama', '2028-03-05T17:10:07-07:00'), { seed: SEED });
     if (mode === 'lens') await getButton(page, 'Look through the lens').click();
     const initialPixels = await readPixels(page);

@@ -25,6 +25,8 @@ import { UNKNOWN_HEIGHT_M } from './shaders/terrain';
 /** A region with less relief gets only the lower, green part of the colour scale. */
 const MOUNTAIN_RELIEF_M = 1700;
 const MIN_TINT_RANGE_M = 150;
+/** A region that is higher throughout is drawn without the cost of testing for sea. */
+const MAX_COASTAL_PLAIN_M = 300;
 const CONTOURS_PER_RADIUS = 60;
 /** The red theme keeps only brightness, of which a night scene has too little to be read. */
 const RED_NIGHT_EXPOSURE = 2.6;
@@ -100,7 +102,7 @@ function getSurfaceValues({ ground, cut, datumM, heightScale, slopeScale, fallPe
     horizonSine: Math.sin(seaHorizonDeg(ground.eye.altitudeM) * RAD_PER_DEG),
     tintRangeM: [minM, minM + tintRangeM],
     contourIntervalM: (cut?.radiusM ?? 1) / slopeScale / CONTOURS_PER_RADIUS,
-    hasSea: !ground.isLevel,
+    hasSea: !ground.isLevel && minM < MAX_COASTAL_PLAIN_M,
   };
 }
 

@@ -40,7 +40,7 @@ function getBuildingFrame({ eye }: Ground): GridFrame {
 }
 
 export function listOrbitShadowFrames(ground: Ground, cut: Cut, hasBuildings: boolean) {
-  const frame = getCutFrame(ground.eye, cut);
+  const frame = getCutFrame(ground.eye, cut, CELL_COUNT);
   const needsBuildingFrame =
     hasBuildings &&
     cellWidthM(frame) > MAX_BUILDING_CELL_M &&

@@ -10,7 +10,7 @@ import { findHeightRange, type Ground } from './ground';
 import type { Cut } from './orbit';
 import { scaleVector } from './vectors';
 
-const CUT_CELL_COUNT = 321;
+const MODEL_CELL_COUNT = 193;
 /** Covers the map projection's distortion of the circle, and the cells that slopes are read from. */
 const CUT_MARGIN = 1.04;
 /** Heights are exaggerated until the relief is this fraction of the cut's radius. */
@@ -38,9 +38,13 @@ export interface Surface {
   fallPerM2: number;
 }
 
-export function getCutFrame(photographer: LatLon, cut: Cut): GridFrame {
+export function getCutFrame(
+  photographer: LatLon,
+  cut: Cut,
+  cellCount = MODEL_CELL_COUNT,
+): GridFrame {
   const centre = destination(photographer, cut.azimuthDeg, cut.distanceM);
-  return frameAround(centre, 2 * cut.radiusM * CUT_MARGIN, CUT_CELL_COUNT);
+  return frameAround(centre, 2 * cut.radiusM * CUT_MARGIN, cellCount);
 }
 
 export function* buildOrbitSurface(ground: Ground, cut: Cut): Steps<Surface> {

@@ -15,6 +15,7 @@ import {
   type Camera,
 } from 'three';
 import { getMapRect } from '../mapSpace';
+import type { Scene } from '../scene';
 import { WALL_FRAGMENT_GLSL, WALL_VERTEX_GLSL } from '../shaders/plinth';
 import {
   MAX_HOLE_COUNT,
@@ -31,9 +32,19 @@ import {
   type Layer,
   type Uniforms,
 } from './layer';
-import { listHoles, listPatches, PATCH_CELL_COUNT, type Patch } from './terrainPatches';
+import {
+  COARSE_STRIDE,
+  listHoles,
+  listPatches,
+  PATCH_CELL_COUNT,
+  type Patch,
+} from './terrainPatches';
 
-const WALL_SEGMENT_COUNT = 1024;
+const WALL_SEGMENT_COUNT = 768;
+/** About 50 mm on a phone. Up to here, a cell of a distant grid covers only a few pixels. */
+const MAX_COARSE_FOCAL_PX = 560;
+/** The foreground and the finest layer of tiles, which are always drawn in full. */
+const NEAR_GRID_COUNT = 2;
 /** Enough for a grid of 8 × 8 tiles. */
 const MAX_PATCH_COUNT = 4096;
 
@@ -47,9 +58,13 @@ function createHeightTexture({ heightsM, columns, rows }: HeightGrid, hasUnknown
 }
 
 /** Its vertices are whole numbers of cells from the patch's corner. */
-function createPatchGeometry(patchCells: InstancedBufferAttribute): InstancedBufferGeometry {
+function createPatchGeometry(patchCells: InstancedBufferAttribute, stride: number) {
   const size = PATCH_CELL_COUNT;
-  const plane = new PlaneGeometry(size, size, size, size).translate(size / 2, size / 2, 0);
+  const plane = new PlaneGeometry(size, size, size / stride, size / stride).translate(
+    size / 2,
+    size / 2,
+    0,
+  );
   const geometry = new InstancedBufferGeometry();
   geometry.setIndex(plane.index);
   geometry.setAttribute('position', plane.attributes.position);
@@ -59,24 +74,31 @@ function createPatchGeometry(patchCells: InstancedBufferAttribute): InstancedBuf
 
 /** Draws one grid. The GPU reads the heights from a texture, so no view change builds a mesh. */
 function createGridMesh(sceneUniforms: Uniforms) {
-  const uniforms = {
+  const uniforms: Uniforms = {
     ...sceneUniforms,
     ...createUniforms({ heights: null, gridRect: null, slopeRadius: 1, holeCount: 0, holes: null }),
   };
   const patchCells = new InstancedBufferAttribute(new Float32Array(2 * MAX_PATCH_COUNT), 2);
-  const geometry = createPatchGeometry(patchCells);
+  const fineGeometry = createPatchGeometry(patchCells, 1);
+  const coarseGeometry = createPatchGeometry(patchCells, COARSE_STRIDE);
   // Rows run south, which mirrors the plane's winding.
   const material = createMaterial(TERRAIN_VERTEX_GLSL, TERRAIN_FRAGMENT_GLSL, uniforms, {
     side: BackSide,
   });
+  const mesh = disableCulling(new Mesh(fineGeometry, material));
   let patches: Patch[] = [];
+
+  function setDefine(name: string, isDefined: boolean): void {
+    if (material.defines[name] === isDefined) return;
+    material.defines[name] = isDefined;
+    material.needsUpdate = true;
+  }
 
   const uploadGrid = watchValue((grid: HeightGrid) => {
     const hasUnknownCells = grid.heightsM.includes(NaN);
     uniforms.heights.value?.dispose();
     uniforms.heights.value = createHeightTexture(grid, hasUnknownCells);
-    material.defines.HAS_UNKNOWN_CELLS = hasUnknownCells;
-    material.needsUpdate = true;
+    setDefine('HAS_UNKNOWN_CELLS', hasUnknownCells);
   });
 
   function setGrid(surface: Surface, gridIndex: number): void {
@@ -96,14 +118,17 @@ function createGridMesh(sceneUniforms: Uniforms) {
     patches = listPatches(surface, gridIndex);
   }
 
-  function cullPatches(frustum: Frustum): void {
+  function prepareFrame(scene: Scene, frustum: Frustum, isCoarse: boolean): void {
+    setDefine('HAS_WATER', scene.waterMask !== null || uniforms.hasSea.value);
+    setDefine('HAS_CLOUD', scene.cloudTopM !== null);
     const visiblePatches = patches.filter(({ bounds }) => frustum.intersectsBox(bounds));
     visiblePatches.forEach(({ column, row }, index) => patchCells.setXY(index, column, row));
     patchCells.needsUpdate = true;
-    geometry.instanceCount = visiblePatches.length;
+    mesh.geometry = isCoarse ? coarseGeometry : fineGeometry;
+    mesh.geometry.instanceCount = visiblePatches.length;
   }
 
-  return { mesh: disableCulling(new Mesh(geometry, material)), uniforms, setGrid, cullPatches };
+  return { mesh, uniforms, setGrid, prepareFrame };
 }
 
 /** The ground, and the wall around the model. Meshes are reused, so shaders compile only once. */
@@ -127,12 +152,16 @@ export function createTerrainLayer(sceneUniforms: Uniforms, camera: Camera): Lay
 
   return {
     object: group,
-    update({ surface }) {
+    update(scene) {
+      const { surface, picture } = scene;
+      const isWide = picture.camera.focalPx < MAX_COARSE_FOCAL_PX;
       setSurface(surface);
       const frustum = new Frustum().setFromProjectionMatrix(
         new Matrix4().multiplyMatrices(camera.projectionMatrix, camera.matrixWorldInverse),
       );
-      surface.grids.forEach((_, index) => gridMeshes[index].cullPatches(frustum));
+      surface.grids.forEach((_, index) =>
+        gridMeshes[index].prepareFrame(scene, frustum, isWide && index >= NEAR_GRID_COUNT),
+      );
     },
   };
 }

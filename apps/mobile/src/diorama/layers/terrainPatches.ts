@@ -4,6 +4,8 @@ import { Box3, Vector3, Vector4, type Box2 } from 'three';
 import { getMapRect, getRectBounds } from '../mapSpace';
 
 export const PATCH_CELL_COUNT = 32;
+/** A wide lens draws distant grids with one vertex for this many cells. */
+export const COARSE_STRIDE = 2;
 const LOWEST_GROUND_M = -500;
 
 /** A square of a grid, which is drawn or culled as a whole. */
@@ -16,7 +18,7 @@ export interface Patch {
 
 /**
  * The areas of map space in which finer grids replace the grid at `gridIndex`. Each is inset by the
- * finer grid's skirt and by a cell of this grid, so that the two surfaces overlap.
+ * finer grid's skirt and by a triangle of this grid, so that the two surfaces overlap.
  */
 export function listHoles({ grids, ground }: Surface, gridIndex: number): Box2[] {
   const rects = grids.map((grid) => getMapRect(grid, ground.eye));
@@ -24,7 +26,9 @@ export function listHoles({ grids, ground }: Surface, gridIndex: number): Box2[]
   return rects
     .slice(0, gridIndex)
     .map((rect, index) =>
-      getRectBounds(rect).expandByScalar(-2 * getCellM(index) - getCellM(gridIndex)),
+      getRectBounds(rect).expandByScalar(
+        -(COARSE_STRIDE + 1) * getCellM(index) - COARSE_STRIDE * getCellM(gridIndex),
+      ),
     )
     .filter((hole) => !hole.isEmpty());
 }

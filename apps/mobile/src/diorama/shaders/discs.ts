@@ -89,7 +89,7 @@ export const SUN_FRAGMENT_GLSL = /* glsl */ `
       if (hasGlow) colour = blendOver(colour, prominenceColour, totality * getProminences());
     }
     // The moon is really invisible beside the sun. It is tinted to show where it is heading.
-    float silhouette = hasGlow ? mix(0.8 * smoothstep(0.0, 0.25, coverage), 1.0, max(sun, totality)) : totality;
+    float silhouette = hasGlow ? max(sun, smoothstep(0.0, 0.08, coverage)) : totality;
     colour = blendOver(colour, mix(mix(upperSkyColour, zenithColour, 0.4), 0.4 * zenithColour, totality), moon * silhouette);
 
     float limb = pow(min(1.0, length(vOffset)), 5.0);

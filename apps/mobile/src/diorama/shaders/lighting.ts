@@ -46,7 +46,7 @@ export const LIGHTING_GLSL = /* glsl */ `
   vec3 shadeSurface(vec3 albedo, vec3 normal, float unshadowedFraction) {
     // The exposure rises as the light sinks, as a photographer's would.
     float cosine = max(0.0, dot(normal, lightDirection));
-    float incidence = cosine / (0.16 + 0.84 * max(0.0, lightDirection.z));
+    float incidence = cosine / (0.09 + 0.91 * max(0.0, lightDirection.z));
     float direct = lightStrength * unshadowedFraction * (1.0 - exp(-1.9 * pow(incidence, 1.2)));
     vec2 brightSide = normalize(lightDirection.xy + 1e-6);
     float skylight = 0.92 + 0.22 * normal.z + 0.2 * dot(normal.xy, brightSide) + FILL_LIGHT * (viewMatrix * vec4(normal, 0.0)).x;

@@ -139,7 +139,7 @@ export const TERRAIN_FRAGMENT_GLSL = /* glsl */ `
     albedo = mix(albedo, uplandColour, smoothstep(0.28, 0.5, height));
     albedo = mix(albedo, rockColour, smoothstep(0.62, 0.86, height + 0.3 * steepness));
     albedo = mix(albedo, summitColour, smoothstep(0.72, 0.98, height));
-    if (!isOrbitView) albedo *= mix(vec3(1.0), albedo, 0.5);
+    if (!isOrbitView) albedo *= 0.66 + 0.4 * albedo;
     // Pale crests and dark gullies keep the relief legible in frontal light.
     return albedo * (1.0 + 0.09 * noise + clamp(0.45 * vConvexity, -0.22, 0.1));
   }
@@ -195,11 +195,15 @@ export const TERRAIN_FRAGMENT_GLSL = /* glsl */ `
     vec3 colour = shadeSurface(getGroundAlbedo(steepness, detail.z), normalize(vec3(-slope, 1.0)), light);
     colour *= 1.0 - 0.16 * getContour();
 
-    // The server replaces the sea floor with a height of exactly 0.
-    float sea = hasSea ? 1.0 - smoothstep(0.1, 0.4, abs(vAltitudeM)) : 0.0;
-    float water = max(sea, smoothstep(0.4, 0.6, textureLod(waterMask, getRectUv(waterRect, vMapPoint), 0.0).r));
-    if (water > 0.0) colour = mix(colour, shadeWater(detail, light), water);
-    if (vAltitudeM < cloudTopM + 150.0) colour = applyCloud(colour, pixelM, light);
+    #ifdef HAS_WATER
+      // The server replaces the sea floor with a height of exactly 0.
+      float sea = hasSea ? 1.0 - smoothstep(0.1, 0.4, abs(vAltitudeM)) : 0.0;
+      float water = max(sea, smoothstep(0.4, 0.6, textureLod(waterMask, getRectUv(waterRect, vMapPoint), 0.0).r));
+      if (water > 0.0) colour = mix(colour, shadeWater(detail, light), water);
+    #endif
+    #ifdef HAS_CLOUD
+      if (vAltitudeM < cloudTopM + 150.0) colour = applyCloud(colour, pixelM, light);
+    #endif
     if (isOrbitView) colour = applyLensSector(colour, pixelM);
     gl_FragColor = paint(applyHaze(colour, vPoint), 1.0);
   }
