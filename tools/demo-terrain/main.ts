@@ -28,7 +28,7 @@ function packDemoRegion(path: string): void {
 function packWorld(path: string): void {
   const { columns, rows, sourceCellsEach, stepM } = WORLD;
   const grid = readGrid(path, 4320, 2161, 52_552);
-  const reduced = (pick: (...heightsM: number[]) => number) =>
+  const downsampleGrid = (pick: (...heightsM: number[]) => number) =>
     Array.from({ length: columns * rows }, (_, cell) => {
       const column = (cell % columns) * sourceCellsEach;
       const row = Math.floor(cell / columns) * sourceCellsEach;
@@ -36,8 +36,8 @@ function packWorld(path: string): void {
         Math.max(-1, Math.floor(pick(...getNeighbourValues(grid, column, row, 2)) / stepM)) * stepM
       );
     });
-  writeHeights('world-floors.br', reduced(Math.min));
-  writeHeights('world-tops.br', reduced(Math.max));
+  writeHeights('world-floors.br', downsampleGrid(Math.min));
+  writeHeights('world-tops.br', downsampleGrid(Math.max));
 }
 
 const [trinidadPath, etopoPath] = process.argv.slice(2);

@@ -23,8 +23,8 @@ type Lake = (typeof DEMO_LAKES)[number];
 
 function getShoreRadius({ lat }: Lake, angleRad: number): number {
   const [east, north] = [Math.cos(angleRad), Math.sin(angleRad)];
-  const bays = (scale: number) => noise2D(lat * 100 + east * scale, north * scale);
-  return 1 + 0.18 * bays(0.7) + 0.05 * bays(2.4);
+  const getBayNoise = (scale: number) => noise2D(lat * 100 + east * scale, north * scale);
+  return 1 + 0.18 * getBayNoise(0.7) + 0.05 * getBayNoise(2.4);
 }
 
 export function getLakeOutline(lake: Lake): LatLon[] {

@@ -18,7 +18,7 @@ export function openHeightGrid(name: string, bounds: Bounds, cellsPerDeg: number
   }
   const columns = (bounds.east - bounds.west) * cellsPerDeg + 1;
   const rows = heightsM.length / columns;
-  const along = (cell: number, share: number) =>
+  const interpolateRow = (cell: number, share: number) =>
     interpolateCubic(
       heightsM[cell - 1],
       heightsM[cell],
@@ -33,10 +33,10 @@ export function openHeightGrid(name: string, bounds: Bounds, cellsPerDeg: number
     const cell = Math.floor(y) * columns + Math.floor(x);
     const east = x - Math.floor(x);
     return interpolateCubic(
-      along(cell - columns, east),
-      along(cell, east),
-      along(cell + columns, east),
-      along(cell + 2 * columns, east),
+      interpolateRow(cell - columns, east),
+      interpolateRow(cell, east),
+      interpolateRow(cell + columns, east),
+      interpolateRow(cell + 2 * columns, east),
       y - Math.floor(y),
     );
   };

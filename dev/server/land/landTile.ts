@@ -85,7 +85,7 @@ export const landTile = memoizeByTile(96, async (id): Promise<LandTile> => {
 export async function sampleLand(position: LatLon, z: number) {
   const { heightsM, riseShares } = await landTile(tileAt(position, z));
   const { x, y } = toTileSpace(position, z);
-  const within = (tiles: number) => Math.floor((tiles - Math.floor(tiles)) * TILE_CELLS);
-  const cell = within(y) * TILE_CELLS + within(x);
+  const getOffsetInTile = (tiles: number) => Math.floor((tiles - Math.floor(tiles)) * TILE_CELLS);
+  const cell = getOffsetInTile(y) * TILE_CELLS + getOffsetInTile(x);
   return { heightM: heightsM[cell], riseShare: riseShares[cell] };
 }

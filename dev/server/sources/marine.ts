@@ -24,9 +24,9 @@ async function findSeawardAzimuthDeg(position: LatLon): Promise<number | null> {
     }
   }
   if (seawardRad.length === 0) return null;
-  const total = (part: (angleRad: number) => number) =>
+  const sumComponent = (part: (angleRad: number) => number) =>
     seawardRad.reduce((sum, each) => sum + part(each), 0);
-  return wrapAzimuthDeg(Math.atan2(total(Math.sin), total(Math.cos)) * DEG_PER_RAD);
+  return wrapAzimuthDeg(Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos)) * DEG_PER_RAD);
 }
 
 export function createMarineReply(
@@ -36,12 +36,12 @@ export function createMarineReply(
   return createOpenMeteoReply(query, nowMs, async (position, timesMs) => {
     const fromDeg = await findSeawardAzimuthDeg(position);
     const site = { ...position, scenario, groundM: 0, errorSeed: 0 };
-    const swellM = (timeMs: number) => computeSituation(site, timeMs).swellM;
+    const getSwellM = (timeMs: number) => computeSituation(site, timeMs).swellM;
     const variables: Record<string, Variable<number>> = fromDeg === null
       ? {}
       : {
-          wave_height: ['m', 2, swellM],
-          wave_period: ['s', 2, (timeMs) => 5 + 2 * swellM(timeMs)],
+          wave_height: ['m', 2, getSwellM],
+          wave_period: ['s', 2, (timeMs) => 5 + 2 * getSwellM(timeMs)],
           wave_direction: ['°', 0, () => fromDeg],
           sea_surface_temperature: [
             '°C',

@@ -13,16 +13,19 @@ import { WATER_MAX_ZOOM } from '../land/waterBodies';
 
 /** It tells the server's four queries apart by a word of each; it does not run them. */
 async function findElements(centre: LatLon, query: string): Promise<Element[]> {
-  const land = (z: number) => landTile(tileAt(centre, z));
+  const findLandElements = (z: number) => landTile(tileAt(centre, z));
   if (query.includes('viewpoint')) {
-    return [...DEMO_PHOTO_POINTS, ...generatePhotoPoints(await land(FEATURE_ZOOMS.peaks))];
+    return [
+      ...DEMO_PHOTO_POINTS,
+      ...generatePhotoPoints(await findLandElements(FEATURE_ZOOMS.peaks)),
+    ];
   }
   if (query.includes('peak')) {
-    return [...DEMO_PEAKS, ...generatePeaks(await land(FEATURE_ZOOMS.peaks))];
+    return [...DEMO_PEAKS, ...generatePeaks(await findLandElements(FEATURE_ZOOMS.peaks))];
   }
   if (query.includes('coastline')) {
     const water = await mappedWater(tileAt(centre, WATER_MAX_ZOOM));
-    return [...DEMO_LAND, ...water, ...generateRoutes(await land(FEATURE_ZOOMS.land))];
+    return [...DEMO_LAND, ...water, ...generateRoutes(await findLandElements(FEATURE_ZOOMS.land))];
   }
   if (query.includes('building')) {
     return [

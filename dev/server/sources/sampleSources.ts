@@ -30,14 +30,14 @@ const SOURCES: Record<string, Source> = {
 
 function createSampleConfig({ scenario, clockOffsetMs }: ServerSwitches): Config {
   // Each scenario and clock has its own addresses, and so its own rows. The land is shared.
-  const ownAddress = (source: string) => `${ORIGIN}/${source}/${scenario}/${clockOffsetMs}`;
+  const getSourceUrl = (source: string) => `${ORIGIN}/${source}/${scenario}/${clockOffsetMs}`;
   const config = readConfig({
-    WEATHER_URL: ownAddress('forecast'),
-    AEROSOL_URL: ownAddress('air-quality'),
-    MARINE_URL: ownAddress('marine'),
-    METAR_URL: ownAddress('metar'),
+    WEATHER_URL: getSourceUrl('forecast'),
+    AEROSOL_URL: getSourceUrl('air-quality'),
+    MARINE_URL: getSourceUrl('marine'),
+    METAR_URL: getSourceUrl('metar'),
     METAR_CALLS_PER_MINUTE: '0',
-    KP_URL: ownAddress('kp'),
+    KP_URL: getSourceUrl('kp'),
     TERRAIN_URL: `${ORIGIN}/terrain/{z}/{x}/{y}.png`,
     OVERPASS_URL: `${ORIGIN}/overpass`,
     OVERPASS_CONCURRENCY: '8',
