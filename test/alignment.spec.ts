@@ -70,7 +70,8 @@ test('a result is saved as a plan', async ({ app, page }) => {
 });
 
 test('all results are exported as a calendar file', async ({ app, page }) => {
-  await app.open(TYROL_FORM, { now: NEW_YEAR });
+  // Refraction depends on the height, which would otherwise depend on whether terrain has loaded.
+  await app.open(`${TYROL_FORM}&elevation=0`, { now: NEW_YEAR });
   await searchRanges(page, ['120', '125'], ['2', '6']);
   await page.getByRole('button', { name: 'Add to calendar' }).click();
   const download = page.waitForEvent('download');

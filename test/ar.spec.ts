@@ -166,7 +166,9 @@ test('a pinch correction of the field of view persists after a restart', async (
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await page.waitForFunction('fellglowDev.runtime.settings.getState().cameraFocalMm !== null');
+  await page.waitForFunction(
+    () => globalThis.fellglowDev.runtime.settings.getState().cameraFocalMm !== null,
+  );
 
   await app.restart();
   await page.getByRole('button', { name: 'Calibrate' }).click();
