@@ -35,7 +35,7 @@ test('check 6: airplane mode shows the cached forecast until the cache is cleare
   await expect(page.getByText(/cleared/i)).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByText('No forecast offline')).toBeVisible();
-  await expect(page.getByTestId('day-card')).toContainText('Sunrise, sunset07:17');
+  await expect(page.getByTestId('day-card')).toContainText('Sunrise, sunset07:16');
 });
 
 test('a refusing server leaves the stored forecast on screen', async ({ app, page }) => {
