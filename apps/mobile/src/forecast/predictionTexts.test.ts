@@ -33,6 +33,13 @@ test('the summary of a prediction without a badge says that it is unlikely', () 
   );
 });
 
+test('a fog summary quotes no dew-point spread of zero', () => {
+  const factors = [{ code: 'saturation', value: 0, score: 1 }];
+  expect(createTexts().getSummary({ condition: 'groundFog', confHigh: 80, factors })).toBe(
+    'Still air cools right down to its dew point.',
+  );
+});
+
 test('a night event is dated by its evening', () => {
   const label = createTexts().getDateLabel({ condition: 'milkyWay', date: '2027-07-02' });
   expect(label).toBe('Night of Fri 2 Jul');

@@ -12,6 +12,9 @@ import { createFormatter, joinFacts, type FormatterOptions } from '@/i18n/format
 import { i18n } from '@/i18n/i18n';
 import { formatQuantity, formatRoundedHeight } from '@/i18n/quantityFormats';
 
+/** A smaller dew-point spread would be rounded to zero. */
+const MIN_QUOTED_SPREAD_K = 0.05;
+
 /** Below this score, the limiting factor replaces the condition's favourable description. */
 const MIN_FAVOURABLE_SCORE = 0.5;
 
@@ -69,6 +72,8 @@ export function createPredictionTexts(options: FormatterOptions) {
 
     const factor = factors.find(({ code }) => code === SUMMARY_FACTORS[condition]);
     if (!factor || factor.value === null) return `${reason[0].toUpperCase()}${reason.slice(1)}.`;
+    if (condition === 'groundFog' && factor.value < MIN_QUOTED_SPREAD_K)
+      return t('summarySaturated');
     const value =
       factor.quantity === 'height'
         ? formatRoundedHeight(format, factor.value, 10)

@@ -236,4 +236,5 @@ export const forecast: Catalogue<typeof english> = {
     },
   },
   nightOf: 'Nacht vom {{date}}',
+  summarySaturated: 'Ruhige Luft kühlt bis auf ihren Taupunkt ab.',
 };

@@ -233,4 +233,5 @@ export const forecast = {
     },
   },
   nightOf: 'Night of {{date}}',
+  summarySaturated: 'Still air cools right down to its dew point.',
 } as const;

@@ -236,4 +236,5 @@ export const forecast: Catalogue<typeof english> = {
     },
   },
   nightOf: 'Noche del {{date}}',
+  summarySaturated: 'El aire en calma se enfría hasta su punto de rocío.',
 };

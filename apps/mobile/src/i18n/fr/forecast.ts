@@ -236,4 +236,5 @@ export const forecast: Catalogue<typeof english> = {
     },
   },
   nightOf: 'Nuit du {{date}}',
+  summarySaturated: 'L’air calme se refroidit jusqu’à son point de rosée.',
 };

@@ -236,4 +236,5 @@ export const forecast: Catalogue<typeof english> = {
     },
   },
   nightOf: 'Notte di {{date}}',
+  summarySaturated: 'L’aria calma si raffredda fino al punto di rugiada.',
 };
