@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createInputs, createPulse } from '../../test/conditionScenario';
 import { createRandomInputs } from '../../test/randomInputs';
 import { runToEnd } from '../work/steps';
 import { predict, predictBadgesInSteps } from './predict';
@@ -24,4 +25,23 @@ test('a condition whose source is missing is listed as unavailable', () => {
       .unavailableConditions;
   expect(listUnavailable(inputs.forecast.kp)).not.toContain('aurora');
   expect(listUnavailable([])).toContain('aurora');
+});
+
+test('a condition whose precondition fails is not listed as unavailable', () => {
+  expect(runToEnd(predictBadgesInSteps(createInputs())).unavailableConditions).not.toContain(
+    'rainbow',
+  );
+});
+
+test('a condition whose precondition lacks its input is listed as unavailable', () => {
+  const inputs = createInputs({ surface: { precipitationMm: () => null } });
+  expect(runToEnd(predictBadgesInSteps(inputs)).unavailableConditions).toContain('rainbow');
+});
+
+test('a precondition that holds for one hour keeps its badge', () => {
+  const shower = createPulse(17, 17, 1, 0);
+  const inputs = createInputs({ surface: { precipitationMm: shower, showersMm: shower } });
+  const { badges } = runToEnd(predictBadgesInSteps(inputs));
+  expect(badges.map(({ condition }) => condition)).toContain('rainbow');
+  expect(badges).toEqual(predict(inputs).badges);
 });

@@ -2,10 +2,10 @@
 export function findMaxBy<Item>(items: readonly Item[], getValue: (item: Item) => number): Item {
   let bestItem = items[0];
   let bestValue = -Infinity;
-  for (const item of items) {
-    const value = getValue(item);
+  for (let index = 0; index < items.length; index++) {
+    const value = getValue(items[index]);
     if (value > bestValue) {
-      bestItem = item;
+      bestItem = items[index];
       bestValue = value;
     }
   }
@@ -18,7 +18,9 @@ export function findMinBy<Item>(items: readonly Item[], getValue: (item: Item) =
 }
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
+  let sum = 0;
+  for (let index = 0; index < items.length; index++) sum += getValue(items[index]);
+  return sum;
 }
 
 /** `items` must not be empty. */

@@ -32,6 +32,11 @@ export interface FogSite {
   isNearWater: boolean;
 }
 
+export const VALLEY_FLOOR: FogSite = {
+  terrain: { code: 'hollow', value: null, score: 1 },
+  isNearWater: false,
+};
+
 export interface FogScore extends Score {
   /** Whether fog at a nearby airport raised the chance. */
   isReported: boolean;

@@ -1,11 +1,11 @@
 import { findMaxBy } from '../../math/arrays';
 import type { Relief } from '../../terrain/surroundings';
 import type { Profile } from '../../weather/profile';
-import { memoize } from '../../work/memoize';
 import type { Context } from '../engine/context';
 import { reportImpossible, reportUnavailable } from '../engine/exclusions';
 import type { ScoreModel } from '../engine/modelScores';
 import type { ModelWeather } from '../engine/modelWeather';
+import { createHourlyPrecondition, type Precondition } from '../engine/scanTimes';
 import type { SolarDay } from '../engine/solarDay';
 import { isExclusion, type Exclusion } from '../prediction';
 import { rampUp, softenScore } from '../scoring/ramps';
@@ -17,12 +17,8 @@ import {
   type CloudDeck,
   type DeckTop,
 } from './deck';
-import { getFogSpan, scoreFog, type FogSite } from './fog';
+import { getFogSpan } from './fog';
 
-const VALLEY_FLOOR: FogSite = {
-  terrain: { code: 'hollow', value: null, score: 1 },
-  isNearWater: false,
-};
 /** Fog chances up to this stand for thin mist, which does not look like a sea from above. */
 const THIN_MIST_CHANCE = 0.1;
 
@@ -70,6 +66,22 @@ function scoreValleyFog(fogChance: number, profile: Profile, fogTop: DeckTop): S
   return { code: 'valleyFog', value: 100 * score, score, missing };
 }
 
+/** Holds if a model has a deck or fog in the valley whose top passes `isTopSuitable`. */
+export function createValleyPrecondition(
+  context: Context,
+  day: SolarDay,
+  floorM: number,
+  isTopSuitable: (top: DeckTop) => boolean,
+): Precondition {
+  return createHourlyPrecondition(context, (model, hourMs) => {
+    const deck = model.getDeck(hourMs);
+    if (deck) return isTopSuitable(deck);
+    const fog = model.getValleyFog(day);
+    const hasFog = !isExclusion(fog) && fog.chance > THIN_MIST_CHANCE;
+    return hasFog && isTopSuitable(getValleyFogTop(floorM));
+  });
+}
+
 /** Returns a scorer that applies `scoreCloud` to the deck and to the fog, and keeps the better. */
 export function createValleyScorer(
   context: Context,
@@ -79,13 +91,12 @@ export function createValleyScorer(
 ): ScoreModel<CloudTopScore> {
   const fogSpan = getFogSpan(day);
   const fogTop = getValleyFogTop(floorM);
-  const getFogScore = memoize((model: ModelWeather) => scoreFog(model.valley, day, VALLEY_FLOOR));
 
   return (model, timeMs) => {
     if (model.isDeckMissed(timeMs)) return reportUnavailable('upperAir');
     const deck = model.getDeck(timeMs);
     const profile = model.valley.getProfile(timeMs);
-    const fogScore = getFogScore(model);
+    const fogScore = model.getValleyFog(day);
     const fog = isExclusion(fogScore)
       ? null
       : scoreValleyFog(timeMs <= fogSpan.endMs ? fogScore.chance : 0, profile, fogTop);
@@ -93,7 +104,10 @@ export function createValleyScorer(
     const clouds = deck ? [describeDeck(deck)] : [];
     // Fog under a deck cannot be seen from inside that deck, so it takes the deck's top.
     if (fog && fog.score > 0) clouds.push({ top: deck ?? fogTop, deck: null, presence: fog });
-    const scores = clouds.map((cloud) => ({ ...scoreCloud(cloud, model, timeMs), top: cloud.top }));
+    const scores = clouds.map((cloud) => {
+      const { chance, factors } = scoreCloud(cloud, model, timeMs);
+      return { chance, factors, top: cloud.top };
+    });
     if (scores.length > 0) return findMaxBy(scores, ({ chance }) => chance);
 
     const factor = scoreDryValley(listValleyLevels(profile, floorM, context.spotM)) ?? fog;

@@ -11,6 +11,7 @@ import {
   findKp,
   FULL_REACH_GAP_DEG,
   getHoursFromSubstorms,
+  isOvalInReach,
   MAX_REACH_GAP_DEG,
   scoreAuroraDarkness,
   type AuroraSite,
@@ -88,6 +89,7 @@ export const aurora: Detector = {
         findMinBy(darkTimesMs, (timeMs) => getHoursFromSubstorms(location.getLocalHours(timeMs))),
       ],
       scoreModel: (model, timeMs) => scoreAurora(getSky(timeMs), model.getWeather(timeMs).totalPct),
+      precondition: (timesMs) => timesMs.some((timeMs) => isOvalInReach(site, timeMs)),
     });
     if (isExclusion(scan)) return scan;
     return {

@@ -1,7 +1,12 @@
 import { profileAt } from '../../terrain/profile';
 import type { Relief } from '../../terrain/surroundings';
 import type { SurfaceWeather } from '../../weather/surfaceWeather';
-import { createValleyScorer, requireValley, type ValleyCloud } from '../cloudSea/valleyCloud';
+import {
+  createValleyPrecondition,
+  createValleyScorer,
+  requireValley,
+  type ValleyCloud,
+} from '../cloudSea/valleyCloud';
 import type { Context } from '../engine/context';
 import type { Detector } from '../engine/detector';
 import { faceTarget } from '../engine/directions';
@@ -41,6 +46,11 @@ function scoreDirectSun({ midPct, highPct }: SurfaceWeather): ScoredFactor {
   return { code: 'skyAbove', value: Math.max(midPct, highPct), score };
 }
 
+/** The sun is half a degree wide, so a person's shadow blurs away within about 200 m. */
+function scoreClearance(clearanceM: number): number {
+  return rampUp(clearanceM, 0, 30) * rampDown(clearanceM, 150, 400);
+}
+
 function scoreSpectre(
   context: Context,
   relief: Relief,
@@ -54,12 +64,7 @@ function scoreSpectre(
   const sunScore = rampUp(elevationDeg, MIN_SUN_DEG, 4) * rampDown(elevationDeg, 20, MAX_SUN_DEG);
   return multiplyFactors(MAX_CHANCE, [
     presence,
-    // The sun is half a degree wide, so a person's shadow blurs away within about 200 m.
-    {
-      code: 'cloudNearby',
-      value: clearanceM,
-      score: rampUp(clearanceM, 0, 30) * rampDown(clearanceM, 150, 400),
-    },
+    { code: 'cloudNearby', value: clearanceM, score: scoreClearance(clearanceM) },
     { code: 'dropBehind', value: dropM, score: dropM > 0 ? 1 : 0 },
     scoreDirectSun(model.getWeather(timeMs)),
     { code: 'sunHeight', value: elevationDeg, score: sunScore },
@@ -92,6 +97,12 @@ export const brockenSpectre: Detector = {
       preferredMs: [day.findClosestMs('morning', BEST_SUN_DEG)],
       scoreModel: createValleyScorer(context, day, relief.valleyFloorM, (cloud, model, timeMs) =>
         scoreSpectre(context, relief, cloud, { model, timeMs }),
+      ),
+      precondition: createValleyPrecondition(
+        context,
+        day,
+        relief.valleyFloorM,
+        ({ topM }) => scoreClearance(context.spotM - topM) > 0,
       ),
     });
     if (isExclusion(scan)) return scan;

@@ -2,7 +2,12 @@ import { findMaxBy, sumBy } from '../../math/arrays';
 import { profileAt } from '../../terrain/profile';
 import type { Relief } from '../../terrain/surroundings';
 import { getAboveChance, type CloudDeck } from '../cloudSea/deck';
-import { createValleyScorer, requireValley, type ValleyCloud } from '../cloudSea/valleyCloud';
+import {
+  createValleyPrecondition,
+  createValleyScorer,
+  requireValley,
+  type ValleyCloud,
+} from '../cloudSea/valleyCloud';
 import type { Detector } from '../engine/detector';
 import { faceTarget } from '../engine/directions';
 import { findBestScore } from '../engine/modelScores';
@@ -81,6 +86,12 @@ export const cloudInversion: Detector = {
       preferredMs: [day.findHorizonMs('morning')],
       scoreModel: createValleyScorer(context, day, relief.valleyFloorM, (cloud, model, timeMs) =>
         scoreCloudSea(cloud, view, model.getWeather(timeMs).midPct),
+      ),
+      precondition: createValleyPrecondition(
+        context,
+        day,
+        relief.valleyFloorM,
+        (top) => getAboveChance(top, spotM) > 0,
       ),
     });
     if (isExclusion(scan)) return scan;

@@ -10,7 +10,7 @@ import type { Detector } from '../engine/detector';
 import { faceTarget } from '../engine/directions';
 import { reportUnavailable } from '../engine/exclusions';
 import type { ModelWeather } from '../engine/modelWeather';
-import { scanDaylight } from '../engine/scanTimes';
+import { createHourlyPrecondition, scanDaylight } from '../engine/scanTimes';
 import type { SolarDay } from '../engine/solarDay';
 import { buildCurves, createWeatherCurve } from '../evidence/curves';
 import { isExclusion, type Direction, type MissingInput } from '../prediction';
@@ -27,6 +27,7 @@ import {
 import { getSnowShare } from '../scoring/snowShare';
 
 const MAX_CHANCE = 0.9;
+const MIN_LOAD_CM = 1;
 /** Between these ages snow settles and stops counting as fresh, even where it stays on the trees. */
 const FRESH_AGE_MS = 18 * HOUR_MS;
 const MAX_AGE_MS = 30 * HOUR_MS;
@@ -94,7 +95,7 @@ function scoreSnow(model: ModelWeather, timeMs: number, snowCm: Series): ScoreRe
   const visibility = scoreVisibility(visibilityKm, 0.5, 5);
   const missing = findMissingInput(snowCm, dewPointC, timeMs);
   return multiplyFactors(MAX_CHANCE, [
-    { code: 'newSnow', value: loadCm, score: rampUp(loadCm, 1, 7), missing },
+    { code: 'newSnow', value: loadCm, score: rampUp(loadCm, MIN_LOAD_CM, 7), missing },
     scoreClearing(totalPct),
     { ...visibility, score: softenScore(visibility.score, 0.6) },
   ]);
@@ -117,6 +118,10 @@ export const freshSnow: Detector = {
       minSunDeg: -6,
       preferredMs: [day.findFirstLightMs(), day.findHorizonMs('evening')],
       scoreModel: (model, timeMs) => scoreSnow(model, timeMs, getSnowCm(model)),
+      precondition: createHourlyPrecondition(
+        context,
+        (model, hourMs) => (getNearestValue(getSnowCm(model), hourMs) ?? 0) > MIN_LOAD_CM,
+      ),
     });
     if (isExclusion(scan)) return scan;
     return {

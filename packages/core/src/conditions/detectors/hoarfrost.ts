@@ -10,7 +10,7 @@ import { faceSun } from '../engine/directions';
 import { reportUnavailable } from '../engine/exclusions';
 import { findBestScore } from '../engine/modelScores';
 import type { ModelWeather } from '../engine/modelWeather';
-import { scanDaylight } from '../engine/scanTimes';
+import { createHourlyPrecondition, scanDaylight } from '../engine/scanTimes';
 import type { SolarDay } from '../engine/solarDay';
 import { buildCurves, createSpreadCurve, createWeatherCurve } from '../evidence/curves';
 import { isExclusion } from '../prediction';
@@ -20,6 +20,7 @@ import { markMinor, multiplyFactors, type Score, type ScoreResult } from '../sco
 const MAX_CHANCE = 0.8;
 const HISTORY_MS = 42 * HOUR_MS;
 const MIN_HISTORY_MS = 12 * HOUR_MS;
+const MIN_GROWTH_HOURS = 2;
 /** In sunshine, frost outlasts this only in air colder than `LASTING_FROST_C`. */
 const MAX_SUNLIT_HOURS = 2;
 const LASTING_FROST_C = -2;
@@ -107,7 +108,7 @@ function scoreFrost(
     {
       code: 'frostGrowth',
       value: hours,
-      score: rampUp(hours, 2, 9),
+      score: rampUp(hours, MIN_GROWTH_HOURS, 9),
       missing: hasHistory ? undefined : markMinor('pastWeather'),
     },
   ]);
@@ -128,6 +129,11 @@ export const hoarfrost: Detector = {
       minSunDeg: -4,
       preferredMs: [day.findFirstLightMs()],
       scoreModel: (model, timeMs) => scoreFrost(model, timeMs, getDeposit(model)),
+      precondition: createHourlyPrecondition(
+        context,
+        (model, hourMs) =>
+          (getNearestValue(getDeposit(model).totalHours, hourMs) ?? 0) > MIN_GROWTH_HOURS,
+      ),
     });
     if (isExclusion(scan)) return scan;
     return {

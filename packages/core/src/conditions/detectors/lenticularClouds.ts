@@ -10,7 +10,7 @@ import type { Detector } from '../engine/detector';
 import { faceTarget, getSlopeDeg } from '../engine/directions';
 import { reportImpossible, reportUnavailable } from '../engine/exclusions';
 import { findBestScore } from '../engine/modelScores';
-import { scanDaylight } from '../engine/scanTimes';
+import { createHourlyPrecondition, scanDaylight } from '../engine/scanTimes';
 import { buildCurves, type CurveSource } from '../evidence/curves';
 import { isExclusion, type Direction } from '../prediction';
 import type { FactorCode } from '../codes';
@@ -95,6 +95,10 @@ export const lenticularClouds: Detector = {
         const openView = scoreOpenView(model.getWeather(timeMs).lowPct);
         return { chance: wave.chance * openView.score, factors: [...wave.factors, openView], wave };
       },
+      precondition: createHourlyPrecondition(
+        context,
+        (model, hourMs) => (getWave(model.getProfile(hourMs))?.chance ?? 0) > 0,
+      ),
     });
     if (isExclusion(scan)) return scan;
 

@@ -10,7 +10,7 @@ import type { Detector } from '../engine/detector';
 import { faceTarget } from '../engine/directions';
 import { reportUnavailable } from '../engine/exclusions';
 import type { ModelWeather } from '../engine/modelWeather';
-import { scanTimes } from '../engine/scanTimes';
+import { createHourlyPrecondition, scanTimes } from '../engine/scanTimes';
 import type { SolarDay } from '../engine/solarDay';
 import { buildCurves, createWeatherCurve } from '../evidence/curves';
 import { isExclusion } from '../prediction';
@@ -101,6 +101,10 @@ export const rainbow: Detector = {
       preferredMs: listPreferredTimes(context, day),
       scoreModel: (model, timeMs) => scoreRainbow(context, model, timeMs),
       minWindowMs: HOUR_MS,
+      precondition: createHourlyPrecondition(
+        context,
+        (model, hourMs) => (model.getWeather(hourMs).precipitationMm ?? 0) > MIN_RAIN_MM,
+      ),
     });
     if (isExclusion(scan)) return scan;
 

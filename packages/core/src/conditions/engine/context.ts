@@ -22,6 +22,8 @@ export interface Context extends Surroundings {
   forecastEndMs: number | null;
   models: ModelWeather[];
   sunTrack: Track;
+  /** The caller keeps only badges, so an event with a chance of 0 needs no exact time or factors. */
+  isForBadgesOnly?: boolean;
   getSun(timeMs: number): SkyPosition;
   getDay(date: LocalDate): SolarDay;
   /** The skyline's apparent elevation; 0 where the terrain is unknown. */

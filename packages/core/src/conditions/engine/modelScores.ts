@@ -28,7 +28,8 @@ export function scoreModels<Result extends Score>(
   if (timeMs > forecastEndMs) return reportUnavailable('forecastRange');
   const scores: ModelScore<Result>[] = [];
   let unavailable: Unavailable | undefined;
-  for (const model of models) {
+  for (let index = 0; index < models.length; index++) {
+    const model = models[index];
     const score = scoreModel(model, timeMs);
     if (isExclusion(score)) unavailable = score;
     else scores.push({ model, score });

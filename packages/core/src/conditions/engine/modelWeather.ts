@@ -15,6 +15,9 @@ import {
   refineDeck,
   type CloudDeck,
 } from '../cloudSea/deck';
+import { scoreFog, VALLEY_FLOOR, type FogScore } from '../cloudSea/fog';
+import type { ScoreResult } from '../scoring/score';
+import type { SolarDay } from './solarDay';
 
 const LOW_LAYER_TOP_M = 3000;
 const MID_LAYER_TOP_M = 8000;
@@ -26,6 +29,7 @@ export interface ModelWeather extends LocalColumn {
   id: ModelId;
   /** The column at the valley floor. */
   valley: LocalColumn;
+  getValleyFog(day: SolarDay): ScoreResult<FogScore>;
   /** The cloud deck over the valley. A deck that the model misses is taken from the finest model. */
   getDeck(timeMs: number): CloudDeck | null;
   /** True when the model has too few levels to show the deck that the finest model finds. */
@@ -101,6 +105,8 @@ export function createModelWeathers(forecast: Forecast, site: Site): ModelWeathe
       return deck ? removeDeck(weather, deck, spot.getProfile(timeMs), spotM) : weather;
     });
 
-    return { ...spot, id, valley, isDeckMissed, getWeather, getDeck, getDeckBelow };
+    const getValleyFog = memoize((day: SolarDay) => scoreFog(valley, day, VALLEY_FLOOR));
+
+    return { ...spot, id, valley, getValleyFog, isDeckMissed, getWeather, getDeck, getDeckBelow };
   });
 }

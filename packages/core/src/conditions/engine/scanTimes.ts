@@ -8,6 +8,7 @@ import type { Score } from '../scoring/score';
 import type { Context } from './context';
 import { reportImpossible } from './exclusions';
 import { scoreModels, type ModelScore, type ScoreModel } from './modelScores';
+import type { ModelWeather } from './modelWeather';
 import type { SolarDay } from './solarDay';
 
 export const SCAN_STEP_MS = 10 * MINUTE_MS;
@@ -19,6 +20,9 @@ const TIMING_TOLERANCE_MS = HOUR_MS;
 /** A chance from which the rest of a day is worth suggesting although its peak has passed. */
 const MIN_REMAINING_CHANCE = 0.2;
 
+/** A cheap test that is false only if every model's chance is 0 at each of the sorted `timesMs`. */
+export type Precondition = (timesMs: number[]) => boolean;
+
 export interface ScanOptions<Result extends Score> {
   span: TimeSpan;
   /** Whether the geometry of sun, stars and terrain allows the event at a time. */
@@ -29,6 +33,8 @@ export interface ScanOptions<Result extends Score> {
   preferredMs: number[];
   scoreModel: ScoreModel<Result>;
   minWindowMs?: number;
+  /** Shortens the scan if `context.isForBadgesOnly` is set. */
+  precondition?: Precondition;
 }
 
 export interface Scan<Result extends Score> {
@@ -49,6 +55,19 @@ export function roundToMinute(timeMs: number): number {
 
 export function listScanTimes({ startMs, endMs }: TimeSpan): number[] {
   return listTimes(startMs, endMs, SCAN_STEP_MS);
+}
+
+/** For an event whose chance is 0 between any two consecutive full hours that both fail `isMet`. */
+export function createHourlyPrecondition(
+  { models }: Context,
+  isMet: (model: ModelWeather, hourMs: number) => boolean,
+): Precondition {
+  return (timesMs) => {
+    const firstHourMs = Math.floor(timesMs[0] / HOUR_MS) * HOUR_MS;
+    const lastHourMs = Math.ceil(timesMs[timesMs.length - 1] / HOUR_MS) * HOUR_MS;
+    const hoursMs = listTimes(firstHourMs, lastHourMs);
+    return models.some((model) => hoursMs.some((hourMs) => isMet(model, hourMs)));
+  };
 }
 
 function findPeakChance(samples: Sample[]): number {
@@ -107,9 +126,14 @@ export function scanTimes<Result extends Score>(
     .filter((timeMs) => timeMs >= span.startMs && timeMs <= span.endMs && isPossible(timeMs))
     .sort((a, b) => a - b);
 
+  // One sample still distinguishes an event with a chance of 0 from one that lacks an input.
+  const needsOneSample =
+    context.isForBadgesOnly && timesMs.length > 0 && options.precondition?.(timesMs) === false;
+  const maxSampleCount = needsOneSample ? 1 : timesMs.length;
   const samples: Sample<Result>[] = [];
   let exclusion: Exclusion | undefined;
-  for (const timeMs of timesMs) {
+  for (let index = 0; index < timesMs.length && samples.length < maxSampleCount; index++) {
+    const timeMs = timesMs[index];
     const scores = scoreModels(context, timeMs, scoreModel);
     if (isExclusion(scores)) exclusion ??= scores;
     else
@@ -132,7 +156,9 @@ export function scanTimes<Result extends Score>(
 export function scanDaylight<Result extends Score>(
   context: Context,
   day: SolarDay,
-  options: Pick<ScanOptions<Result>, 'preferredMs' | 'scoreModel'> & { minSunDeg: number },
+  options: Pick<ScanOptions<Result>, 'preferredMs' | 'scoreModel' | 'precondition'> & {
+    minSunDeg: number;
+  },
 ): Scan<Result> | Exclusion {
   return scanTimes(context, {
     ...options,

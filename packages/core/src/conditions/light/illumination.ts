@@ -92,7 +92,18 @@ export function illuminateTarget(
     const isShaded = isInHaze || getArrivalDeg(ray) < skylineDeg;
     const trace = isShaded ? SHADED_TRACE : traceRay(section, ray, target);
     const transmission = isReached ? trace.transmission : 0;
-    return { ...trace, transmission, ray, weight, sunAirlessDeg, isReached };
+    // Without a JIT, spreading `trace` costs as much as tracing the ray.
+    const { blockedAtKm, groundedAtKm, thickest } = trace;
+    return {
+      transmission,
+      blockedAtKm,
+      groundedAtKm,
+      thickest,
+      ray,
+      weight,
+      sunAirlessDeg,
+      isReached,
+    };
   });
   const lit = Math.min(
     1,

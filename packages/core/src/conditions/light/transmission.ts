@@ -6,6 +6,8 @@ import { getRayHeightKm, type Ray } from './ray';
 /** Rays to cirrus are still in the weather beyond the last column, whose cloud is reused there. */
 const TRACE_LENGTH_KM = 800;
 export const HIGH_TOP_KM = 13;
+/** Above every layer, including the mid layer over the highest terrain on Earth. */
+const CLEAR_AIR_KM = 14;
 const OPACITY: Record<CloudLayer, number> = { low: 1, mid: 0.9, high: 0.6 };
 const BLOCKED_TRANSMISSION = 0.3;
 
@@ -71,6 +73,7 @@ export function traceRay({ columns, covers }: CrossSection, ray: Ray, target: Ra
     const index = step < lastIndex ? step : lastIndex;
     const column = columns[index];
     const heightKm = getRayHeightKm(ray, distanceKm);
+    if (heightKm > CLEAR_AIR_KM && distanceKm > ray.tangentDistanceKm) break;
     if (!isDirect && heightKm < column.terrainKm) {
       return { ...summariseRuns(runs, blockedAtKm), transmission: 0, groundedAtKm: distanceKm };
     }

@@ -74,6 +74,16 @@ function faceAurora({ latDeg, polewardDeg }: MagneticLocation, gapDeg: number): 
   );
 }
 
+/** Whether any Kp that may occur at `timeMs` brings the oval within `MAX_REACH_GAP_DEG`. */
+export function isOvalInReach({ context, location }: AuroraSite, timeMs: number): boolean {
+  const expectedKp = findKp(context.forecast, timeMs) ?? QUIET_OVAL.kp;
+  const magneticHours = location.getLocalHours(timeMs);
+  return KP_ERRORS.some(({ error }) => {
+    const edgeDeg = getOvalEdgeDeg(clamp(expectedKp + error, 0, MAX_KP), magneticHours);
+    return edgeDeg - Math.abs(location.latDeg) < MAX_REACH_GAP_DEG;
+  });
+}
+
 /** Null when Kp is unknown and the place is outside the quiet oval. */
 export function describeAuroraSky(
   { context, location, moon }: AuroraSite,
