@@ -60,6 +60,7 @@ export async function createAlertFixture({ spotCount = 1, alerts = [{}], beforeS
   const state = {
     nowMs: START_MS,
     hasCirrus: true,
+    isProvisional: false,
     permission: 'granted',
     entitlementStatus: 'active',
   };
@@ -69,7 +70,10 @@ export async function createAlertFixture({ spotCount = 1, alerts = [{}], beforeS
     getPermission: async () => state.permission,
   };
   const backend = {
-    forecast: vi.fn(async (position) => createForecast(position, state.nowMs, state.hasCirrus)),
+    forecast: vi.fn(async (position) => ({
+      ...createForecast(position, state.nowMs, state.hasCirrus),
+      isProvisional: state.isProvisional,
+    })),
   };
   const services = {
     backend,

@@ -1,8 +1,10 @@
+import { listDataGaps } from '@fellglow/core/alerts/dataGaps';
 import { findMatches, hasCollapsed } from '@fellglow/core/alerts/rules';
 import { predictEvent } from '@fellglow/core/conditions/predict';
 import {
   isExclusion,
   type PredictInputs,
+  type Prediction,
   type Predictions,
 } from '@fellglow/core/conditions/prediction';
 import type { Place } from '@fellglow/core/geo/place';
@@ -18,7 +20,7 @@ import {
 } from '@/db/alertEvents';
 import type { Queryable } from '@/db/database';
 import type { AlertCheck } from '@/db/schema/alertChecks';
-import type { AlertEvent } from '@/db/schema/alertEvents';
+import type { AlertEvent, AlertSnapshot } from '@/db/schema/alertEvents';
 import { findSpot, getSpotPlace } from '@/db/spots';
 import { loadForecastInBatch, readFreshForecastTimeMs } from '@/forecast/batchLoading';
 import { loadCalibration } from '@/history/calibration';
@@ -33,7 +35,14 @@ export interface CheckStrategy {
   predictBadges(inputs: PredictInputs): Promise<Pick<Predictions, 'badges'>>;
 }
 
-/** Stores the event's latest prediction, and withdraws the event if it has collapsed. */
+function createAlertSnapshot(inputs: PredictInputs, prediction: Prediction): AlertSnapshot {
+  return { ...createSnapshot(inputs, prediction), dataGaps: listDataGaps(inputs, prediction) };
+}
+
+/**
+ * Stores the event's latest prediction, and withdraws the event if it has collapsed. It changes
+ * nothing while an input of the stored prediction is missing.
+ */
 async function reviewAnnouncedEvent(
   db: Queryable,
   notifier: Notifier,
@@ -42,7 +51,9 @@ async function reviewAnnouncedEvent(
 ): Promise<void> {
   const latest = predictEvent(inputs, snapshot.prediction);
   if (!isExclusion(latest)) {
-    await updateAlertEvent(db, key, getSnapshotColumns(createSnapshot(inputs, latest)));
+    const hasNewGap = listDataGaps(inputs, latest).some((gap) => !snapshot.dataGaps?.includes(gap));
+    if (hasNewGap) return;
+    await updateAlertEvent(db, key, getSnapshotColumns(createAlertSnapshot(inputs, latest)));
   }
   if (status !== 'fired' || minConfidence === null || notificationKey === null) return;
   if (!hasCollapsed(latest, minConfidence)) return;
@@ -67,11 +78,12 @@ export async function checkSpot(
   const surroundings = await getSurroundings(runtime, place);
   const calibration = await loadCalibration(runtime);
   const criteria = alerts.map(({ conditions, minConfidence }) => ({ conditions, minConfidence }));
-  const createCheck = (forecastTimeMs: number): AlertCheck => ({
+  // The reply that completes a provisional forecast has the same `forecastTimeMs`.
+  const createCheck = (forecastTimeMs: number, isProvisional = false): AlertCheck => ({
     spotId: spot.id,
     checkedAt: services.clock.nowMs(),
     inputsHash: hashText(
-      JSON.stringify([forecastTimeMs, place, surroundings, calibration, criteria]),
+      JSON.stringify([forecastTimeMs, isProvisional, place, surroundings, calibration, criteria]),
     ),
   });
 
@@ -88,7 +100,9 @@ export async function checkSpot(
   const inputs = { place, forecast, surroundings, calibration, nowMs: services.clock.nowMs() };
   const { badges } = await predictBadges(inputs);
   const matches = [...findMatches(alerts, spot.id, badges, inputs.nowMs)];
-  const snapshots = new Map(matches.map(([key, match]) => [key, createSnapshot(inputs, match)]));
+  const snapshots = new Map(
+    matches.map(([key, match]) => [key, createAlertSnapshot(inputs, match)]),
+  );
   await db.transaction(async (transaction) => {
     // The spot may have been deleted while its forecast was loading.
     if (!(await findSpot(transaction, place))) return;
@@ -96,7 +110,7 @@ export async function checkSpot(
       await reviewAnnouncedEvent(transaction, services.notifier, event, inputs);
     }
     await replacePendingEvents(transaction, spot.id, snapshots);
-    await upsertAlertCheck(transaction, createCheck(forecast.fetchedAtMs));
+    await upsertAlertCheck(transaction, createCheck(forecast.fetchedAtMs, forecast.isProvisional));
   });
   return true;
 }

@@ -4,7 +4,10 @@ import { readLastCheckedAt } from '@/db/alertChecks';
 import { listAlerts, updateAlert } from '@/db/alerts';
 import { predictions } from '@/db/schema/predictions';
 import { upsertSpot } from '@/db/spots';
+import { deleteSurvey, surveyKey, writeSurvey } from '@/db/surroundings';
+import { loadForecast } from '@/forecast/forecastQuery';
 import { BackendError } from '@/services/backend';
+import { createOpenRelief } from '../../../../packages/core/test/syntheticForecast';
 import { createAlertFixture, EVENT_DATE, START_MS } from '../../test/alertFixtures';
 import { BACKGROUND_TIME_LIMIT_MS, refreshAlertsInBackground } from './refreshAlerts';
 
@@ -131,6 +134,33 @@ describe('a collapsed event', () => {
     const fixture = await createCollapsedFixture();
     await runLaterRefresh(fixture);
     expect(fixture.notifier.cancel.mock.calls).toEqual([[EVENT_KEY]]);
+  });
+
+  test('is withdrawn only once the models that it was announced with are back', async () => {
+    const fixture = await createCollapsedFixture();
+    const fetchForecast = fixture.backend.forecast.getMockImplementation();
+    fixture.backend.forecast.mockImplementation(async (position) => {
+      const forecast = await fetchForecast(position);
+      return { ...forecast, models: forecast.models.slice(1) };
+    });
+    await runLaterRefresh(fixture);
+    await runLaterRefresh(fixture);
+    expect(fixture.notifier.cancel).not.toHaveBeenCalled();
+    fixture.backend.forecast.mockImplementation(fetchForecast);
+    await runLaterRefresh(fixture);
+    expect(fixture.notifier.cancel.mock.calls).toEqual([[EVENT_KEY]]);
+  });
+
+  test('is not withdrawn while the terrain that it was announced with is missing', async () => {
+    const fixture = await createAlertFixture();
+    const summary = { relief: createOpenRelief(580), waterside: null };
+    await writeSurvey(fixture.runtime.db, fixture.spots[0], { summary, missingTiles: 0 }, START_MS);
+    await runRefresh(fixture);
+    await deleteSurvey(fixture.runtime.db, surveyKey(fixture.spots[0]));
+    fixture.state.hasCirrus = false;
+    await runLaterRefresh(fixture);
+    expect(listScheduledKeys(fixture)).toEqual([EVENT_KEY]);
+    expect(fixture.notifier.cancel).not.toHaveBeenCalled();
   });
 
   test('does not notify again when it recovers', async () => {
@@ -262,4 +292,27 @@ test('a refresh with unchanged inputs reads no forecast payload, even after a re
     uncheckedSpotCount: 0,
   });
   expect(beforeStatement.mock.calls.filter(([sql]) => sql.includes('"payload"'))).toEqual([]);
+});
+
+describe('an event that a provisional forecast missed', () => {
+  async function createProvisionalFixture() {
+    const fixture = await createAlertFixture();
+    Object.assign(fixture.state, { isProvisional: true, hasCirrus: false });
+    await runRefresh(fixture);
+    Object.assign(fixture.state, { isProvisional: false, hasCirrus: true });
+    return fixture;
+  }
+
+  test('fires at the next refresh, even after a restart', async () => {
+    const fixture = await createProvisionalFixture();
+    await refreshAlertsInBackground(await fixture.restartRuntime());
+    expect(listScheduledKeys(fixture)).toEqual([EVENT_KEY]);
+  });
+
+  test('fires if a screen has fetched the complete forecast', async () => {
+    const fixture = await createProvisionalFixture();
+    await loadForecast(fixture.runtime, fixture.spots[0]);
+    await runRefresh(fixture);
+    expect(listScheduledKeys(fixture)).toEqual([EVENT_KEY]);
+  });
 });

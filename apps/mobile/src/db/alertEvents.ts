@@ -1,8 +1,7 @@
 import { DAY_MS } from '@fellglow/core/time/durations';
 import { and, eq, gt, gte, lt, ne } from 'drizzle-orm';
-import type { Snapshot } from '@/history/snapshot';
 import type { Queryable } from './database';
-import { alertEvents, type AlertEvent } from './schema/alertEvents';
+import { alertEvents, type AlertEvent, type AlertSnapshot } from './schema/alertEvents';
 
 /** Long after the key's date has passed in every zone, so that the key cannot match again. */
 const RETENTION_MS = 7 * DAY_MS;
@@ -10,7 +9,9 @@ const RETENTION_MS = 7 * DAY_MS;
 const isPending = eq(alertEvents.status, 'pending');
 const isNotPending = ne(alertEvents.status, 'pending');
 
-export function getSnapshotColumns(snapshot: Snapshot): Pick<AlertEvent, 'snapshot' | 'windowEnd'> {
+export function getSnapshotColumns(
+  snapshot: AlertSnapshot,
+): Pick<AlertEvent, 'snapshot' | 'windowEnd'> {
   return { snapshot, windowEnd: snapshot.prediction.window.endMs };
 }
 
@@ -55,7 +56,7 @@ export async function hasFiredEvent(db: Queryable, notificationKey: string): Pro
 export async function replacePendingEvents(
   db: Queryable,
   spotId: string,
-  snapshots: Map<string, Snapshot>,
+  snapshots: Map<string, AlertSnapshot>,
 ): Promise<void> {
   await db.delete(alertEvents).where(and(eq(alertEvents.spotId, spotId), isPending));
   for (const [key, snapshot] of snapshots) {

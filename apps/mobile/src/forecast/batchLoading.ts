@@ -40,9 +40,14 @@ export async function readFreshForecastTimeMs(
   position: LatLon,
 ): Promise<number | null> {
   const row = await db
-    .select({ fetchedAtMs: forecastCache.fetchedAt })
+    .select({ fetchedAtMs: forecastCache.fetchedAt, expiresAtMs: forecastCache.expiresAt })
     .from(forecastCache)
     .where(eq(forecastCache.key, getForecastRowKey(position)))
     .get();
-  return row && isForecastFresh(row, services.clock.nowMs()) ? row.fetchedAtMs : null;
+  if (!row) return null;
+  const { fetchedAtMs, expiresAtMs } = row;
+  const isProvisional = expiresAtMs === fetchedAtMs;
+  return isForecastFresh({ fetchedAtMs, isProvisional }, services.clock.nowMs())
+    ? fetchedAtMs
+    : null;
 }

@@ -26,35 +26,41 @@ function createSnapshot(rowKey: string, forecast: Forecast): PersistedClient {
   return { buster: '', timestamp: forecast.fetchedAtMs, clientState: dehydrate(client) };
 }
 
-async function writeRow(db: Database, key: string, payload: string, fetchedAt: number) {
-  const row = { payload, fetchedAt, expiresAt: fetchedAt + FORECAST_LIFETIME_MS };
+/** A provisional forecast has no lifetime, which marks its row without a look at the payload. */
+function getRowTimes({ fetchedAtMs, isProvisional }: Forecast) {
+  const lifetimeMs = isProvisional ? 0 : FORECAST_LIFETIME_MS;
+  return { fetchedAt: fetchedAtMs, expiresAt: fetchedAtMs + lifetimeMs };
+}
+
+async function writeRow(db: Database, row: typeof forecastCache.$inferInsert) {
   await db.transaction(async (tx) => {
-    await tx.delete(forecastCache).where(eq(forecastCache.key, key));
+    await tx.delete(forecastCache).where(eq(forecastCache.key, row.key));
     const newest = tx
       .select({ key: forecastCache.key })
       .from(forecastCache)
       .orderBy(desc(forecastCache.fetchedAt))
       .limit(MAX_FORECAST_ROWS - 1);
     await tx.delete(forecastCache).where(notInArray(forecastCache.key, newest));
-    await tx.insert(forecastCache).values({ key, ...row });
+    await tx.insert(forecastCache).values(row);
   });
 }
 
 /** One persister per row, so that reading or writing a place never touches another. */
 function createRowPersister(db: Database, rowKey: string) {
   const isThisRow = eq(forecastCache.key, rowKey);
-  let fetchedAt = 0;
+  let rowTimes = { fetchedAt: 0, expiresAt: 0 };
   return createAsyncStoragePersister({
     key: rowKey,
     throttleTime: 0,
     storage: {
       getItem: async () => (await db.select().from(forecastCache).where(isThisRow).get())?.payload,
-      setItem: (key, payload) => writeRow(db, key, payload, fetchedAt),
+      setItem: (key, payload) => writeRow(db, { key, payload, ...rowTimes }),
       removeItem: async () => void (await db.delete(forecastCache).where(isThisRow)),
     },
-    serialize({ timestamp, clientState }) {
-      fetchedAt = timestamp;
-      return JSON.stringify(clientState.queries[0].state.data);
+    serialize({ clientState }) {
+      const forecast = clientState.queries[0].state.data as Forecast;
+      rowTimes = getRowTimes(forecast);
+      return JSON.stringify(forecast);
     },
     deserialize: (payload) => createSnapshot(rowKey, forecastSchema.parse(JSON.parse(payload))),
   });

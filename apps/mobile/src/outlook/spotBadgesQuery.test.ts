@@ -1,8 +1,10 @@
 import { predictBadgesInSteps } from '@fellglow/core/conditions/predict';
 import { UNKNOWN_SURROUNDINGS } from '@fellglow/core/terrain/surroundings';
 import { DAY_MS, HOUR_MS } from '@fellglow/core/time/durations';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { getSpotPlace } from '@/db/spots';
+import { writeSurvey } from '@/db/surroundings';
+import { loadForecast } from '@/forecast/forecastQuery';
 import { BackendError } from '@/services/backend';
 import { loadSurroundings } from '@/terrain/surroundings';
 import { createOpenRelief } from '../../../../packages/core/test/syntheticForecast';
@@ -81,4 +83,38 @@ test.each([
   expect(await fetchBadges(fixture)).toMatchObject([
     { failure: 'timeout', forecast: expectedForecast },
   ]);
+});
+
+describe('after a provisional forecast', () => {
+  async function createProvisionalFixture() {
+    const fixture = await createAlertFixture();
+    const summary = { relief: createOpenRelief(580), waterside: { water: null, coast: null } };
+    await writeSurvey(fixture.runtime.db, fixture.spots[0], { summary, missingTiles: 0 }, START_MS);
+    Object.assign(fixture.state, { isProvisional: true, hasCirrus: false });
+    await fetchBadges(fixture);
+    Object.assign(fixture.state, { isProvisional: false, hasCirrus: true });
+    return fixture;
+  }
+
+  async function fetchConditions(fixture) {
+    const [{ forecast }] = await fetchBadges(fixture);
+    return forecast.badges.map(({ condition }) => condition);
+  }
+
+  test('the complete one is fetched and predicted', async () => {
+    expect(await fetchConditions(await createProvisionalFixture())).toContain('afterglow');
+  });
+
+  test('the complete one is predicted if another screen has fetched it', async () => {
+    const fixture = await createProvisionalFixture();
+    await loadForecast(fixture.runtime, fixture.spots[0]);
+    expect(await fetchConditions(fixture)).toContain('afterglow');
+  });
+
+  test('a failed refresh predicts nothing again', async () => {
+    const fixture = await createProvisionalFixture();
+    fixture.backend.forecast.mockRejectedValue(new BackendError('timeout'));
+    expect(await fetchBadges(fixture)).toMatchObject([{ failure: 'timeout' }]);
+    expect(predictBadgesInSteps).toHaveBeenCalledOnce();
+  });
 });

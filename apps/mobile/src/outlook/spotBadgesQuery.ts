@@ -19,10 +19,16 @@ import { loadSurroundings, readStoredSurroundings } from '@/terrain/surroundings
 
 const RETRY_INTERVAL_MS = 2 * MINUTE_MS;
 
+interface ForecastSummary extends Omit<BadgeSummary, 'reach'> {
+  fetchedAtMs: number;
+  isProvisional: boolean;
+  untilMs: number;
+}
+
 /** What a list needs of one spot's predictions. Unlike the forecast, it is small enough to retain. */
 export interface SpotBadges {
   /** Null without a forecast, or if the stored one has run out. */
-  forecast: (Omit<BadgeSummary, 'reach'> & { fetchedAtMs: number; untilMs: number }) | null;
+  forecast: ForecastSummary | null;
   /** Why the forecast could not be refreshed. */
   failure: BackendFailure | null;
   surroundings: Surroundings;
@@ -53,15 +59,21 @@ async function loadBadges(
 ): Promise<SpotBadges> {
   const surroundings = replaceEqualDeep(previous?.surroundings, inputs.surroundings);
   const reusable = surroundings === previous?.surroundings ? previous.forecast : null;
-  if (reusable && reusable.fetchedAtMs === (await readFreshForecastTimeMs(runtime, inputs.place))) {
+  // The reply that completes a provisional forecast has the same `fetchedAtMs`.
+  const isComplete = reusable !== null && !reusable.isProvisional;
+  if (
+    isComplete &&
+    reusable.fetchedAtMs === (await readFreshForecastTimeMs(runtime, inputs.place))
+  ) {
     return { forecast: reusable, failure: null, surroundings };
   }
 
   const { forecast, failure } = await loadForecastInBatch(runtime, inputs.place);
   if (!forecast) return { forecast: null, failure, surroundings };
-  const { fetchedAtMs } = forecast;
+  const { fetchedAtMs, isProvisional = false } = forecast;
   const nowMs = runtime.services.clock.nowMs();
-  if (reusable?.fetchedAtMs === fetchedAtMs && reusable.untilMs > nowMs) {
+  const hasSameSources = isComplete || (isProvisional && failure !== null);
+  if (hasSameSources && reusable?.fetchedAtMs === fetchedAtMs && reusable.untilMs > nowMs) {
     return { forecast: reusable, failure, surroundings };
   }
 
@@ -69,7 +81,7 @@ async function loadBadges(
   if (reach.untilMs === null || reach.state === 'ended')
     return { forecast: null, failure, surroundings };
   const untilMs = Math.min(reach.untilMs, getPredictedPeriod(nowMs).endMs);
-  return { forecast: { ...summary, fetchedAtMs, untilMs }, failure, surroundings };
+  return { forecast: { ...summary, fetchedAtMs, isProvisional, untilMs }, failure, surroundings };
 }
 
 /** Publishes the badges as soon as the forecast has loaded, and again after a new place's survey. */

@@ -1,5 +1,11 @@
+import type { DataGap } from '@fellglow/core/alerts/dataGaps';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Snapshot } from '@/history/snapshot';
+
+export interface AlertSnapshot extends Snapshot {
+  /** The inputs that `prediction` was computed without. */
+  dataGaps?: DataGap[];
+}
 
 /** The notification outbox and the record of fired keys, shared by all alerts. */
 export const alertEvents = sqliteTable(
@@ -17,8 +23,8 @@ export const alertEvents = sqliteTable(
     notificationKey: text(),
     /** The lowest minimum among the alerts that fired the event. Null while pending. */
     minConfidence: integer(),
-    /** As of the spot's latest check. */
-    snapshot: text({ mode: 'json' }).$type<Snapshot>().notNull(),
+    /** As of the spot's latest check that had no new data gap. */
+    snapshot: text({ mode: 'json' }).$type<AlertSnapshot>().notNull(),
   },
   ({ spotId }) => [index('AlertEvent_spotId').on(spotId)],
 );
