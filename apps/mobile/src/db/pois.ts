@@ -3,7 +3,7 @@ import type { LatLon } from '@fellglow/core/geo/place';
 import { tileKey, type TileId } from '@fellglow/core/geo/tiles';
 import { RAD_PER_DEG } from '@fellglow/core/math/angles';
 import { toSearchKey } from '@fellglow/core/search/nameIndex';
-import { and, eq, inArray, like, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, like, or, sql } from 'drizzle-orm';
 import type { Queryable } from './database';
 import { pois, type StoredPoi } from './schema/pois';
 import { poiTiles } from './schema/poiTiles';
@@ -50,6 +50,25 @@ export async function writePoiTile(
       .insert(poiTiles)
       .values({ key, fetchedAt })
       .onConflictDoUpdate({ target: poiTiles.key, set: { fetchedAt } });
+  });
+}
+
+/** Most recently downloaded first. */
+export function listPoiTileSizes(db: Queryable) {
+  return db
+    .select({ key: poiTiles.key, pointCount: count(pois.tileKey) })
+    .from(poiTiles)
+    .leftJoin(pois, eq(pois.tileKey, poiTiles.key))
+    .groupBy(poiTiles.key)
+    .orderBy(desc(poiTiles.fetchedAt))
+    .all();
+}
+
+/** Deletes the tile and its points atomically. */
+export async function deletePoiTile(db: Queryable, key: string) {
+  await db.transaction(async (tx) => {
+    await tx.delete(pois).where(eq(pois.tileKey, key));
+    await tx.delete(poiTiles).where(eq(poiTiles.key, key));
   });
 }
 

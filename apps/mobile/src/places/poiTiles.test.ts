@@ -2,7 +2,8 @@ import { POI_TYPES } from '@fellglow/core/api/pois';
 import { tileAt } from '@fellglow/core/geo/tiles';
 import { DAY_MS } from '@fellglow/core/time/durations';
 import { describe, expect, it, vi } from 'vitest';
-import { searchPois } from '@/db/pois';
+import { listPoiTileSizes, searchPois } from '@/db/pois';
+import { poiTiles } from '@/db/schema/poiTiles';
 import { BackendError } from '@/services/backend';
 import { testRuntime } from '../../test/testRuntime';
 import { rejectAsPending, rejectAsUnavailable, skipDelays } from '../../test/tileBackend';
@@ -39,6 +40,14 @@ describe('getPoiTileQuery', () => {
   it('keeps an expired tile when the download fails', async () => {
     const { db } = await loadTile(async () => [ridge]);
     expect((await loadTile(rejectAsUnavailable, { db, dayCount: 31 })).ids).toEqual([ridge.osmId]);
+  });
+
+  it('keeps a full cache at 500 tiles after a download', async () => {
+    const { db } = await testRuntime({});
+    const rows = Array.from({ length: 500 }, (_, index) => ({ key: `9/0/${index}`, fetchedAt: 0 }));
+    await db.insert(poiTiles).values(rows);
+    await loadTile(async () => [ridge], { db, dayCount: 1 });
+    expect(await listPoiTileSizes(db)).toHaveLength(500);
   });
 
   it('rejects when nothing is stored and the download fails', async () => {

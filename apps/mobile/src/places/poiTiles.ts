@@ -13,6 +13,7 @@ import { readPoiTile, toStoredPoi, writePoiTile } from '@/db/pois';
 import type { StoredPoi } from '@/db/schema/pois';
 import type { Runtime } from '@/runtime/runtime';
 import { createDownloadQueue } from '@/terrain/downloadQueue';
+import { evictPoiTiles } from './eviction';
 
 const REFRESH_AFTER_MS = 30 * DAY_MS;
 /** Enough for the largest filter radius at 80° latitude, where tiles are 14 km wide. */
@@ -30,7 +31,10 @@ async function downloadPoiTile({ db, services }: Runtime, tile: TileId): Promise
   const writeCache = createCacheWriter(db);
   const reply = await enqueueDownload(() => services.backend.pois(tileBounds(tile)));
   const points = reply.map((poi) => toStoredPoi(poi, tile));
-  await writeCache(() => writePoiTile(db, tile, points, services.clock.nowMs()));
+  await writeCache(async () => {
+    await writePoiTile(db, tile, points, services.clock.nowMs());
+    await evictPoiTiles(db);
+  });
   return points;
 }
 
