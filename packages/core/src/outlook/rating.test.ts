@@ -112,3 +112,11 @@ test.each([
   const ratings = rateBadges([], { conditions, unavailableConditions: ['aurora'] });
   expect(ratings[NIGHT].verdict).toBe(expectedVerdict);
 });
+
+test('a rating lists the selected conditions that are unavailable', () => {
+  const options = {
+    conditions: ['aurora', 'milkyWay'],
+    unavailableConditions: ['aurora', 'bigSurf'],
+  };
+  expect(rateBadges([], options)[NIGHT].unavailableConditions).toEqual(['aurora']);
+});

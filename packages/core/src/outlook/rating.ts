@@ -27,6 +27,8 @@ export interface Rating {
   viewFit: ViewFit;
   /** The period's cloud inversion, also when another event ranks higher. */
   inversion: Prediction | null;
+  /** The selected conditions that could not be scored at this spot. */
+  unavailableConditions: ConditionId[];
 }
 
 export interface RatingInputs {
@@ -51,6 +53,7 @@ export const UNKNOWN_RATING: Rating = {
   prediction: null,
   viewFit: 'neutral',
   inversion: null,
+  unavailableConditions: [],
 };
 
 function getVerdict(central: number, score: number): Verdict {
@@ -67,21 +70,30 @@ export function compareRatings(a: Rating, b: Rating): number {
   return VERDICTS.indexOf(a.verdict) - VERDICTS.indexOf(b.verdict) || b.score - a.score;
 }
 
+/** An empty `selection` selects all conditions. */
+export function isSelected(selection: ConditionId[], condition: ConditionId): boolean {
+  return selection.length === 0 || selection.includes(condition);
+}
+
 /** Returns one rating for each of `periods`. */
 export function rateSpot(
-  { place, travelMinutes, badges, unavailableConditions, untilMs }: RatingInputs,
+  inputs: RatingInputs,
   { periods, conditions, nowMs }: RatingOptions,
 ): Rating[] {
+  const { place, travelMinutes, badges, untilMs } = inputs;
+  const unavailableConditions = inputs.unavailableConditions.filter((condition) =>
+    isSelected(conditions, condition),
+  );
   const sun = createTrack('sun', place);
   const viewAzimuthDeg = getViewAzimuthDeg(place);
   const isSelectionUnavailable =
     conditions.length > 0 &&
     conditions.every((condition) => unavailableConditions.includes(condition));
-  const ratings = periods.map((period): Rating =>
-    isSelectionUnavailable || getMidpointMs(period) > untilMs
-      ? UNKNOWN_RATING
-      : { ...UNKNOWN_RATING, verdict: 'skip' },
-  );
+  const ratings = periods.map((period): Rating => ({
+    ...UNKNOWN_RATING,
+    verdict: isSelectionUnavailable || getMidpointMs(period) > untilMs ? 'unknown' : 'skip',
+    unavailableConditions,
+  }));
 
   function findPeriodIndex(prediction: Prediction): number {
     // An event that continues after its suggested time belongs to the current period.
@@ -92,9 +104,8 @@ export function rateSpot(
 
   for (const prediction of badges) {
     const { condition, central, window } = prediction;
-    const isSelected = conditions.length === 0 || conditions.includes(condition);
     const index = findPeriodIndex(prediction);
-    if (!isSelected || index === -1 || window.endMs < nowMs) continue;
+    if (!isSelected(conditions, condition) || index === -1 || window.endMs < nowMs) continue;
 
     const viewFit = getViewFit(viewAzimuthDeg, prediction);
     const score = getRankScore(prediction) * VIEW_WEIGHTS[viewFit];
@@ -103,7 +114,7 @@ export function rateSpot(
       : 'skip';
     const isInversion = condition === 'cloudInversion' && central >= MAYBE_MINIMUM.central;
     const inversion = isInversion ? prediction : ratings[index].inversion;
-    const rating = { verdict, score, prediction, viewFit, inversion };
+    const rating = { verdict, score, prediction, viewFit, inversion, unavailableConditions };
     ratings[index] =
       compareRatings(rating, ratings[index]) < 0 ? rating : { ...ratings[index], inversion };
   }

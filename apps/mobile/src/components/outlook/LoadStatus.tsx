@@ -1,3 +1,4 @@
+import type { ConditionId } from '@fellglow/core/conditions/ids';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useNowMs } from '@/hooks/useNow';
 import { useOnline } from '@/hooks/useOnline';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
+import { getCoverage } from '@/outlook/coverage';
 import type { LoadProgress, SpotBadgesState } from '@/outlook/useSpotBadges';
 
 function ProgressLine({ stage, doneCount, totalCount }: LoadProgress) {
@@ -23,8 +25,13 @@ function ProgressLine({ stage, doneCount, totalCount }: LoadProgress) {
   );
 }
 
-/** The progress of a list of spots, and then whether any forecast is missing or out of date. */
-export function LoadStatus({ results, progress, refresh }: SpotBadgesState) {
+interface LoadStatusProps extends SpotBadgesState {
+  /** An empty list selects all conditions. */
+  conditions: ConditionId[];
+}
+
+/** The progress of a list of spots, and then whether any data is missing or out of date. */
+export function LoadStatus({ results, progress, refresh, conditions }: LoadStatusProps) {
   const { t } = useTranslation(['outlook', 'forecast', 'common']);
   const texts = usePredictionTexts();
   const nowMs = useNowMs();
@@ -41,6 +48,12 @@ export function LoadStatus({ results, progress, refresh }: SpotBadgesState) {
     sentences.push(t(isOnline ? 'forecast:stored.failed' : 'forecast:stored.offline', { asOf }));
   }
   if (missingCount > 0) sentences.push(t('missing', { count: missingCount }));
+  const hasFailure = sentences.length > 0;
+  const { unavailableConditions, affectedSpotCount } = getCoverage(results, conditions);
+  if (affectedSpotCount > 0) {
+    const names = unavailableConditions.map(texts.getName).join(', ');
+    sentences.push(t('unchecked', { count: affectedSpotCount, names }));
+  }
   if (sentences.length === 0) return null;
 
   return (
@@ -48,7 +61,7 @@ export function LoadStatus({ results, progress, refresh }: SpotBadgesState) {
       glyph={isOnline ? CloudOff : WifiOff}
       title={!isOnline && storedTimesMs.length === 0 ? t('offline') : undefined}
       text={sentences.join(' ')}
-      action={isOnline ? { label: t('common:retry'), onPress: refresh } : undefined}
+      action={isOnline && hasFailure ? { label: t('common:retry'), onPress: refresh } : undefined}
     />
   );
 }

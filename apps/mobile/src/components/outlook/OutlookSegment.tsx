@@ -60,7 +60,7 @@ function OutlookContent({ spots, onOpenFilter }: { spots: Spot[]; onOpenFilter()
       actions={actions}
       status={
         <>
-          <LoadStatus {...badges} />
+          <LoadStatus {...badges} conditions={filter.conditions} />
           <OfflineReadiness results={badges.results} />
         </>
       }

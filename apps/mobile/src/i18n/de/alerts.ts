@@ -90,5 +90,6 @@ export const alerts: Catalogue<typeof english> = {
     none: 'Im Moment passt nichts. Du erfährst es, sobald sich das ändert.',
     incomplete: 'Wähle Bedingungen und Spots',
     digest: 'Sie kämen gesammelt in einer Mitteilung.',
+    partial: 'Kein Treffer, aber es fehlen Daten',
   },
 };

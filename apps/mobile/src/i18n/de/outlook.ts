@@ -87,4 +87,8 @@ export const outlook: Catalogue<typeof english> = {
   },
   readyOffline_one: 'Vorhersage offline gespeichert, bis {{time}}',
   readyOffline_other: '{{count}} Vorhersagen offline gespeichert, bis {{time}}',
+  unchecked_one: 'An {{count}} Spot mangels Daten nicht geprüft: {{names}}.',
+  unchecked_other: 'An {{count}} Spots mangels Daten nicht geprüft: {{names}}.',
+  unavailable: 'Nicht prüfbar: {{names}}',
+  partlyUnavailable: 'Nicht prüfbar: {{names}}. Der Rest ist unwahrscheinlich.',
 };

@@ -87,5 +87,6 @@ export const alerts = {
     none: 'Nothing matches right now. You’ll hear as soon as something does.',
     incomplete: 'Choose conditions and spots',
     digest: 'They would arrive together, as one notification.',
+    partial: 'No match, but data is missing',
   },
 } as const;

@@ -83,4 +83,8 @@ export const outlook = {
   },
   readyOffline_one: 'Forecast stored for use offline, until {{time}}',
   readyOffline_other: '{{count}} forecasts stored for use offline, until {{time}}',
+  unchecked_one: 'Not checked at {{count}} spot for lack of data: {{names}}.',
+  unchecked_other: 'Not checked at {{count}} spots for lack of data: {{names}}.',
+  unavailable: 'Couldn’t be checked: {{names}}',
+  partlyUnavailable: 'Couldn’t be checked: {{names}}. The rest is unlikely.',
 } as const;

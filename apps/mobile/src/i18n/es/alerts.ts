@@ -90,5 +90,6 @@ export const alerts: Catalogue<typeof english> = {
     none: 'Ahora no coincide nada. Te avisaremos en cuanto cambie.',
     incomplete: 'Elige condiciones y lugares',
     digest: 'Llegarían juntas, en un solo aviso.',
+    partial: 'Sin coincidencias, pero faltan datos',
   },
 };

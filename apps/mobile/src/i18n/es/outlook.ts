@@ -86,4 +86,8 @@ export const outlook: Catalogue<typeof english> = {
   },
   readyOffline_one: 'Previsión guardada sin conexión hasta el {{time}}',
   readyOffline_other: '{{count}} previsiones guardadas sin conexión hasta el {{time}}',
+  unchecked_one: 'Sin comprobar en {{count}} lugar por falta de datos: {{names}}.',
+  unchecked_other: 'Sin comprobar en {{count}} lugares por falta de datos: {{names}}.',
+  unavailable: 'No se pudo comprobar: {{names}}',
+  partlyUnavailable: 'No se pudo comprobar: {{names}}. El resto es poco probable.',
 };

@@ -90,5 +90,6 @@ export const alerts: Catalogue<typeof english> = {
     none: 'Rien ne correspond pour l’instant. Vous le saurez dès que cela change.',
     incomplete: 'Choisissez des conditions et des spots',
     digest: 'Elles arriveraient ensemble, en une seule notification.',
+    partial: 'Aucune occasion, mais des données manquent',
   },
 };

@@ -87,4 +87,8 @@ export const outlook: Catalogue<typeof english> = {
   },
   readyOffline_one: 'Prévisions disponibles hors ligne jusqu’à {{time}}',
   readyOffline_other: '{{count}} prévisions disponibles hors ligne jusqu’à {{time}}',
+  unchecked_one: 'Non vérifié sur {{count}} spot, faute de données : {{names}}.',
+  unchecked_other: 'Non vérifié sur {{count}} spots, faute de données : {{names}}.',
+  unavailable: 'Impossible à vérifier : {{names}}',
+  partlyUnavailable: 'Impossible à vérifier : {{names}}. Le reste est peu probable.',
 };

@@ -90,5 +90,6 @@ export const alerts: Catalogue<typeof english> = {
     none: 'Al momento non corrisponde nulla. Lo saprai appena cambia.',
     incomplete: 'Scegli condizioni e luoghi',
     digest: 'Arriverebbero insieme, in un’unica notifica.',
+    partial: 'Nessuna occasione, ma mancano dati',
   },
 };

@@ -86,4 +86,8 @@ export const outlook: Catalogue<typeof english> = {
   },
   readyOffline_one: 'Previsioni salvate offline fino a {{time}}',
   readyOffline_other: '{{count}} previsioni salvate offline fino a {{time}}',
+  unchecked_one: 'Non verificato in {{count}} luogo per mancanza di dati: {{names}}.',
+  unchecked_other: 'Non verificato in {{count}} luoghi per mancanza di dati: {{names}}.',
+  unavailable: 'Impossibile verificare: {{names}}',
+  partlyUnavailable: 'Impossibile verificare: {{names}}. Il resto è improbabile.',
 };

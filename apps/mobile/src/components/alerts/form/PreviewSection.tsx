@@ -7,13 +7,13 @@ import { Text } from '@/components/ui/Text';
 import { AlertEventList } from '../AlertEventList';
 import type { AlertPreview } from './useAlertPreview';
 
-export function PreviewSection({ events, badges, isEvaluated, summary }: AlertPreview) {
+export function PreviewSection({ events, badges, conditions, isEvaluated, summary }: AlertPreview) {
   const { t } = useTranslation('alerts');
   const newEventCount = events.filter(({ note }) => note === null).length;
   return (
     <View testID="alert-preview" className="gap-2">
       <SectionHeader title={t('preview.title')} />
-      <LoadStatus {...badges} />
+      <LoadStatus {...badges} conditions={conditions} />
       {events.length > 0 ? (
         <AlertEventList events={events} />
       ) : (

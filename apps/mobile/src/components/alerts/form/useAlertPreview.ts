@@ -1,4 +1,5 @@
 import { findMatches } from '@fellglow/core/alerts/rules';
+import type { ConditionId } from '@fellglow/core/conditions/ids';
 import { compareByTime } from '@fellglow/core/conditions/predict';
 import { isWithinRadius } from '@fellglow/core/geo/radius';
 import { useMemo } from 'react';
@@ -10,6 +11,7 @@ import { getSpotPlace } from '@/db/spots';
 import { useNowMs } from '@/hooks/useNow';
 import { useOrigin } from '@/hooks/useOrigin';
 import { useStableArray } from '@/hooks/useStableArray';
+import { getCoverage } from '@/outlook/coverage';
 import { useSpotBadges, type SpotBadgesState } from '@/outlook/useSpotBadges';
 import type { ListedEvent } from '../AlertEventList';
 
@@ -17,6 +19,7 @@ export interface AlertPreview {
   /** By time. An event whose key has already fired has a note. */
   events: ListedEvent[];
   badges: SpotBadgesState;
+  conditions: ConditionId[];
   /** Whether the draft is complete and has been evaluated on a forecast. */
   isEvaluated: boolean;
   summary: string;
@@ -50,20 +53,23 @@ export function useAlertPreview(draft: Omit<AlertDraft, 'name'>, allSpots: Spot[
   }
 
   /** Null once there is a result. */
-  function getUnevaluatedReason(): string | null {
+  function getUnevaluatedReason(eventCount: number): string | null {
     if (spotIds.length === 0 || draft.conditions.length === 0) return t('preview.incomplete');
     if (spots.length === 0) return t('noSpotsInRange');
     if (badges.progress) return t('preview.loading');
-    return badges.results.some((result) => result?.forecast) ? null : t('outlook:verdict.unknown');
+    const { state } = getCoverage(badges.results, draft.conditions);
+    if (state === 'none') return t('outlook:verdict.unknown');
+    return state === 'partial' && eventCount === 0 ? t('preview.partial') : null;
   }
 
   const events = spots
     .flatMap(listSpotEvents)
     .sort((a, b) => compareByTime(a.prediction, b.prediction));
-  const unevaluatedReason = getUnevaluatedReason();
+  const unevaluatedReason = getUnevaluatedReason(events.length);
   return {
     events,
     badges,
+    conditions: draft.conditions,
     isEvaluated: unevaluatedReason === null,
     summary: unevaluatedReason ?? t('preview.count', { count: events.length }),
   };

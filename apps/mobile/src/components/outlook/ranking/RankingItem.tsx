@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Bone } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import type { Spot } from '@/db/schema/spots';
+import { usePredictionTexts } from '@/hooks/usePredictionTexts';
 import { joinFacts } from '@/i18n/formatter';
 import { useOutlookFilter } from '@/store/outlookFilter';
 import { openSpotConditions } from '../openSpotConditions';
@@ -35,10 +36,17 @@ function NoEventRow({ spot, relief, rating, verdictStyle, cloudClearanceM }: Ran
   const { t } = useTranslation('outlook');
   const isFiltered = useOutlookFilter(({ conditions }) => conditions.length > 0);
   const notes = useRatingTexts(spot).listNotes(rating.viewFit, cloudClearanceM);
+  const { getName } = usePredictionTexts();
   const hasForecast = rating.verdict !== 'unknown';
-  const reason = hasForecast
-    ? t(isFiltered ? 'noneSelectedLikely' : 'nothingLikely')
-    : t('noForecast');
+
+  function getReason(): string {
+    const names = rating.unavailableConditions.map(getName).join(', ');
+    if (isFiltered && names) return t(hasForecast ? 'partlyUnavailable' : 'unavailable', { names });
+    if (!hasForecast) return t('noForecast');
+    return t(isFiltered ? 'noneSelectedLikely' : 'nothingLikely');
+  }
+
+  const reason = getReason();
   const thumbnail = hasForecast ? (
     <PaintedSky
       scene="overcast"
