@@ -18,7 +18,11 @@ export function roundToSeconds({ startMs, endMs }: TimeSpan): TimeSpan {
 
 /** The whole second of the greatest coverage, while the sun is up if it ever is. */
 export function getMaximumMs({ visible, peak }: LocalEclipse): number {
-  return Math.round((visible ?? peak).timeMs / SECOND_MS) * SECOND_MS;
+  const { timeMs } = visible ?? peak;
+  // A maximum at sunset or sunrise is rounded toward the daylight.
+  if (timeMs < peak.timeMs) return Math.floor(timeMs / SECOND_MS) * SECOND_MS;
+  if (timeMs > peak.timeMs) return Math.ceil(timeMs / SECOND_MS) * SECOND_MS;
+  return Math.round(timeMs / SECOND_MS) * SECOND_MS;
 }
 
 /** In time order. */

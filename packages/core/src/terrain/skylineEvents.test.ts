@@ -66,3 +66,12 @@ test('a short summer night is not listed as time behind the skyline', () => {
     { startMs: events.setsMs[1], endMs: events.risesMs[1] },
   ]);
 });
+
+test('a gap that contains a set and a rise away from its midpoint is no hidden span', () => {
+  // The sun is briefly down around 23:00 UTC.
+  const visibleSpans = [
+    { startMs: Date.parse('2027-05-24T08:00Z'), endMs: Date.parse('2027-05-24T14:00Z') },
+    { startMs: Date.parse('2027-05-25T01:00Z'), endMs: Date.parse('2027-05-25T08:00Z') },
+  ];
+  expect(listHiddenSpans({ visibleSpans }, createTrack('sun', LOFOTEN))).toEqual([]);
+});

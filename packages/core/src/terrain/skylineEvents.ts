@@ -1,5 +1,10 @@
 import type { Body, Observer } from '../sky/bodies';
-import { crossingsOf, spansAboveSkyline, type Crossings } from '../sky/crossings';
+import {
+  crossingsOf,
+  elevationCrossings,
+  spansAboveSkyline,
+  type Crossings,
+} from '../sky/crossings';
 import { SUNRISE_AIRLESS_DEG } from '../sky/light';
 import { createTrack, type Track } from '../sky/track';
 import type { TimeSpan } from '../time/zoned';
@@ -48,7 +53,5 @@ export function listHiddenSpans({ visibleSpans }: SkylineEvents, track: Track): 
   return visibleSpans
     .slice(1)
     .map((span, index) => ({ startMs: visibleSpans[index].endMs, endMs: span.startMs }))
-    .filter(
-      ({ startMs, endMs }) => track.at((startMs + endMs) / 2).airlessDeg > SUNRISE_AIRLESS_DEG,
-    );
+    .filter((gap) => elevationCrossings(track, SUNRISE_AIRLESS_DEG, gap).always === 'up');
 }
