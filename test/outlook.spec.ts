@@ -33,3 +33,17 @@ test('Outlook asks before it loads more than 50 spots', async ({ page, app }) =>
   await page.getByRole('button', { name: 'Check 3 more' }).click();
   await expect(page.getByText('53 spots have no forecast.')).toBeVisible();
 });
+
+test('Outlook keeps a judged event’s band after a refresh', async ({ page, app }) => {
+  await app.open('/spots', { now: EVENING, seed: { spots: [NORTH_RIDGE] } });
+  const leadCard = page.getByRole('button', { name: /^North Ridge · Go · Cloud inversion/ });
+  await leadCard.click({ timeout: 60_000 });
+  await page.getByRole('radio', { name: 'Yes' }).click();
+  await expect(page.getByText(/^Kept as you judged it/)).toBeVisible();
+  const [expectedBand] = (await page.getByTestId('band').innerText()).match(/\d+–\d+%/);
+
+  await app.set({ scenario: 'cloudInversion', now: '2027-10-22T09:00:00Z' });
+  await app.goto('/spots');
+  await expect(page.getByText(/stored for use offline, until Mon 25/)).toBeVisible();
+  await expect(leadCard).toContainText(expectedBand);
+});
