@@ -6,6 +6,10 @@ import { CONDITION_GLYPHS } from '@/components/art/conditionGlyphs';
 import { Notice } from '@/components/ui/Notice';
 import { useFormat } from '@/hooks/useFormat';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
+import { formatRoundedHeight } from '@/i18n/quantityFormats';
+
+/** In the user's unit of height. */
+const HEIGHT_STEP = 50;
 
 /** How high to climb when a sea of cloud is likely, but the place lies in or under it. */
 export function ClimbNotice({ inputs }: { inputs: PredictInputs }) {
@@ -20,9 +24,9 @@ export function ClimbNotice({ inputs }: { inputs: PredictInputs }) {
       testID="climb"
       accent="blue"
       glyph={CONDITION_GLYPHS.cloudInversion}
-      title={t('climb.title', { height: format.height(climb.heightM) })}
+      title={t('climb.title', { height: formatRoundedHeight(format, climb.heightM, HEIGHT_STEP) })}
       text={t('climb.text', {
-        ascent: format.height(climb.ascentM),
+        ascent: formatRoundedHeight(format, climb.ascentM, HEIGHT_STEP),
         event: texts.getBadgeLabel(climb.prediction, inputs.nowMs),
       })}
     />
