@@ -1,0 +1,77 @@
+import { seededRandom } from '@fellglow/core/math/random';
+import { SCREENS, SCREENS_SEED, showScreen } from '../support/screens';
+import { test } from '../support/test';
+
+const CPU_SLOWDOWN = 4;
+const SPOT_COUNTS = [10, 100];
+const GESTURE_STEP_COUNT = 8;
+const SELECTED_PLACE = {
+  name: 'Grimsel',
+  lat: 46.56,
+  lon: 8.34,
+  elevationM: null,
+  zone: 'Europe/Zurich',
+};
+
+function createSpots(count) {
+  const random = seededRandom('timing');
+  return Array.from({ length: count }, (_, index) => ({
+    name: `Spot ${index}`,
+    lat: SELECTED_PLACE.lat + (random() - 0.5) / 4,
+    lon: SELECTED_PLACE.lon + (random() - 0.5) / 4,
+  }));
+}
+
+/** The main thread's CPU time during `action`, as "total (longest task)" in milliseconds. */
+async function measureMainThread(browser, page, action) {
+  await browser.startTracing(page, { categories: ['disabled-by-default-devtools.timeline'] });
+  await action();
+  const { traceEvents } = JSON.parse(await browser.stopTracing());
+  const mainThreadIds = traceEvents
+    .filter(({ args }) => args?.name === 'CrRendererMain')
+    .map(({ tid }) => tid);
+  const durationsMs = traceEvents
+    .filter(({ name, tid }) => name === 'RunTask' && mainThreadIds.includes(tid))
+    .map(({ tdur = 0 }) => tdur / 1000);
+  const totalMs = durationsMs.reduce((sum, durationMs) => sum + durationMs, 0);
+  const longestMs = durationsMs.reduce((max, durationMs) => Math.max(max, durationMs), 0);
+  return `${Math.round(totalMs)} (${Math.round(longestMs)})`;
+}
+
+async function scrollScreen(page) {
+  await page.mouse.move(8, 600);
+  for (let step = 0; step < GESTURE_STEP_COUNT; step++) await page.mouse.wheel(0, 120);
+}
+
+async function dragSlider(page, slider) {
+  const { x, y, width, height } = await slider.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(130, y + height / 2, { steps: GESTURE_STEP_COUNT });
+  await page.mouse.up();
+}
+
+test.use({ permissions: ['camera'] });
+
+for (const spotCount of SPOT_COUNTS) {
+  test(`time each screen with ${spotCount} spots`, async ({ app, page, browser, context }) => {
+    const seed = {
+      ...SCREENS_SEED,
+      spots: createSpots(spotCount),
+      settings: { selectedPlace: SELECTED_PLACE },
+    };
+    await app.open('/settings/privacy', { seed, position: SELECTED_PLACE });
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
+
+    for (const screen of SCREENS) {
+      const opening = await measureMainThread(browser, page, () => showScreen(page, screen));
+      const slider = page.getByRole('slider', { name: 'Time of day' });
+      const hasSlider = await slider.isVisible();
+      const gesture = await measureMainThread(browser, page, () =>
+        hasSlider ? dragSlider(page, slider) : scrollScreen(page),
+      );
+      console.log(`${screen.name}: open ${opening}, ${hasSlider ? 'scrub' : 'scroll'} ${gesture}`);
+    }
+  });
+}
