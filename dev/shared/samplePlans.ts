@@ -1,8 +1,8 @@
-const fromSanLuisLakes = {
-  photographerName: 'San Luis Lakes',
-  photographerLat: 37.6729,
-  photographerLon: -105.7275,
-  photographerGroundM: 2309,
+const fromNorthRidge = {
+  photographerName: 'North Ridge',
+  photographerLat: 37.5921,
+  photographerLon: -105.1655,
+  photographerGroundM: 3419,
   photographerHeightM: 1.7,
   subjectName: 'Blanca Peak',
   subjectLat: 37.5775,
@@ -10,8 +10,8 @@ const fromSanLuisLakes = {
   subjectGroundM: 4313,
   subjectHeightM: 0,
   zone: 'America/Denver',
-  cameraAzimuth: 116.4,
-  cameraElevation: 4.8,
+  cameraAzimuth: 266.6,
+  cameraElevation: 2,
   sensor: 'fullFrame',
   orientation: 'landscape',
   orbit: null,
@@ -20,16 +20,16 @@ const fromSanLuisLakes = {
 
 export const SAMPLE_PLANS = [
   {
-    ...fromSanLuisLakes,
+    ...fromNorthRidge,
     name: 'Moon on Blanca Peak',
-    dateTime: Date.parse('2028-08-04T20:19:00-06:00'),
+    dateTime: Date.parse('2028-09-04T06:58:00-06:00'),
     body: 'moon',
     focalMm: 600,
   },
   {
-    ...fromSanLuisLakes,
-    name: 'Sunrise over the massif',
-    dateTime: Date.parse('2027-11-11T07:10:00-07:00'),
+    ...fromNorthRidge,
+    name: 'Sunset over the massif',
+    dateTime: Date.parse('2028-09-26T18:37:00-06:00'),
     body: 'sun',
     focalMm: 200,
   },
