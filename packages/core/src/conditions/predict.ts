@@ -119,8 +119,8 @@ export function* predictInSteps(inputs: PredictInputs): Steps<Predictions> {
 
 /** The `badges` and `reach` of `predict`. For lists of places: it does not describe unlikely events. */
 export function* predictBadgesInSteps(inputs: PredictInputs): Steps<BadgeSummary> {
-  const context = { ...createContext(inputs), isForBadgesOnly: true };
   const period = getPredictedPeriod(inputs.nowMs);
+  const context = { ...createContext(inputs), badgePeriod: period };
   const days = listDays(context, period);
   const refs = CONDITION_IDS.flatMap((condition) => listEvents(condition, days, period));
   const badges: Prediction[] = [];

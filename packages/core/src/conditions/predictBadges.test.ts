@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createInputs, createPulse } from '../../test/conditionScenario';
+import { createInputs, createPulse, getTimeMs } from '../../test/conditionScenario';
 import { createRandomInputs } from '../../test/randomInputs';
 import { runToEnd } from '../work/steps';
 import { predict, predictBadgesInSteps } from './predict';
@@ -44,4 +44,13 @@ test('a precondition that holds for one hour keeps its badge', () => {
   const { badges } = runToEnd(predictBadgesInSteps(inputs));
   expect(badges.map(({ condition }) => condition)).toContain('rainbow');
   expect(badges).toEqual(predict(inputs).badges);
+});
+
+test('a badge is kept while only the padding of its window remains', () => {
+  const shower = createPulse(19, 19, 1, 0);
+  const scenario = { place: { lon: -2 }, surface: { precipitationMm: shower, showersMm: shower } };
+  // The sun sets at 18:22.
+  const inputs = { ...createInputs(scenario), nowMs: getTimeMs(18.5) };
+  const { badges } = runToEnd(predictBadgesInSteps(inputs));
+  expect(badges.map(({ condition }) => condition)).toContain('rainbow');
 });

@@ -4,7 +4,7 @@ import type { Direction } from '../../sky/direction';
 import { createTrack, type SkyPosition, type Track } from '../../sky/track';
 import { profileAt } from '../../terrain/profile';
 import type { Surroundings } from '../../terrain/surroundings';
-import type { LocalDate } from '../../time/zoned';
+import type { LocalDate, TimeSpan } from '../../time/zoned';
 import { averageKnownValues, findLastValueMs } from '../../weather/series';
 import { memoize } from '../../work/memoize';
 import { locateMagnetically, type MagneticLocation } from '../night/geomagnetic';
@@ -22,8 +22,8 @@ export interface Context extends Surroundings {
   forecastEndMs: number | null;
   models: ModelWeather[];
   sunTrack: Track;
-  /** The caller keeps only badges, so an event with a chance of 0 needs no exact time or factors. */
-  isForBadgesOnly?: boolean;
+  /** If set, the caller keeps only this period's badges, so no other event needs exact scores. */
+  badgePeriod?: TimeSpan;
   getSun(timeMs: number): SkyPosition;
   getDay(date: LocalDate): SolarDay;
   /** The skyline's apparent elevation; 0 where the terrain is unknown. */

@@ -33,7 +33,7 @@ export interface ScanOptions<Result extends Score> {
   preferredMs: number[];
   scoreModel: ScoreModel<Result>;
   minWindowMs?: number;
-  /** Shortens the scan if `context.isForBadgesOnly` is set. */
+  /** Shortens the scan if `context.badgePeriod` is set. */
   precondition?: Precondition;
 }
 
@@ -68,6 +68,19 @@ export function createHourlyPrecondition(
     const hoursMs = listTimes(firstHourMs, lastHourMs);
     return models.some((model) => hoursMs.some((hourMs) => isMet(model, hourMs)));
   };
+}
+
+/** False only if a scan of `timesMs` cannot give a badge within `badgePeriod`. */
+function needsFullScan(
+  { badgePeriod }: Context,
+  timesMs: number[],
+  minWindowMs: number,
+  precondition?: Precondition,
+): boolean {
+  if (!badgePeriod || timesMs.length === 0) return true;
+  if (timesMs[timesMs.length - 1] + minWindowMs < badgePeriod.startMs) return false;
+  if (timesMs[0] - minWindowMs > badgePeriod.endMs) return false;
+  return precondition?.(timesMs) ?? true;
 }
 
 function findPeakChance(samples: Sample[]): number {
@@ -120,16 +133,14 @@ export function scanTimes<Result extends Score>(
   context: Context,
   options: ScanOptions<Result>,
 ): Scan<Result> | Exclusion {
-  const { span, isPossible, gate, scoreModel, minWindowMs = SCAN_STEP_MS } = options;
+  const { span, isPossible, gate, scoreModel, precondition, minWindowMs = SCAN_STEP_MS } = options;
   const preferredMs = options.preferredMs.map(roundToMinute);
   const timesMs = [...listScanTimes(span), ...preferredMs]
     .filter((timeMs) => timeMs >= span.startMs && timeMs <= span.endMs && isPossible(timeMs))
     .sort((a, b) => a - b);
 
-  // One sample still distinguishes an event with a chance of 0 from one that lacks an input.
-  const needsOneSample =
-    context.isForBadgesOnly && timesMs.length > 0 && options.precondition?.(timesMs) === false;
-  const maxSampleCount = needsOneSample ? 1 : timesMs.length;
+  // One sample still distinguishes an event without a badge from one that lacks an input.
+  const maxSampleCount = needsFullScan(context, timesMs, minWindowMs, precondition) ? Infinity : 1;
   const samples: Sample<Result>[] = [];
   let exclusion: Exclusion | undefined;
   for (let index = 0; index < timesMs.length && samples.length < maxSampleCount; index++) {
