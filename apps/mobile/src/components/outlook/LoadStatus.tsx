@@ -30,13 +30,12 @@ interface LoadStatusProps extends SpotBadgesState {
   conditions: ConditionId[];
 }
 
-/** The progress of a list of spots, and then whether any data is missing or out of date. */
-export function LoadStatus({ results, progress, refresh, conditions }: LoadStatusProps) {
+/** Says which data is missing or out of date. */
+function DataNotice({ results, progress, refresh, conditions }: LoadStatusProps) {
   const { t } = useTranslation(['outlook', 'forecast', 'common']);
   const texts = usePredictionTexts();
   const nowMs = useNowMs();
   const isOnline = useOnline();
-  if (progress) return <ProgressLine {...progress} />;
 
   const missingCount = results.filter((result) => result?.forecast === null).length;
   const storedTimesMs = results.flatMap((result) =>
@@ -50,7 +49,8 @@ export function LoadStatus({ results, progress, refresh, conditions }: LoadStatu
   if (missingCount > 0) sentences.push(t('missing', { count: missingCount }));
   const hasFailure = sentences.length > 0;
   const { unavailableConditions, affectedSpotCount } = getCoverage(results, conditions);
-  if (affectedSpotCount > 0) {
+  // A running survey may still supply the missing input.
+  if (affectedSpotCount > 0 && !progress) {
     const names = unavailableConditions.map(texts.getName).join(', ');
     sentences.push(t('unchecked', { count: affectedSpotCount, names }));
   }
@@ -63,5 +63,16 @@ export function LoadStatus({ results, progress, refresh, conditions }: LoadStatu
       text={sentences.join(' ')}
       action={isOnline && hasFailure ? { label: t('common:retry'), onPress: refresh } : undefined}
     />
+  );
+}
+
+/** Surveys can take minutes, so the notice waits only for the forecasts. */
+export function LoadStatus(props: LoadStatusProps) {
+  const { progress } = props;
+  return (
+    <>
+      {progress?.stage !== 'forecasts' && <DataNotice {...props} />}
+      {progress && <ProgressLine {...progress} />}
+    </>
   );
 }
