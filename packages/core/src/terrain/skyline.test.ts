@@ -1,5 +1,10 @@
 import { expect, test } from 'vitest';
-import { createSite, createTerrainFromTiles, sampleTile } from '../../test/syntheticTerrain';
+import {
+  createCone,
+  createSite,
+  createTerrainFromTiles,
+  sampleTile,
+} from '../../test/syntheticTerrain';
 import { sightElevationDeg } from '../alignment/sight';
 import { destination, roughDistanceM } from '../geo/geodesy';
 import { runToEnd } from '../work/steps';
@@ -46,4 +51,14 @@ test('a stated height below the terrain is raised to the ground', () => {
     { ...site.origin, elevationM: 450 },
   );
   expect(eye.altitudeM).toBeCloseTo(501.7);
+});
+
+test('the skyline beside a high peak does not depend on the spacing of the rays', () => {
+  const terrain = site.createTerrain(createCone({ eastM: 5000, baseM: 800, radiusM: 300 }));
+  const eye = eyeAt(terrain, site.origin);
+  const denseDeg = runToEnd(traceHorizon(terrain, eye, { rayCount: 720 })).horizonDeg;
+  const sparseDeg = runToEnd(traceHorizon(terrain, eye, { rayCount: 72 })).horizonDeg;
+  sparseDeg.forEach((expectedDeg, index) => {
+    expect(denseDeg[10 * index]).toBeCloseTo(expectedDeg, 5);
+  });
 });

@@ -3,7 +3,7 @@ import { DEFAULT_EYE_HEIGHT_M, type LatLon } from '../geo/place';
 import type { Steps } from '../work/steps';
 import { HORIZON_REACH_M, type Sector } from './blocks';
 import { seaHorizonDeg, slopeToDeg } from './curvature';
-import { eyeRay, raysFrom } from './ray';
+import { eyeRay, raysFrom, type SightRay } from './ray';
 import { heightAt, type Terrain } from './terrain';
 
 /** About one cell: the heights say nothing of the ground nearer than this. */
@@ -11,6 +11,8 @@ export const NEAREST_GROUND_M = 30;
 export const HORIZON_RAY_COUNT = 1440;
 const RIDGE_BAND_ENDS_M = [2500, 7000, 17_000, HORIZON_REACH_M];
 const RAYS_PER_STEP = 12;
+/** A skyline's slope mostly falls by less than this in 1° of azimuth. It affects only speed. */
+const SLOPE_MARGIN_PER_DEG = 0.005;
 
 /** Apparent elevations in degrees, one for each ray. */
 export interface Skyline {
@@ -58,15 +60,34 @@ function* traceRays(
   const distanceM = new Float32Array(count).fill(Math.max(...bandEdgesM));
   const bandsDeg = bandEdgesM.map(() => new Float32Array(count).fill(seaDeg));
   const clearGround = raysFrom(terrain, eye);
+  const slopeMargin = SLOPE_MARGIN_PER_DEG * Math.abs(azimuthsDeg[1] - azimuthsDeg[0]);
+  const previousSlopes = bandEdgesM.map(() => -Infinity);
+
+  /**
+   * A ray that starts just under the previous azimuth's skyline skips most of the ground. If any
+   * ground raises it, it ends at the same slope as `ray` would. Otherwise `ray` is traced in full.
+   */
+  function traceBand(ray: SightRay, azimuthDeg: number, band: number): SightRay {
+    const fromM = bandEdgesM[band - 1] ?? NEAREST_GROUND_M;
+    const seededRay = eyeRay(eye.altitudeM, refraction);
+    seededRay.slope = previousSlopes[band] - slopeMargin;
+    if (seededRay.slope > ray.slope) {
+      clearGround(seededRay, azimuthDeg, fromM, bandEdgesM[band]);
+      if (seededRay.touchM > 0) return seededRay;
+    }
+    clearGround(ray, azimuthDeg, fromM, bandEdgesM[band]);
+    return ray;
+  }
 
   function traceRay(index: number) {
     let ray = eyeRay(eye.altitudeM, refraction);
-    bandEdgesM.forEach((toM, band) => {
+    bandsDeg.forEach((bandDeg, band) => {
       if (!areBandsCumulative) ray = eyeRay(eye.altitudeM, refraction);
-      clearGround(ray, azimuthsDeg[index], bandEdgesM[band - 1] ?? NEAREST_GROUND_M, toM);
+      ray = traceBand(ray, azimuthsDeg[index], band);
+      previousSlopes[band] = ray.slope;
       if (ray.touchM === 0) return;
       const elevationDeg = slopeToDeg(ray.slope);
-      bandsDeg[band][index] = elevationDeg;
+      bandDeg[index] = elevationDeg;
       if (elevationDeg <= horizonDeg[index]) return;
       horizonDeg[index] = elevationDeg;
       distanceM[index] = ray.touchM;
