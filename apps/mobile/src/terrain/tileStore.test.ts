@@ -28,6 +28,12 @@ test('concurrent requests share one download', async () => {
   expect(backend.terrainTile).toHaveBeenCalledOnce();
 });
 
+test('a terrain tile that was just loaded is served from memory', async () => {
+  const { runtime } = await createTileRuntime();
+  const tile = await loadTerrainTile(runtime, TILE_ID);
+  expect(await loadTerrainTile(runtime, TILE_ID)).toBe(tile);
+});
+
 test.each([
   ['truncated', new Uint8Array(1000)],
   ['oversized', new Uint8Array(4 * 256 * 256)],
@@ -36,6 +42,7 @@ test.each([
   const { runtime, backend, clock, db } = await createTileRuntime();
   await writeTile(db, { kind: 'terrain', key: TILE_KEY }, body, clock.nowMs());
   await loadTerrainTile(runtime, TILE_ID);
+  runtime.queryClient.clear();
   expect((await loadTerrainTile(runtime, TILE_ID))[0]).toBe(GROUND_HEIGHT_M);
   expect(backend.terrainTile).toHaveBeenCalledOnce();
 });

@@ -1,7 +1,7 @@
 import { featureTileSchema, type FeatureTile } from '@fellglow/core/api/features';
 import { TERRAIN_TILE_SIZE, type TerrainTile } from '@fellglow/core/api/terrain';
 import { tileKey, type TileId } from '@fellglow/core/geo/tiles';
-import { DAY_MS } from '@fellglow/core/time/durations';
+import { DAY_MS, SECOND_MS } from '@fellglow/core/time/durations';
 import { createCacheWriter } from '@/db/cacheWriter';
 import type { TileRow } from '@/db/schema/tiles';
 import { markTileUsed, readTile, writeTile, type TileAddress } from '@/db/tiles';
@@ -16,6 +16,8 @@ const TERRAIN_TILE_BYTES = TERRAIN_TILE_SIZE ** 2 * Int16Array.BYTES_PER_ELEMENT
 interface TileFormat<Tile> {
   kind: TileRow['kind'];
   refreshAfterMs: number;
+  /** How long a loaded tile is served from memory. */
+  memoryLifetimeMs: number;
   download(backend: Backend, id: TileId): Promise<Tile>;
   encode(tile: Tile): TileRow['body'];
   /** Throws if the stored body is damaged. */
@@ -37,6 +39,8 @@ const downloadFeatures = createDownloadQueue(4);
 const TERRAIN_FORMAT: TileFormat<TerrainTile> = {
   kind: 'terrain',
   refreshAfterMs: Infinity,
+  // Surveys of nearby spots run one after another and share most of their tiles.
+  memoryLifetimeMs: 15 * SECOND_MS,
   download: (backend, id) => downloadTerrain(() => backend.terrainTile(id)),
   encode: (tile) => new Uint8Array(tile.buffer, tile.byteOffset, tile.byteLength),
   decode: decodeTerrainTile,
@@ -45,6 +49,7 @@ const TERRAIN_FORMAT: TileFormat<TerrainTile> = {
 const FEATURE_FORMAT: TileFormat<FeatureTile> = {
   kind: 'features',
   refreshAfterMs: 90 * DAY_MS,
+  memoryLifetimeMs: 0,
   download: (backend, id) => downloadFeatures(() => backend.featureTile(id)),
   encode: JSON.stringify,
   decode: (body) => featureTileSchema.parse(JSON.parse(body as string)),
@@ -90,8 +95,8 @@ function loadTile<Tile>(
     .fetchQuery({
       queryKey: ['tile', format.kind, tileKey(id)],
       queryFn: () => readOrDownloadTile(runtime, format, id),
-      staleTime: 0,
-      gcTime: 0,
+      staleTime: ({ state }) => (state.data ? format.memoryLifetimeMs : 0),
+      gcTime: format.memoryLifetimeMs,
       structuralSharing: false,
     })
     .catch(() => null);
