@@ -2,7 +2,8 @@ import type { PredictInputs, Predictions } from '@fellglow/core/conditions/predi
 import { positionKey, type Place } from '@fellglow/core/geo/place';
 import type { Surroundings } from '@fellglow/core/terrain/surroundings';
 import { useMemo } from 'react';
-import { getPredictions, PREDICTION_STEP_MS } from '@/forecast/predictionCache';
+import { PREDICTION_STEP_MS } from '@/forecast/predictionCache';
+import { usePredictionResult } from '@/forecast/usePredictionResult';
 import { applyFrozenBadges } from '@/history/frozenBadges';
 import { useCalibration } from '@/history/useCalibration';
 import { useFrozenPredictions } from '@/history/useHistory';
@@ -30,15 +31,25 @@ export function useConditions(place: Place): LiveConditions {
     () => forecast && { place, forecast, surroundings, calibration, nowMs },
     [place, forecast, surroundings, calibration, nowMs],
   );
+  const result = usePredictionResult(inputs);
   const predictions = useMemo(
-    () => inputs && applyFrozenBadges(getPredictions(inputs), frozenPredictions),
-    [inputs, frozenPredictions],
+    () => result && applyFrozenBadges(result.predictions, frozenPredictions),
+    [result, frozenPredictions],
   );
+
+  // New data is returned only together with the predictions made from it.
+  const hasPendingData =
+    forecast !== null &&
+    (result?.inputs.forecast !== forecast || result.inputs.surroundings !== surroundings);
+  const isLoading = liveForecast.isLoading || (hasPendingData && !result);
   return {
-    ...liveForecast,
-    isRefreshing: liveForecast.isRefreshing || isLoadingSurroundings,
-    surroundings,
-    inputs,
+    forecast: result?.inputs.forecast ?? null,
+    failure: isLoading ? null : liveForecast.failure,
+    isLoading,
+    isRefreshing: liveForecast.isRefreshing || isLoadingSurroundings || hasPendingData,
+    refresh: liveForecast.refresh,
+    surroundings: result?.inputs.surroundings ?? surroundings,
+    inputs: result?.inputs ?? null,
     predictions,
   };
 }
