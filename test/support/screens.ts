@@ -41,11 +41,15 @@ export const SCREENS: ScreenEntry[] = [
 ];
 
 /** Opens `screen` in the running app, and waits until it has stopped loading. */
-export async function showScreen(page: Page, { path, buttonNames = [] }: ScreenEntry) {
+export async function showScreen(
+  page: Page,
+  { path, buttonNames = [] }: ScreenEntry,
+  timeoutMs = 90_000,
+) {
   // Replacing unmounts the previous screen.
   await page.evaluate((href) => Reflect.get(globalThis, 'fellglowDev').router.replace(href), path);
   await page.waitForURL(({ pathname }) => path.split('?')[0] === pathname);
   for (const name of buttonNames) await page.getByRole('button', { name }).first().click();
   await expect(page.getByRole('button').first()).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: 90_000 });
+  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: timeoutMs });
 }

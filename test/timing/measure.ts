@@ -5,6 +5,11 @@ import { test } from '../support/test';
 const CPU_SLOWDOWN = 4;
 const SPOT_COUNTS = [10, 100];
 const GESTURE_STEP_COUNT = 8;
+/** Outlook first surveys the terrain of every spot. */
+const LOADING_TIMEOUT_MS = 400_000;
+const IDLE_INTERVAL_MS = 500;
+const MAX_IDLE_TASK_MS = 25;
+const IDLE_TIMEOUT_MS = 30_000;
 const SELECTED_PLACE = {
   name: 'Grimsel',
   lat: 46.56,
@@ -22,10 +27,36 @@ function createSpots(count) {
   }));
 }
 
-/** The main thread's CPU time during `action`, as "total (longest task)" in milliseconds. */
-async function measureMainThread(browser, page, action) {
+/** Returns a function that waits for an interval with no open request and almost no task. */
+async function createIdleWaiter(page, session) {
+  const openRequests = new Set();
+  page.on('request', (request) => openRequests.add(request));
+  page.on('requestfinished', (request) => openRequests.delete(request));
+  page.on('requestfailed', (request) => openRequests.delete(request));
+  await session.send('Performance.enable');
+
+  async function getTotalTaskMs() {
+    const { metrics } = await session.send('Performance.getMetrics');
+    return metrics.find(({ name }) => name === 'TaskDuration').value * 1000;
+  }
+
+  return async function waitUntilIdle() {
+    const deadlineMs = Date.now() + IDLE_TIMEOUT_MS;
+    while (Date.now() < deadlineMs) {
+      const previousTaskMs = await getTotalTaskMs();
+      await page.waitForTimeout(IDLE_INTERVAL_MS);
+      const taskMs = (await getTotalTaskMs()) - previousTaskMs;
+      if (taskMs < MAX_IDLE_TASK_MS && openRequests.size === 0) return;
+    }
+    console.log(`Not idle after ${IDLE_TIMEOUT_MS} ms, with ${openRequests.size} open requests.`);
+  };
+}
+
+/** Main-thread CPU time from `action` until idle, as "total (longest task)" in milliseconds. */
+async function measureMainThread({ browser, page, waitUntilIdle }, action) {
   await browser.startTracing(page, { categories: ['disabled-by-default-devtools.timeline'] });
   await action();
+  await waitUntilIdle();
   const { traceEvents } = JSON.parse(await browser.stopTracing());
   const mainThreadIds = traceEvents
     .filter(({ args }) => args?.name === 'CrRendererMain')
@@ -62,13 +93,18 @@ for (const spotCount of SPOT_COUNTS) {
     };
     await app.open('/settings/privacy', { seed, position: SELECTED_PLACE });
     const session = await context.newCDPSession(page);
+    const waitUntilIdle = await createIdleWaiter(page, session);
+    const target = { browser, page, waitUntilIdle };
+    await waitUntilIdle();
     await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_SLOWDOWN });
 
     for (const screen of SCREENS) {
-      const opening = await measureMainThread(browser, page, () => showScreen(page, screen));
+      const opening = await measureMainThread(target, () =>
+        showScreen(page, screen, LOADING_TIMEOUT_MS),
+      );
       const slider = page.getByRole('slider', { name: 'Time of day' });
       const hasSlider = await slider.isVisible();
-      const gesture = await measureMainThread(browser, page, () =>
+      const gesture = await measureMainThread(target, () =>
         hasSlider ? dragSlider(page, slider) : scrollScreen(page),
       );
       console.log(`${screen.name}: open ${opening}, ${hasSlider ? 'scrub' : 'scroll'} ${gesture}`);
