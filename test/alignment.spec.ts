@@ -27,7 +27,7 @@ test('check 7: moon alignments appear without network and open in the Diorama', 
 
   await page.getByRole('button', { name: /^Sort/ }).click();
   await page.getByRole('radio', { name: 'By date' }).click();
-  await page.getByRole('button', { name: /^Sat 2 Jan 2027 · 03:38/ }).click();
+  await page.getByRole('button', { name: /^Sat 2 Jan 2027 \D+ 03:38/ }).click();
 
   await expect(page.getByRole('heading', { name: 'Diorama' })).toBeVisible();
   await expect(page.getByTestId('shared-time')).toHaveText(/^03:38:/);

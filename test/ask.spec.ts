@@ -80,7 +80,7 @@ test('withdrawing consent stops all requests and keeps the history', async ({ ap
   await expect(page.getByTestId('answer')).toBeVisible();
 
   await app.navigate('/settings');
-  await getButton(page, 'Withdraw AI consent').click();
+  await getButton(page, /^Withdraw AI consent · /).click();
   await expect(page.getByText('AI sharing is off')).toBeVisible();
   await app.goto('/ask');
   await sendQuestion(page, 'Which lens?');
@@ -120,7 +120,7 @@ test('an own key answers, and is in no backup, web storage or log', async ({ app
 
   await app.navigate('/settings');
   const download = page.waitForEvent('download');
-  await getButton(page, 'Save a backup').click();
+  await getButton(page, /^Save a backup · /).click();
   const backupText = await readFile(await (await download).path(), 'utf8');
   const storageText = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   expect(backupText).toContain(QUESTION);

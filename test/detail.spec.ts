@@ -107,7 +107,7 @@ test('a judgement from "To judge" calibrates the next event', async ({ app, page
 
 test('a judgement can be edited', async ({ app, page }) => {
   await app.open('/history', { seed: { history: 'sample' } });
-  const latestEntry = page.getByRole('button', { name: /^Afterglow · North Ridge · Wed 20/ });
+  const latestEntry = page.getByRole('button', { name: /^Afterglow \w+ North Ridge · Wed 20/ });
   await latestEntry.click();
   await judgeEvent(page, 'Partly');
   await page.getByRole('textbox', { name: 'Note' }).fill('Pink <b>only</b> & brief');

@@ -9,7 +9,7 @@ test('in an inversion, Outlook ranks the spot above the cloud first', async ({ p
   await app.open('/spots', { now: EVENING, seed: { spots: [LA_VETA_PASS, NORTH_RIDGE] } });
   await expect(page.getByRole('heading', { name: 'Tomorrow’s dawn · Fri 22' })).toBeVisible();
   const leadCard = page.getByRole('button', {
-    name: /^North Ridge · Go · Cloud inversion.*Leave by.*m above the cloud/,
+    name: /^North Ridge Go Cloud inversion.*Leave by.*m above the cloud/,
   });
   const valleyRow = page.getByRole('button', { name: /^La Veta Pass.*In or under the cloud/ });
   await expect(leadCard).toBeVisible({ timeout: 60_000 });
@@ -36,7 +36,7 @@ test('Outlook asks before it loads more than 50 spots', async ({ page, app }) =>
 
 test('Outlook keeps a judged event’s band after a refresh', async ({ page, app }) => {
   await app.open('/spots', { now: EVENING, seed: { spots: [NORTH_RIDGE] } });
-  const leadCard = page.getByRole('button', { name: /^North Ridge · Go · Cloud inversion/ });
+  const leadCard = page.getByRole('button', { name: /^North Ridge Go Cloud inversion/ });
   await leadCard.click({ timeout: 60_000 });
   await page.getByRole('radio', { name: 'Yes' }).click();
   await expect(page.getByText(/^Kept as you judged it/)).toBeVisible();

@@ -68,7 +68,7 @@ test('a renamed plan is listed under its new name', async ({ page, app }) => {
   await selectMenuItem(page, 'Moon on Blanca Peak', 'Rename or edit');
   await getTextbox(page, 'Name').fill('August moon');
   await getButton(page, 'Save').click();
-  await expect(page.getByRole('button', { name: /^August moon · 20:19/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^August moon 20:19/ })).toBeVisible();
 });
 
 test('a list of 5,000 spots renders only the rows in view', async ({ page, app }) => {

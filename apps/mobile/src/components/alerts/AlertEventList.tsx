@@ -39,12 +39,11 @@ function AlertEventRow({ event: { place, prediction, note } }: { event: ListedEv
     <Touchable
       testID="alert-event"
       {...badgeProps}
-      label={joinFacts(place.name, badgeProps.label, noteText)}
       className="flex-row items-center gap-3 px-3 py-1.5"
     >
       <ConditionIcon condition={condition} muted={note === 'withdrawn'} />
       <View className="flex-1">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="rowTitle" className="shrink">
             {texts.getName(condition)}
           </Text>

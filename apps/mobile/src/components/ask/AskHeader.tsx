@@ -32,7 +32,7 @@ export function AskHeader({ place, forecast }: { place: Place; forecast: Forecas
   return (
     <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-2.5">
       <Touchable
-        label={t('conditions:changePlace', { name: subtitle })}
+        label={t('conditions:changePlace', { name: joinFacts(t('tabs.ask'), subtitle) })}
         onPress={() => setPickerOpen(true)}
         frameClassName="flex-1"
       >

@@ -55,7 +55,6 @@ export function AbsenceList({ place, absences }: { place: Place; absences: Absen
   return (
     <View className={`rounded-xl border border-dashed border-inactive ${isExpanded ? 'pb-2' : ''}`}>
       <Touchable
-        label={t('absent.title')}
         aria-expanded={isExpanded}
         onPress={() => setExpanded(!isExpanded)}
         className="flex-row items-center gap-2 px-3.5"

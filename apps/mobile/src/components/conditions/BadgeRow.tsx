@@ -25,11 +25,17 @@ export function BadgeRow({ place, prediction, showsDay }: BadgeRowProps) {
   const nowMs = useNowMs();
   const badgeProps = useBadgeProps(place, prediction);
   const { condition, suggestedTime, confLow, confHigh } = prediction;
+  const dayLabel = texts.getDayLabel(prediction, nowMs);
   return (
-    <Touchable testID="badge" {...badgeProps} className="flex-row items-center gap-3 px-3 py-1.5">
+    <Touchable
+      testID="badge"
+      {...badgeProps}
+      accessibilityHint={showsDay ? undefined : dayLabel}
+      className="flex-row items-center gap-3 px-3 py-1.5"
+    >
       <ConditionIcon condition={condition} />
       <View className="flex-1">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="rowTitle" className="shrink">
             {texts.getName(condition)}
           </Text>
@@ -39,7 +45,7 @@ export function BadgeRow({ place, prediction, showsDay }: BadgeRowProps) {
         </View>
         <View className="flex-row justify-between gap-2">
           <Text variant="meta" tone="quiet" className="shrink">
-            {showsDay && `${texts.getDayLabel(prediction, nowMs)} `}
+            {showsDay && `${dayLabel} `}
             <Text variant="label" mono>
               {format.time(suggestedTime)}
             </Text>

@@ -46,8 +46,7 @@ export function PlaceHeader({ place, conditions }: { place: Place; conditions: L
   return (
     <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-2.5">
       <Touchable
-        label={t('changePlace', { name })}
-        accessibilityHint={subtitle}
+        label={t('changePlace', { name: joinFacts(name, subtitle) })}
         onPress={() => setPickerOpen(true)}
         frameClassName="flex-1"
       >

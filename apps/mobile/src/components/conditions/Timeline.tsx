@@ -18,6 +18,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { PREDICTION_STEP_MS } from '@/forecast/predictionCache';
 import { useFormat } from '@/hooks/useFormat';
 import { useNowMs } from '@/hooks/useNow';
+import { usePredictionTexts } from '@/hooks/usePredictionTexts';
 import { useSize } from '@/hooks/useSize';
 import { selectMarkers } from './selectMarkers';
 import { useBadgeProps } from './useBadgeProps';
@@ -28,12 +29,15 @@ const MARKER_WIDTH = 44;
 /** Keeps a marker at either end of the track inside the card. */
 const TRACK_INSET = MARKER_WIDTH / 2;
 const DAY_LABEL_WIDTH = 50;
+const LABEL_GAP = 4;
 const TITLE_WIDTH = 124;
 
 function Marker({ place, badge }: { place: Place; badge: Prediction }) {
   const badgeProps = useBadgeProps(place, badge);
+  const { getBadgeLabel } = usePredictionTexts(place.zone);
+  const nowMs = useNowMs();
   return (
-    <Touchable {...badgeProps} className="items-center pt-1">
+    <Touchable {...badgeProps} label={getBadgeLabel(badge, nowMs)} className="items-center pt-1">
       <ConditionIcon condition={badge.condition} size={26} round />
       <View className="h-3 w-[1.5px] bg-quiet" />
       <View className="h-2 w-2 rounded-full border border-glass bg-art" />
@@ -53,6 +57,7 @@ export function Timeline({ place, rankedBadges }: TimelineProps) {
   const format = useFormat(place.zone);
   const nowMs = useNowMs(PREDICTION_STEP_MS);
   const [size, onLayout] = useSize();
+  const [nowLabelSize, onNowLabelLayout] = useSize();
 
   const width = size?.width ?? 0;
   const getX = (timeMs: number) =>
@@ -67,7 +72,8 @@ export function Timeline({ place, rankedBadges }: TimelineProps) {
   const midnightsMs = [1, 2, 3]
     .map((dayCount) => instantOf(addDays(today, dayCount), 0, place.zone))
     .filter((midnightMs) => getX(midnightMs) < width - DAY_LABEL_WIDTH);
-  const hasRoomForNow = getX(midnightsMs[0]) > TRACK_INSET + 32;
+  const hasRoomForNow =
+    !!nowLabelSize && getX(midnightsMs[0]) > TRACK_INSET + nowLabelSize.width + LABEL_GAP;
 
   return (
     <Card className="pb-2 pt-1" role="group" aria-label={t('timeline.title')}>
@@ -89,17 +95,16 @@ export function Timeline({ place, rankedBadges }: TimelineProps) {
             stopCount={GRADIENT_STOP_COUNT}
           />
         </View>
-        {hasRoomForNow && (
-          <Text
-            variant="caption"
-            weight="semibold"
-            maxFontSizeMultiplier={1}
-            className="absolute bottom-0"
-            style={{ left: TRACK_INSET }}
-          >
-            {t('common:now')}
-          </Text>
-        )}
+        <Text
+          variant="caption"
+          weight="semibold"
+          maxFontSizeMultiplier={1}
+          onLayout={onNowLabelLayout}
+          className="absolute bottom-0"
+          style={{ left: TRACK_INSET, opacity: hasRoomForNow ? 1 : 0 }}
+        >
+          {t('common:now')}
+        </Text>
         {midnightsMs.map((midnightMs) => (
           <View
             key={midnightMs}

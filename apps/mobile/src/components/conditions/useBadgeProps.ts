@@ -3,8 +3,6 @@ import type { Place } from '@fellglow/core/geo/place';
 import { useTranslation } from 'react-i18next';
 import type { TouchableProps } from '@/components/ui/Touchable';
 import { getForecastQuery } from '@/forecast/forecastQuery';
-import { useNowMs } from '@/hooks/useNow';
-import { usePredictionTexts } from '@/hooks/usePredictionTexts';
 import { useRuntime } from '@/runtime/context';
 import { showShareCard } from '@/store/shareCard';
 import { openPrediction } from './openPrediction';
@@ -13,8 +11,6 @@ import { openPrediction } from './openPrediction';
 export function useBadgeProps(place: Place, prediction: Prediction) {
   const { t } = useTranslation('detail');
   const runtime = useRuntime();
-  const texts = usePredictionTexts(place.zone);
-  const nowMs = useNowMs();
 
   function shareCard(): void {
     const forecast = runtime.queryClient.getQueryData(getForecastQuery(runtime, place).queryKey);
@@ -22,7 +18,6 @@ export function useBadgeProps(place: Place, prediction: Prediction) {
   }
 
   return {
-    label: texts.getBadgeLabel(prediction, nowMs),
     onPress: () => openPrediction(place, prediction),
     onLongPress: shareCard,
     accessibilityActions: [{ name: 'longpress', label: t('share.action') }],

@@ -9,8 +9,6 @@ import { useEventLabels } from './useEventLabels';
 
 interface EventRowProps {
   prediction: PredictionSummary;
-  /** What `children` show, for screen readers. */
-  statusLabel?: string;
   note?: string;
   hint?: string;
   testID: string;
@@ -18,19 +16,11 @@ interface EventRowProps {
   children?: ReactNode;
 }
 
-export function EventRow({
-  prediction,
-  statusLabel,
-  note,
-  hint,
-  children,
-  ...rest
-}: EventRowProps) {
+export function EventRow({ prediction, note, hint, children, ...rest }: EventRowProps) {
   const { title, placeName, day, time, band } = useEventLabels(prediction);
   return (
     <Touchable
-      label={joinFacts(title, placeName, `${day} ${time}`, band, statusLabel, note)}
-      accessibilityHint={hint}
+      accessibilityHint={joinFacts(time, hint)}
       frameClassName="shrink grow"
       className="gap-1 px-2.5 py-1.5"
       {...rest}
@@ -40,7 +30,7 @@ export function EventRow({
           <PaintedSky scene={prediction.condition} seed={prediction.date} width={64} height={52} />
         </View>
         <View className="flex-1">
-          <View className="flex-row items-center justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="rowTitle" className="shrink">
               {title}
             </Text>

@@ -7,17 +7,15 @@ import { OUTCOME_STYLES } from './outcomeStyles';
 export function JudgedRow({ entry, onPress }: { entry: JudgedEntry; onPress(): void }) {
   const { t } = useTranslation('history');
   const { outcome, note } = entry.judgement;
-  const outcomeLabel = t(`outcome.${outcome}`);
   return (
     <EventRow
       testID="judged-event"
       prediction={entry.prediction}
-      statusLabel={outcomeLabel}
       note={note === null ? undefined : t('quotedNote', { note })}
       hint={t('editHint')}
       onPress={onPress}
     >
-      <Pill label={outcomeLabel} {...OUTCOME_STYLES[outcome]} />
+      <Pill label={t(`outcome.${outcome}`)} {...OUTCOME_STYLES[outcome]} />
     </EventRow>
   );
 }

@@ -30,7 +30,7 @@ export function UnjudgedRow({ prediction, hasBegun }: UnjudgedRowProps) {
   };
   if (!hasBegun) {
     return (
-      <EventRow {...rowProps} statusLabel={t('upcoming')}>
+      <EventRow {...rowProps}>
         <Pill glyph={Clock} label={t('upcoming')} />
       </EventRow>
     );
@@ -40,7 +40,7 @@ export function UnjudgedRow({ prediction, hasBegun }: UnjudgedRowProps) {
   return (
     <>
       <View className="flex-row items-center">
-        <EventRow {...rowProps} statusLabel={wasAlerted ? t('alerted') : undefined}>
+        <EventRow {...rowProps} hint={wasAlerted ? t('alerted') : undefined}>
           {wasAlerted && <Icon glyph={Bell} size={14} />}
         </EventRow>
         <IconButton

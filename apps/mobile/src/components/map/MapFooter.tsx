@@ -5,6 +5,7 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
+import { joinFacts } from '@/i18n/formatter';
 import { getScaleBar } from '@/map/scaleBar';
 import { withAlpha } from '@/theme/colour';
 import { MapCredits } from './MapCredits';
@@ -34,7 +35,7 @@ export function MapFooter({ metresPerPoint }: { metresPerPoint: number }) {
         <View className="h-1 border border-t-0 border-ink" style={{ width: widthPt }} />
       </View>
       <Touchable
-        label={t('credits.title')}
+        label={joinFacts(t('credits.title'), t('credits.short'))}
         onPress={() => setCreditsOpen(true)}
         frameClassName="absolute bottom-0 right-3"
         className="justify-end pb-2"

@@ -99,8 +99,7 @@ export function Row({ value, onPress, disabled, testID, ...text }: RowProps) {
     );
   return (
     <Touchable
-      label={joinFacts(text.label, value)}
-      accessibilityHint={text.detail}
+      label={joinFacts(text.label, text.detail, value)}
       className={ROW_CLASS}
       {...{ onPress, disabled, testID }}
     >
@@ -144,7 +143,12 @@ export function Switch({
 
 export function SwitchRow({ isOn, onChange, ...text }: RowTextProps & SwitchProps) {
   return (
-    <Switch label={text.label} isOn={isOn} onChange={onChange} className={ROW_CLASS}>
+    <Switch
+      label={joinFacts(text.label, text.detail)}
+      isOn={isOn}
+      onChange={onChange}
+      className={ROW_CLASS}
+    >
       <RowText {...text} />
     </Switch>
   );

@@ -16,7 +16,8 @@ import { playHaptic } from '@/utils/haptics';
 const THUMB_SIZE = 28;
 /** The track is inset by this much on each side; labels under it should be too. */
 export const SLIDER_INSET = THUMB_SIZE / 2;
-const THUMB_FRAME = { position: 'absolute', left: 0, top: 8 } as const;
+/** Centres the 44-point target on the visible thumb. */
+const THUMB_FRAME = { position: 'absolute', left: (THUMB_SIZE - 44) / 2, top: 0 } as const;
 const STEPS_BY_INPUT: Record<string, number> = {
   increment: 1,
   decrement: -1,
@@ -77,13 +78,17 @@ function Thumb({ label, valueText, index, share, trackWidth, drag, accent, onSte
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
         {...keyboard}
-        className="h-7 w-7 items-center justify-center rounded-full border-2"
-        style={{ borderColor: fill }}
+        className="h-11 w-11 items-center justify-center rounded-full"
       >
         <View
-          className="h-5 w-5 rounded-full border-[2.5px] border-art"
-          style={{ backgroundColor: fill }}
-        />
+          className="h-7 w-7 items-center justify-center rounded-full border-2"
+          style={{ borderColor: fill }}
+        >
+          <View
+            className="h-5 w-5 rounded-full border-[2.5px] border-art"
+            style={{ backgroundColor: fill }}
+          />
+        </View>
       </View>
     </Animated.View>
   );

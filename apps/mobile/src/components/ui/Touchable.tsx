@@ -10,8 +10,11 @@ export interface TouchableProps extends Omit<
   PressableProps,
   'children' | 'style' | 'onPress' | 'onLongPress'
 > {
-  /** What a screen reader says. */
-  label: string;
+  /**
+   * Replaces the children's text for screen readers, so it must contain that text (WCAG 2.5.3).
+   * Omit it for a row or a card, and pass facts that it does not show as `accessibilityHint`.
+   */
+  label?: string;
   /** Places the control among its siblings: flex, margins, position. */
   frameClassName?: string;
   /** The control's own look, and the layout of its children. */
@@ -19,7 +22,7 @@ export interface TouchableProps extends Omit<
   style?: ViewProps['style'];
   onPress?(): void;
   onLongPress?(): void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The app's one pressable: at least 44 points, with a spring and a tick. */

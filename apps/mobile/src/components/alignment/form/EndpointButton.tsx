@@ -4,7 +4,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { usePlaceName } from '@/hooks/usePlaceName';
-import { joinFacts } from '@/i18n/formatter';
 import type { EndpointRole } from './values';
 
 interface EndpointButtonProps {
@@ -19,12 +18,7 @@ export function EndpointButton({ endpointRole, name, detail, onPress }: Endpoint
   const caption = t(`form.${endpointRole}`);
   const alignClass = endpointRole === 'subject' ? 'text-right' : '';
   return (
-    <Touchable
-      label={joinFacts(caption, name)}
-      accessibilityHint={detail}
-      onPress={onPress}
-      frameClassName="flex-1"
-    >
+    <Touchable onPress={onPress} frameClassName="flex-1">
       <Text variant="overline" tone="quiet" className={alignClass}>
         {caption}
       </Text>

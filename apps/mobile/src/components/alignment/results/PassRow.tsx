@@ -71,7 +71,6 @@ export function PassRow({
         </View>
       </Touchable>
       <Touchable
-        label={joinFacts(date, time, details, t(`light.${pass.light}`), cloudLabel, hiddenLabel)}
         accessibilityHint={t('results.openDiorama')}
         onPress={() => onOpen(pass)}
         frameClassName="flex-1"

@@ -72,15 +72,20 @@ const GuidePill = memo(function GuidePill({ targetId }: { targetId: TargetId }) 
 
 function GuideButton({ target }: { target: Target }) {
   const { t } = useTranslation('ar');
+  const colours = useOverlayColours();
   const { driver } = useOverlay();
+  // The button is an outline over the pill, because a button must not contain the pill's input.
   return (
-    <Touchable
-      label={t('guide.show', { target: t(`target.${target.id}`) })}
-      className="pointer-events-none justify-center"
-      onPress={() => driver.setManualDirection(target)}
-    >
+    <View className="py-1.5">
       <GuidePill targetId={target.id} />
-    </Touchable>
+      <Touchable
+        label={t('guide.show', { target: t(`target.${target.id}`) })}
+        frameClassName="absolute inset-0 py-1.5"
+        className="rounded-full border"
+        style={{ borderColor: colours[target.id] }}
+        onPress={() => driver.setManualDirection(target)}
+      />
+    </View>
   );
 }
 

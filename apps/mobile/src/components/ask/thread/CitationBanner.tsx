@@ -12,7 +12,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
 import { useSize } from '@/hooks/useSize';
 import { useSurroundings } from '@/hooks/useSurroundings';
-import { joinFacts } from '@/i18n/formatter';
 
 const MIN_BANNER_HEIGHT = 120;
 
@@ -27,7 +26,6 @@ export function CitationBanner({ place, citation }: { place: Place; citation: Ci
   return (
     <>
       <Touchable
-        label={joinFacts(name, day, band)}
         onPress={() => openPrediction(place, citation)}
         style={{ minHeight: MIN_BANNER_HEIGHT }}
         className="justify-between overflow-hidden rounded-[10px]"

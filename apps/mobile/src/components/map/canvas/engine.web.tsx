@@ -11,7 +11,7 @@ import {
   type StyleSpecification,
 } from '@vis.gl/react-maplibre';
 import * as maplibre from 'maplibre-gl';
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { MAX_ZOOM, MIN_ZOOM } from '@/map/camera';
 import type { MapMarker } from '@/map/content';
@@ -98,8 +98,18 @@ export const EngineSource = memo(function EngineSource({ id, source, layers }: E
 });
 
 export function EngineMarker({ position, offset, view }: MapMarker) {
+  const markerRef = useRef<maplibre.Marker>(null);
+
+  // MapLibre exposes every marker as a button named "Map marker", but these are not pressable.
+  useEffect(() => {
+    const element = markerRef.current?.getElement();
+    element?.removeAttribute('role');
+    element?.removeAttribute('aria-label');
+  }, []);
+
   return (
     <Marker
+      ref={markerRef}
       latitude={position.lat}
       longitude={position.lon}
       offset={offset}

@@ -8,8 +8,6 @@ import { useTheme } from '@/theme/ThemeProvider';
 export const SHEET_STOPS = { low: 0, middle: 1, full: 2 };
 const LOW_HEIGHT_PT = 80;
 const MIDDLE_HEIGHT_RATIO = 0.46;
-/** Extends the 24-point handle to a 44-point target. */
-const HANDLE_HIT_SLOP_PT = 10;
 
 /** The sheet's height at each of `SHEET_STOPS`. */
 export function getSheetHeights(containerHeight: number, topClearance: number): number[] {
@@ -32,9 +30,9 @@ function SheetHandle() {
     <Pressable
       role="button"
       aria-label={t('resizeSheet')}
-      hitSlop={HANDLE_HIT_SLOP_PT}
       onPress={snapToNextStop}
-      className="h-6 items-center justify-center active:opacity-60"
+      // The margins fit the 44-point target into 24 points of the sheet.
+      className="-my-2.5 h-11 w-32 items-center justify-center self-center active:opacity-60"
     >
       <View className="h-1 w-10 rounded-full bg-inactive" />
     </Pressable>

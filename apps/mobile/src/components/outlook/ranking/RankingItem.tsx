@@ -7,7 +7,6 @@ import { Bone } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
 import type { Spot } from '@/db/schema/spots';
 import { usePredictionTexts } from '@/hooks/usePredictionTexts';
-import { joinFacts } from '@/i18n/formatter';
 import { useOutlookFilter } from '@/store/outlookFilter';
 import { openSpotConditions } from '../openSpotConditions';
 import { EventRow } from './EventRow';
@@ -18,13 +17,8 @@ import { RowFrame, THUMBNAIL_SIZE } from './RowFrame';
 import { useRatingTexts } from './useRatingTexts';
 
 function LoadingRow({ spot }: { spot: Spot }) {
-  const { t } = useTranslation();
   return (
-    <RowFrame
-      name={spot.name}
-      label={joinFacts(spot.name, t('loading'))}
-      onPress={() => openSpotConditions(spot)}
-    >
+    <RowFrame name={spot.name} aria-busy onPress={() => openSpotConditions(spot)}>
       <Bone className="mt-1 h-3 w-4/5" />
       <Bone className="mt-1 h-3 w-2/5" />
     </RowFrame>
@@ -64,12 +58,6 @@ function NoEventRow({ spot, relief, rating, verdictStyle, cloudClearanceM }: Ran
       name={spot.name}
       verdictStyle={verdictStyle}
       thumbnail={thumbnail}
-      label={joinFacts(
-        spot.name,
-        t(verdictStyle.labelKey),
-        reason,
-        ...notes.map(({ text }) => text),
-      )}
       onPress={() => openSpotConditions(spot)}
     >
       <Text variant="meta" tone="quiet">

@@ -1,11 +1,9 @@
 import type { Prediction } from '@fellglow/core/conditions/prediction';
 import type { Rating } from '@fellglow/core/outlook/rating';
 import type { Relief } from '@fellglow/core/terrain/surroundings';
-import { useTranslation } from 'react-i18next';
 import { useBadgeProps } from '@/components/conditions/useBadgeProps';
 import type { Spot } from '@/db/schema/spots';
 import { getSpotPlace } from '@/db/spots';
-import { joinFacts } from '@/i18n/formatter';
 import type { VerdictStyle } from '../verdictStyles';
 import { useRatingTexts } from './useRatingTexts';
 
@@ -23,25 +21,10 @@ export interface RankedEventProps extends RankedSpotProps {
 }
 
 /** What the lead card and an event's row share. */
-export function useRankedEvent({
-  spot,
-  prediction,
-  rating,
-  verdictStyle,
-  cloudClearanceM,
-}: RankedEventProps) {
-  const { t } = useTranslation('outlook');
+export function useRankedEvent({ spot, prediction, rating, cloudClearanceM }: RankedEventProps) {
   const { getDeparture, listNotes } = useRatingTexts(spot);
-  const badgeProps = useBadgeProps(getSpotPlace(spot), prediction);
+  const touchableProps = useBadgeProps(getSpotPlace(spot), prediction);
   const departure = getDeparture(prediction, rating.verdict);
   const notes = listNotes(rating.viewFit, cloudClearanceM);
-  const label = joinFacts(
-    spot.name,
-    t(verdictStyle.labelKey),
-    badgeProps.label,
-    departure?.label,
-    departure?.time,
-    ...notes.map(({ text }) => text),
-  );
-  return { departure, notes, touchableProps: { ...badgeProps, label } };
+  return { departure, notes, touchableProps };
 }

@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { joinFacts } from '@/i18n/formatter';
 
 interface ListRowProps {
   icon: ReactNode;
@@ -25,7 +24,6 @@ export function ListRow({ icon, name, readout, facts, note, onPress, onOpenMenu 
     <Card frameClassName="mx-4 mb-2.5" className="flex-row items-center">
       <Touchable
         testID="list-row"
-        label={joinFacts(name, readout, facts)}
         onPress={onPress}
         onLongPress={onOpenMenu}
         frameClassName="flex-1"
