@@ -7,6 +7,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SkyGradient } from '@/components/shared/SkyGradient';
 import { Card, SectionHeader } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -32,6 +33,7 @@ export const HourlyTable = memo(function HourlyTable(props: HourlyTableProps) {
   const { date, timesMs } = props.day;
   const { t } = useTranslation(['weather', 'detail']);
   const format = useFormat(place.zone);
+  const reducedMotion = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const scrollX = useRef(0);
 
@@ -39,7 +41,8 @@ export const HourlyTable = memo(function HourlyTable(props: HourlyTableProps) {
   const focusIndex = Math.floor((focusMs - timesMs[0]) / HOUR_MS);
   const { startMs, endMs } = localDaySpan(date, place.zone);
   const dayLengthHours = (endMs - startMs) / HOUR_MS;
-  const scrollBy = (offset: number) => scrollRef.current?.scrollTo({ x: scrollX.current + offset });
+  const scrollBy = (offset: number) =>
+    scrollRef.current?.scrollTo({ x: scrollX.current + offset, animated: !reducedMotion });
   const scrollToFocus = () =>
     scrollRef.current?.scrollTo({ x: Math.max(0, focusIndex - 1) * COLUMN_WIDTH, animated: false });
 

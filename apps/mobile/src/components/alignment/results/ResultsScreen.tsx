@@ -10,6 +10,7 @@ import Box from 'lucide-react-native/icons/box';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Card';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
@@ -63,10 +64,11 @@ export function ResultsScreen({ search, results, title, focusTimeMs }: ResultsSc
   const { shot, composePassShot } = selection;
   const [isSaving, setSaving] = useState(false);
   const listRef = useRef<FlashListRef<Alignment>>(null);
+  const reducedMotion = useReducedMotion();
 
   function showInFrame(selectedPass: Alignment): void {
     setPass(selectedPass);
-    listRef.current?.scrollToTop({ animated: true });
+    listRef.current?.scrollToTop({ animated: !reducedMotion });
   }
 
   const openPage = (pageStartMs: number) =>
