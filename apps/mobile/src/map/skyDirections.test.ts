@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getLabelShiftsPt, listSkyDirections } from './skyDirections';
+import { getLabelDistancePt, getLabelShiftsPt, listSkyDirections } from './skyDirections';
 
 function listBodyDirections(body, place, date) {
   return listSkyDirections(place, date).filter((direction) => direction.body === body);
@@ -24,5 +24,9 @@ it('has only a moonset on a day without a moonrise', () => {
 });
 
 it('separates the labels of a full moon rising where the sun rose', () => {
-  expect(getLabelShiftsPt([90, 270, 90])).toEqual([-13, 0, 13]);
+  expect(getLabelShiftsPt([90, 270, 90], 98)).toEqual([-13, 0, 13]);
+});
+
+it('moves the labels closer to the place on a narrow map', () => {
+  expect([360, 430, 1280].map(getLabelDistancePt)).toEqual([78, 98, 98]);
 });

@@ -6,7 +6,9 @@ import { createTrack } from '@fellglow/core/sky/track';
 import { localDaySpan, type LocalDate } from '@fellglow/core/time/zoned';
 
 const RAY_SEGMENT_COUNT = 24;
-export const LABEL_DISTANCE_PT = 98;
+const MAX_LABEL_DISTANCE_PT = 98;
+/** The column of map buttons at the right edge, with its margins. */
+const CONTROLS_WIDTH_PT = 64;
 const LABEL_SIZE_PT = { width: 76, height: 26 };
 
 export interface SkyDirection {
@@ -44,11 +46,19 @@ export function traceRay(origin: LatLon, azimuthDeg: number, lengthM: number): L
   );
 }
 
+/** The labels' distance from a centred place, at which the map's buttons do not cover them. */
+export function getLabelDistancePt(mapWidthPt: number): number {
+  return Math.min(
+    MAX_LABEL_DISTANCE_PT,
+    (mapWidthPt - LABEL_SIZE_PT.width) / 2 - CONTROLS_WIDTH_PT,
+  );
+}
+
 /** For each label, the downward shift in points that separates it from an overlapping neighbour. */
-export function getLabelShiftsPt(screenAnglesDeg: readonly number[]): number[] {
+export function getLabelShiftsPt(screenAnglesDeg: readonly number[], distancePt: number): number[] {
   const labels = screenAnglesDeg.map((angleDeg) => ({
-    x: LABEL_DISTANCE_PT * Math.sin(angleDeg * RAD_PER_DEG),
-    y: -LABEL_DISTANCE_PT * Math.cos(angleDeg * RAD_PER_DEG),
+    x: distancePt * Math.sin(angleDeg * RAD_PER_DEG),
+    y: -distancePt * Math.cos(angleDeg * RAD_PER_DEG),
     shiftPt: 0,
   }));
   const topToBottom = [...labels].sort((a, b) => a.y - b.y);

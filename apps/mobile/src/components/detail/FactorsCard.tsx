@@ -67,7 +67,7 @@ export function FactorsCard({ place, prediction }: { place: Place; prediction: P
       label={t('conditions:rawWeather')}
       onPress={() => router.push(links.rawWeather(place, suggestedTime))}
       frameClassName="shrink"
-      className="flex-row items-center gap-1"
+      className="flex-row items-center gap-1 py-2.5"
     >
       <Text variant="label" tone="green" className="shrink">
         {t('conditions:rawWeather')}

@@ -47,7 +47,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               weight={isOpen ? 'bold' : 'medium'}
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.15}
             >
               {t(`tabs.${name}`)}
             </Text>

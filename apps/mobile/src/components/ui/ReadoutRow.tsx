@@ -27,7 +27,13 @@ export function ReadoutRow({ readouts }: { readouts: Readout[] }) {
             borderColor: accent ? colours[accent].line : colours.well,
           }}
         >
-          <Text variant="rowTitle" mono tone={accent} className="text-center">
+          <Text
+            variant="rowTitle"
+            mono
+            tone={accent}
+            maxFontSizeMultiplier={1.15}
+            className="text-center"
+          >
             {value ?? UNKNOWN_FIGURE}
           </Text>
           <Text variant="caption" tone="quiet" className="text-center">

@@ -86,7 +86,12 @@ export function ScreenHeader({ title, subtitle, inTabs, children }: ScreenHeader
         <IconButton glyph={ChevronLeft} label={t('back')} onPress={goBack} className="mr-1" />
       )}
       <View className="flex-1">
-        <Text role="heading" variant={inTabs ? 'screenTitle' : 'title'} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={inTabs ? 'screenTitle' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.1}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

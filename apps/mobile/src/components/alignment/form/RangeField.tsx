@@ -44,7 +44,7 @@ function LimitInput({ name, onFocusChange }: LimitInputProps) {
       selectTextOnFocus
       keyboardType={getKeyboardType(name)}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={1.1}
       className="-mx-2 min-h-11 min-w-0 flex-1 px-0 web:outline-none"
       style={{
         color: colours.ink,
@@ -71,7 +71,7 @@ export function RangeField({ label, minName, maxName }: RangeFieldProps) {
     <Field label={`${label} (°)`} error={error} className="flex-1">
       <View className={fieldBoxClass(error, isFocused)}>
         <LimitInput name={minName} onFocusChange={setFocused} />
-        <Text variant="meta" tone="quiet">
+        <Text variant="meta" tone="quiet" maxFontSizeMultiplier={1.1}>
           {t('form.to')}
         </Text>
         <LimitInput name={maxName} onFocusChange={setFocused} />

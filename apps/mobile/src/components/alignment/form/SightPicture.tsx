@@ -125,6 +125,7 @@ export function SightPicture({ terrain }: { terrain: Terrain | null }) {
         variant="label"
         mono={!isStanding}
         tone="art"
+        maxFontSizeMultiplier={1.1}
         className="absolute left-3.5 right-16 top-2.5"
       >
         {description}

@@ -17,7 +17,7 @@ export function LiveText({ textId, style, ...rest }: TextInputProps & { textId: 
     <AnimatedTextInput
       readOnly
       tabIndex={-1}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={1.1}
       animatedProps={animatedProps}
       style={[BASE_STYLE, style]}
       {...rest}

@@ -77,7 +77,8 @@ function MarginLabel({ evidence, range, layout }: LabelsProps & { range: CloudTo
   const { spotX, spotY, getY } = layout;
   const highY = getY(range.highM);
   const x = spotX - 58;
-  const y = Math.min(spotY + 11, highY - 21);
+  // Both lines stay above the range's upper label, which they would touch on a narrow phone.
+  const y = Math.min(spotY + 11, highY - 32);
   const arrow = `M${x} ${spotY}V${highY}m-3.5-5l3.5 5 3.5-5M${x - 3.5} ${spotY + 5}l3.5-5 3.5 5`;
   const getMarginM = (topM: number) => Math.round((evidence.spotM - topM) / 10) * 10;
   const minMargin = format.number(format.units.height.fromMetric(getMarginM(range.highM)));

@@ -7,7 +7,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
@@ -15,8 +15,8 @@ import { joinFacts } from '@/i18n/formatter';
 import type { MapViewport } from '@/map/camera';
 import type { MapLine, MapMarker } from '@/map/content';
 import {
+  getLabelDistancePt,
   getLabelShiftsPt,
-  LABEL_DISTANCE_PT,
   listSkyDirections,
   traceRay,
   type SkyDirection,
@@ -83,6 +83,7 @@ export function useSkyOverlay(
   viewport: MapViewport | null,
 ) {
   const colours = useMapColours();
+  const labelDistancePt = getLabelDistancePt(useWindowDimensions().width);
   const place = viewport && viewport.zoom >= MIN_OVERLAY_ZOOM ? selectedPlace : null;
   const directions = useMemo(() => (place ? listSkyDirections(place, date) : []), [place, date]);
 
@@ -101,18 +102,15 @@ export function useSkyOverlay(
     if (!place || !viewport) return [];
     const shiftsPt = getLabelShiftsPt(
       directions.map(({ azimuthDeg }) => azimuthDeg - viewport.bearingDeg),
+      labelDistancePt,
     );
     return directions.map((direction, index) => ({
       id: `${direction.body}-${direction.timeMs}`,
-      position: destination(
-        place,
-        direction.azimuthDeg,
-        LABEL_DISTANCE_PT * viewport.metresPerPoint,
-      ),
+      position: destination(place, direction.azimuthDeg, labelDistancePt * viewport.metresPerPoint),
       offset: [0, shiftsPt[index]],
       view: <DirectionLabel direction={direction} zone={place.zone} />,
     }));
-  }, [place, directions, viewport]);
+  }, [place, directions, viewport, labelDistancePt]);
 
   return { lines, markers };
 }

@@ -16,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import type { Spot } from '@/db/schema/spots';
 import { useFormat } from '@/hooks/useFormat';
 import { usePlaceName } from '@/hooks/usePlaceName';
+import { useSize } from '@/hooks/useSize';
 import { useSurroundings } from '@/hooks/useSurroundings';
 import { joinFacts } from '@/i18n/formatter';
 import { SCENE_PALETTES, type Scene } from '@/theme/scenePalettes';
@@ -51,6 +52,7 @@ export function SpotHeader({ place, spot, poi, scene, onClose, children }: SpotH
   const format = useFormat();
   const name = usePlaceName(place);
   const { relief } = useSurroundings(place).surroundings;
+  const [captionSize, onCaptionLayout] = useSize();
   const type = spot?.type ?? poi?.type ?? 'other';
   const elevationM = place.elevationM ?? relief?.groundM;
   const isSaved = place.spotId !== undefined;
@@ -64,7 +66,7 @@ export function SpotHeader({ place, spot, poi, scene, onClose, children }: SpotH
           relief={relief}
           azimuthDeg={place.viewAzimuthDeg}
           seed={positionKey(place)}
-          captionHeight={46}
+          captionHeight={captionSize?.height}
         />
         <View className="flex-row items-start gap-2 p-2">
           <View className="flex-1 items-start">
@@ -79,7 +81,10 @@ export function SpotHeader({ place, spot, poi, scene, onClose, children }: SpotH
           )}
           <IconButton kind="art" glyph={X} label={t('common:close')} onPress={onClose} />
         </View>
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-3.5 pb-2.5">
+        <View
+          onLayout={onCaptionLayout}
+          className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-3.5 pb-2.5 pt-1.5"
+        >
           <Text
             role="heading"
             variant="screenTitle"

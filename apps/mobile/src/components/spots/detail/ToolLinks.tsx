@@ -23,20 +23,20 @@ const TOOLS = [
 export function ToolLinks({ place }: { place: Place }) {
   const { t } = useTranslation('spots');
   return (
-    <View className="-mx-2 flex-row">
+    <View className="flex-row">
       {TOOLS.map(({ id, glyph }) => (
         <Touchable
           key={id}
           label={t(`tool.${id}`)}
           onPress={() => router.push(links[id](place))}
-          frameClassName="flex-1"
-          className="items-center gap-1"
+          frameClassName="grow"
+          className="min-w-14 items-center gap-1"
         >
           <IconTile glyph={glyph} size={44} />
           <Text
             variant="meta"
             weight="semibold"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             className="text-center"
           >
             {t(`tool.${id}`)}

@@ -29,10 +29,10 @@ export function ShadowHeader({ place, time }: { place: Place; time: SharedTime }
           className="flex-row items-center gap-1 rounded-full border border-outline pl-4 pr-3"
         >
           <View className="flex-1">
-            <Text role="heading" weight="bold" numberOfLines={1}>
+            <Text role="heading" weight="bold" numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {t('screen.shadows')}
             </Text>
-            <Text variant="caption" tone="quiet" numberOfLines={1}>
+            <Text variant="caption" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {format.date(time.timeMs, 'full')}
             </Text>
           </View>

@@ -67,7 +67,7 @@ export const SunlightBar = memo(function SunlightBar({ events, day, zone }: Sunl
         <Text variant="meta" weight="semibold" mono testID="first-light">
           {firstMs > day.startMs && format.time(firstMs)}
         </Text>
-        <Text variant="meta" tone="quiet" numberOfLines={1} className="shrink">
+        <Text variant="meta" tone="quiet" numberOfLines={2} className="shrink text-center">
           {events && t(`bar.${events.always ?? 'between'}`)}
         </Text>
         <Text variant="meta" weight="semibold" mono testID="last-light">
