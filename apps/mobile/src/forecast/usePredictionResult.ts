@@ -1,7 +1,7 @@
 import type { PredictInputs, Predictions } from '@fellglow/core/conditions/prediction';
 import { positionKey } from '@fellglow/core/geo/place';
 import type { Steps } from '@fellglow/core/work/steps';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSlicedResult } from '@/hooks/useSlicedResult';
 import { findCachedPredictions, getPredictionsInSteps } from './predictionCache';
 
@@ -27,7 +27,8 @@ function* computeResult(inputs: PredictInputs): Steps<PredictionResult> {
 export function usePredictionResult(inputs: PredictInputs | null): PredictionResult | null {
   const cachedResult = useMemo(() => inputs && findCachedResult(inputs), [inputs]);
   const job = useMemo(() => inputs && (() => computeResult(inputs)), [inputs]);
-  const { result } = useSlicedResult(job);
+  // Deferred, so that React also renders the result in slices.
+  const result = useDeferredValue(useSlicedResult(job).result);
 
   if (cachedResult) return cachedResult;
   if (!inputs || !result) return null;

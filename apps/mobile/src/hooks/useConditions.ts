@@ -13,6 +13,8 @@ import { useSurroundings } from './useSurroundings';
 
 export interface LiveConditions extends LiveForecast {
   surroundings: Surroundings;
+  /** True until the terrain survey has finished and `predictions` includes it. */
+  isLoadingSurroundings: boolean;
   /** Null while there is no forecast. */
   inputs: PredictInputs | null;
   predictions: Predictions | null;
@@ -21,7 +23,7 @@ export interface LiveConditions extends LiveForecast {
 /** Predicts as soon as the forecast has loaded, and again when the surroundings have. */
 export function useConditions(place: Place): LiveConditions {
   const liveForecast = useForecast(place);
-  const { surroundings, isLoading: isLoadingSurroundings } = useSurroundings(place);
+  const { surroundings, isLoading: isSurveying } = useSurroundings(place);
   const calibration = useCalibration();
   const frozenPredictions = useFrozenPredictions()?.[positionKey(place)];
   const nowMs = useNowMs(PREDICTION_STEP_MS);
@@ -38,17 +40,17 @@ export function useConditions(place: Place): LiveConditions {
   );
 
   // New data is returned only together with the predictions made from it.
-  const hasPendingData =
-    forecast !== null &&
-    (result?.inputs.forecast !== forecast || result.inputs.surroundings !== surroundings);
-  const isLoading = liveForecast.isLoading || (hasPendingData && !result);
+  const shown = result?.inputs ?? { forecast: null, surroundings };
+  const isLoading = liveForecast.isLoading || (forecast !== null && !result);
+  const isLoadingSurroundings = isSurveying || shown.surroundings !== surroundings;
   return {
-    forecast: result?.inputs.forecast ?? null,
+    forecast: shown.forecast,
     failure: isLoading ? null : liveForecast.failure,
     isLoading,
-    isRefreshing: liveForecast.isRefreshing || isLoadingSurroundings || hasPendingData,
+    isRefreshing: liveForecast.isRefreshing || isLoadingSurroundings || shown.forecast !== forecast,
     refresh: liveForecast.refresh,
-    surroundings: result?.inputs.surroundings ?? surroundings,
+    surroundings: shown.surroundings,
+    isLoadingSurroundings,
     inputs: result?.inputs ?? null,
     predictions,
   };

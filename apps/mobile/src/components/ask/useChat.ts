@@ -9,7 +9,6 @@ import { saveChatMessage } from '@/db/chatMessages';
 import type { ChatMessage } from '@/db/schema/chatMessages';
 import type { LiveConditions } from '@/hooks/useConditions';
 import { useSetting } from '@/hooks/useSettings';
-import { useSurroundings } from '@/hooks/useSurroundings';
 import { useWrite } from '@/hooks/useWrite';
 import { useRuntime } from '@/runtime/context';
 import { useConsentSheet } from './consent/useConsentSheet';
@@ -33,7 +32,7 @@ export function useChat(place: Place, conditions: LiveConditions) {
 
   // Terrain can turn fog into an inversion, and a stored answer is not revised as a screen is.
   const [skipsTerrain, setSkipsTerrain] = useState(false);
-  const isAwaitingTerrain = useSurroundings(place).isLoading && !skipsTerrain;
+  const isAwaitingTerrain = conditions.isLoadingSurroundings && !skipsTerrain;
 
   const saveMessage = useWrite(
     ({ db }, message: ChatMessage) => saveChatMessage(db, message),
