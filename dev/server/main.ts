@@ -13,9 +13,9 @@ async function openDatabase(url: string) {
   return store;
 }
 
-const { DATABASE_URL } = process.env;
-const store = DATABASE_URL
-  ? await openDatabase(DATABASE_URL).catch((error) =>
+const databaseUrl = process.env.DATABASE_URL;
+const store = databaseUrl
+  ? await openDatabase(databaseUrl).catch((error) =>
       exitWithError('Cannot use DATABASE_URL', error),
     )
   : undefined;

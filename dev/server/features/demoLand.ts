@@ -89,14 +89,12 @@ const ROUTES: [name: string, highway: string, points: string][] = [
 
 /** Chaikin's corner cutting. */
 function roundCorners(line: LatLon[]): LatLon[] {
-  const between = line
-    .slice(1)
-    .flatMap((to, index) =>
-      [0.25, 0.75].map((share) => ({
-        lat: mix(line[index].lat, to.lat, share),
-        lon: mix(line[index].lon, to.lon, share),
-      })),
-    );
+  const between = line.slice(1).flatMap((to, index) =>
+    [0.25, 0.75].map((share) => ({
+      lat: mix(line[index].lat, to.lat, share),
+      lon: mix(line[index].lon, to.lon, share),
+    })),
+  );
   return [line[0], ...between, line[line.length - 1]];
 }
 
