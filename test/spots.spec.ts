@@ -66,9 +66,9 @@ test('undo restores a deleted spot', async ({ page, app }) => {
 test('a renamed plan is listed under its new name', async ({ page, app }) => {
   await app.open('/spots?segment=plans', { seed: { plans: 'sample' } });
   await selectMenuItem(page, 'Moon on Blanca Peak', 'Rename or edit');
-  await getTextbox(page, 'Name').fill('August moon');
+  await getTextbox(page, 'Name').fill('September moon');
   await getButton(page, 'Save').click();
-  await expect(page.getByRole('button', { name: /^August moon 20:19/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^September moon 06:58/ })).toBeVisible();
 });
 
 test('a list of 5,000 spots renders only the rows in view', async ({ page, app }) => {

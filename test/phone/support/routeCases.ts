@@ -69,7 +69,7 @@ export const ROUTE_CASES = [
   {
     route: 'plan-edit',
     link: async ({ db }) => links.planEdit((await listPlans(db))[0].id),
-    content: 'San Luis Lakes · Blanca Peak',
+    content: 'North Ridge · Blanca Peak',
   },
   { route: 'settings/credits', link: links.credits, content: 'GeoNames' },
   { route: 'settings/index', link: links.settings, content: 'Deutsch' },
