@@ -62,3 +62,12 @@ test('the skyline beside a high peak does not depend on the spacing of the rays'
     expect(denseDeg[10 * index]).toBeCloseTo(expectedDeg, 5);
   });
 });
+
+test('the horizon dips over water that lies below sea level', () => {
+  // The eye is 30 m above the Caspian Sea, whose surface is at -28 m.
+  const horizonDeg = traceHorizonDeg(
+    site.createTerrain(() => -28),
+    { ...site.origin, elevationM: 0.3 },
+  );
+  expect(profileAt(horizonDeg, 123)).toBeCloseTo(-0.164, 2);
+});

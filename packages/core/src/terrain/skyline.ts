@@ -1,4 +1,5 @@
 import type { PointInAir } from '../alignment/sight';
+import { destination } from '../geo/geodesy';
 import { DEFAULT_EYE_HEIGHT_M, type LatLon } from '../geo/place';
 import type { Steps } from '../work/steps';
 import { HORIZON_REACH_M, type Sector } from './blocks';
@@ -10,6 +11,8 @@ import { heightAt, type Terrain } from './terrain';
 export const NEAREST_GROUND_M = 30;
 export const HORIZON_RAY_COUNT = 1440;
 const RIDGE_BAND_ENDS_M = [2500, 7000, 17_000, HORIZON_REACH_M];
+const BASE_LEVEL_AZIMUTHS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
+const BASE_LEVEL_DISTANCE_M = 15_000;
 const RAYS_PER_STEP = 12;
 /** A skyline's slope mostly falls by less than this in 1° of azimuth. It affects only speed. */
 const SLOPE_MARGIN_PER_DEG = 0.005;
@@ -48,6 +51,15 @@ export function eyeAt(
   return { lat, lon, altitudeM: Math.max(groundM, elevationM ?? groundM) + aboveGroundM };
 }
 
+/** Sea level, or the floor of a depression such as the Caspian Sea's if `position` is near one. */
+function findBaseLevelM(terrain: Terrain, position: LatLon): number {
+  const heightsM = BASE_LEVEL_AZIMUTHS_DEG.flatMap(
+    (azimuthDeg) =>
+      heightAt(terrain, destination(position, azimuthDeg, BASE_LEVEL_DISTANCE_M)) ?? [],
+  );
+  return Math.min(0, ...heightsM);
+}
+
 function* traceRays(
   terrain: Terrain,
   eye: PointInAir,
@@ -55,7 +67,7 @@ function* traceRays(
   { bandEdgesM = RIDGE_BAND_ENDS_M, areBandsCumulative, refraction }: SkylineOptions,
 ): Steps<Skyline> {
   const count = azimuthsDeg.length;
-  const seaDeg = seaHorizonDeg(eye.altitudeM);
+  const seaDeg = seaHorizonDeg(eye.altitudeM - findBaseLevelM(terrain, eye));
   const horizonDeg = new Float32Array(count).fill(seaDeg);
   const distanceM = new Float32Array(count).fill(Math.max(...bandEdgesM));
   const bandsDeg = bandEdgesM.map(() => new Float32Array(count).fill(seaDeg));
