@@ -18,6 +18,18 @@ const SELECTED_PLACE = {
   zone: 'Europe/Zurich',
 };
 
+/** Chromium writes one event per line. A long trace exceeds V8's maximum string length. */
+function parseTaskEvents(trace) {
+  const events = [];
+  let lineStart = 0;
+  for (let lineEnd = trace.indexOf('\n'); lineEnd >= 0; lineEnd = trace.indexOf('\n', lineStart)) {
+    const line = trace.toString('utf8', lineStart, lineEnd);
+    if (/"(RunTask|CrRendererMain)".*,$/.test(line)) events.push(JSON.parse(line.slice(0, -1)));
+    lineStart = lineEnd + 1;
+  }
+  return events;
+}
+
 function createSpots(count) {
   const random = seededRandom('timing');
   return Array.from({ length: count }, (_, index) => ({
@@ -57,7 +69,7 @@ async function measureMainThread({ browser, page, waitUntilIdle }, action) {
   await browser.startTracing(page, { categories: ['disabled-by-default-devtools.timeline'] });
   await action();
   await waitUntilIdle();
-  const { traceEvents } = JSON.parse(await browser.stopTracing());
+  const traceEvents = parseTaskEvents(await browser.stopTracing());
   const mainThreadIds = traceEvents
     .filter(({ args }) => args?.name === 'CrRendererMain')
     .map(({ tid }) => tid);
